@@ -1,0 +1,4 @@
+export * from './changeSetBuilders';
+export * from './command';
+export * from './commandTime';
+export * from './voidEvents';

@@ -1,0 +1,3 @@
+export * from './computeStockCounts';
+export * from './countQueries';
+export type { ComputedAssignment, FishGroup } from './FishLocations';

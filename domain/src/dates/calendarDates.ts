@@ -1,0 +1,72 @@
+import { addDays, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
+import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+
+/** Calendar dates; both ends are included. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
+/** Timestamps; `start` is included and `end` is not. */
+export interface TimeRange {
+  start: string;
+  end: string;
+}
+
+const EPOCH_DATE = parseISO('1970-01-01');
+
+/** Lists compute an age per row, and a lab has few distinct dates. */
+const epochDayCache = new Map<string, number>();
+
+function getEpochDay(date: string): number {
+  let epochDay = epochDayCache.get(date);
+  if (epochDay === undefined) {
+    epochDay = differenceInCalendarDays(parseISO(date), EPOCH_DATE);
+    epochDayCache.set(date, epochDay);
+  }
+  return epochDay;
+}
+
+/** Returns the number of calendar days from `startDate` to `endDate`; an age, for a birth date. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return getEpochDay(endDate) - getEpochDay(startDate);
+}
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
+}
+
+/** Returns the calendar date of `timestamp` in `timeZone`. For many events, use `getTimeRange`. */
+export function getCalendarDate(timestamp: string, timeZone: string): string {
+  return formatInTimeZone(timestamp, timeZone, 'yyyy-MM-dd');
+}
+
+/** Returns the first timestamp of `date` in `timeZone`. */
+export function getDayStart(date: string, timeZone: string): string {
+  const midnight = fromZonedTime(`${date}T00:00:00`, timeZone).toISOString();
+  if (getCalendarDate(midnight, timeZone) === date) return midnight;
+  // Daylight saving time skips midnight on this date.
+  return fromZonedTime(`${date}T01:00:00`, timeZone).toISOString();
+}
+
+export function getTimeRange({ from, to }: DateRange, timeZone: string): TimeRange {
+  return { start: getDayStart(from, timeZone), end: getDayStart(addCalendarDays(to, 1), timeZone) };
+}
+
+export function isInTimeRange(timestamp: string, { start, end }: TimeRange): boolean {
+  return timestamp >= start && timestamp < end;
+}
+
+/** Returns the `dayCount` days that end with `today`. */
+export function getRecentDateRange(today: string, dayCount: number): DateRange {
+  return { from: addCalendarDays(today, 1 - dayCount), to: today };
+}
+
+export function isTimeZoneValid(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}

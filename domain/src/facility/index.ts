@@ -1,0 +1,4 @@
+export * from './facilityQueries';
+export * from './positions';
+export * from './rackCommands';
+export * from './rackPresets';

@@ -1,0 +1,2 @@
+export * from './healthCommands';
+export * from './healthQueries';

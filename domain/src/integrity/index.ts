@@ -1,0 +1,3 @@
+export * from './ancestry';
+export * from './recordUsage';
+export * from './slots';

@@ -1,0 +1,3 @@
+export * from './createSearch';
+export * from './searchText';
+export * from './sortByText';

@@ -1,0 +1,108 @@
+export interface TableRow {
+  id: string;
+  deleted?: boolean;
+}
+
+/**
+ * Returns the keys under which `row` is found, or null to leave it out. Define an index at module
+ * level: a table caches the lookup structure per function.
+ */
+export type TableIndex<Row> = (row: Row) => string | readonly string[] | null;
+
+const MIN_OVERLAY_SIZE = 32;
+const NO_ROWS: readonly never[] = [];
+
+/** Rows by ID, with indexes that are built on first use. */
+class Layer<Row extends TableRow> {
+  private readonly lookups = new Map<TableIndex<Row>, Map<string, Row[]>>();
+
+  constructor(readonly rowsById: ReadonlyMap<string, Row>) {}
+
+  findBy(index: TableIndex<Row>, key: string): readonly Row[] {
+    let lookup = this.lookups.get(index);
+    if (!lookup) {
+      lookup = this.buildLookup(index);
+      this.lookups.set(index, lookup);
+    }
+    return lookup.get(key) ?? NO_ROWS;
+  }
+
+  private buildLookup(index: TableIndex<Row>): Map<string, Row[]> {
+    const lookup = new Map<string, Row[]>();
+    const addRow = (key: string, row: Row) => {
+      const rows = lookup.get(key);
+      if (!rows) lookup.set(key, [row]);
+      else if (rows[rows.length - 1] !== row) rows.push(row);
+    };
+    this.rowsById.forEach((row) => {
+      const keys = row.deleted ? null : index(row);
+      if (typeof keys === 'string') addRow(keys, row);
+      else keys?.forEach((key) => addRow(key, row));
+    });
+    return lookup;
+  }
+}
+
+/**
+ * An immutable collection of rows. A write copies only the overlay of recently written rows; the
+ * base and its indexes are shared between versions until the overlay is merged into it.
+ */
+export class Table<Row extends TableRow> {
+  private undeletedRows: readonly Row[] | undefined;
+
+  private constructor(
+    private readonly base: Layer<Row>,
+    private readonly overlay: Layer<Row>,
+  ) {}
+
+  static createEmpty<Row extends TableRow>(): Table<Row> {
+    return new Table(new Layer<Row>(new Map()), new Layer<Row>(new Map()));
+  }
+
+  /** Returns the row even if it is soft-deleted, since history still names deleted rows. */
+  get(id: string | null | undefined): Row | undefined {
+    if (!id) return undefined;
+    return this.overlay.rowsById.get(id) ?? this.base.rowsById.get(id);
+  }
+
+  getUndeleted(id: string | null | undefined): Row | undefined {
+    const row = this.get(id);
+    return row?.deleted ? undefined : row;
+  }
+
+  /** Returns the rows that are not soft-deleted, in no particular order. */
+  getAll(): readonly Row[] {
+    this.undeletedRows ??= this.getAllIncludingDeleted().filter((row) => !row.deleted);
+    return this.undeletedRows;
+  }
+
+  getAllIncludingDeleted(): readonly Row[] {
+    return this.mergeRows([...this.base.rowsById.values()], [...this.overlay.rowsById.values()]);
+  }
+
+  /** Returns the rows that `index` lists under `key` and are not soft-deleted, in no particular order. */
+  findBy(index: TableIndex<Row>, key: string): readonly Row[] {
+    return this.mergeRows(this.base.findBy(index, key), this.overlay.findBy(index, key));
+  }
+
+  /** Returns a table in which `rows` are added, or replace the rows with their IDs. */
+  put(rows: readonly Row[]): Table<Row> {
+    if (rows.length === 0) return this;
+    const overlayRows = new Map(this.overlay.rowsById);
+    rows.forEach((row) => overlayRows.set(row.id, row));
+
+    // The square root balances the cost of each copy against the cost of each merge.
+    const maxOverlaySize = Math.max(MIN_OVERLAY_SIZE, 4 * Math.sqrt(this.base.rowsById.size));
+    if (overlayRows.size <= maxOverlaySize) return new Table(this.base, new Layer(overlayRows));
+
+    const baseRows = new Map(this.base.rowsById);
+    overlayRows.forEach((row, id) => baseRows.set(id, row));
+    return new Table(new Layer(baseRows), new Layer<Row>(new Map()));
+  }
+
+  private mergeRows(baseRows: readonly Row[], overlayRows: readonly Row[]): readonly Row[] {
+    const { rowsById } = this.overlay;
+    if (rowsById.size === 0) return baseRows;
+    return baseRows.filter((row) => !rowsById.has(row.id)).concat(overlayRows);
+  }
+}

@@ -1,0 +1,5 @@
+export * from './indexes';
+export * from './initialEntries';
+export * from './labState';
+export * from './Table';
+export * from './memoizeByObject';

@@ -1,0 +1,4 @@
+export * from './addStock';
+export * from './deleteStock';
+export * from './lifeStage';
+export * from './stockValidation';

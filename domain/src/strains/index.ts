@@ -1,0 +1,3 @@
+export * from './strainCommands';
+export * from './strainNames';
+export * from './strainSearch';

@@ -1,0 +1,31 @@
+import type { Strain } from '../model';
+import { createSearch, sortByText } from '../search';
+import { memoizeByObject, type LabState, type Table } from '../state';
+
+export const MIN_STRAIN_QUERY_LENGTH = 2;
+export const MAX_STRAIN_RESULT_COUNT = 100;
+
+const findMatchingStrains = createSearch<Strain>((strain) => [
+  strain.name,
+  ...strain.alleles,
+  ...strain.aliases,
+]);
+
+const sortStrains = memoizeByObject((strains: Table<Strain>) =>
+  sortByText(strains.getAll(), (strain) => strain.name),
+);
+
+/** Returns every strain, by name. */
+export function listStrains(state: Pick<LabState, 'strain'>): readonly Strain[] {
+  return sortStrains(state.strain);
+}
+
+export function isStrainQueryLongEnough(query: string): boolean {
+  return query.trim().length >= MIN_STRAIN_QUERY_LENGTH;
+}
+
+/** Matches `query` against names, alleles and aliases. A query that is too short matches nothing. */
+export function searchStrains(state: Pick<LabState, 'strain'>, query: string): Strain[] {
+  if (!isStrainQueryLongEnough(query)) return [];
+  return findMatchingStrains(listStrains(state), query).slice(0, MAX_STRAIN_RESULT_COUNT);
+}

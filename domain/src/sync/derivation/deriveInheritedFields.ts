@@ -1,0 +1,19 @@
+import isEqual from 'fast-deep-equal';
+
+import { stocksBySourceStockId } from '../../state';
+import { getInheritedFields } from '../rules/stockRules';
+import type { Transaction } from '../Transaction';
+
+/** Copies a corrected strain, birth date or parent to the stocks distributed from the edited one. */
+export function deriveInheritedFields(transaction: Transaction): void {
+  const sources = transaction.listWrittenRows('stock');
+  // The loop also visits the stocks that it appends.
+  for (const source of sources) {
+    const inheritedFields = getInheritedFields(transaction.state.stock.get(source.id) ?? source);
+    for (const stock of transaction.state.stock.findBy(stocksBySourceStockId, source.id)) {
+      if (isEqual(getInheritedFields(stock), inheritedFields)) continue;
+      transaction.put('stock', { ...stock, ...inheritedFields });
+      sources.push(stock);
+    }
+  }
+}

@@ -1,0 +1,10 @@
+export * from './applyChangeSet';
+export * from './changeSet';
+export * from './listRequiredEvents';
+export * from './parseChangeSet';
+export { listReferences, type RecordReference } from './references';
+export { REJECTION_STATUSES, type Rejection, type RejectionCode } from './rejections';
+export { isLabEmpty } from './rules/labRules';
+export { listChangedFields } from './rules/ruleTypes';
+export { getEventStockId, isEventKindVoidable, type VoidableEvent } from './rules/voidEventRule';
+export type { ApplyContext } from './Transaction';

@@ -1,0 +1,73 @@
+import type { Entry, EntryType, RecordType, RowByType } from '../model';
+import { RejectionError } from './rejections';
+import { entryRules } from './rules';
+import type { Reference } from './rules/ruleTypes';
+import type { Transaction } from './Transaction';
+
+export interface RecordReference {
+  type: RecordType;
+  id: string;
+}
+
+/** Returns the records that `entry` names. */
+export function listReferences<Type extends EntryType>({
+  type,
+  data,
+}: Entry<Type>): RecordReference[] {
+  const references: Reference[] = entryRules[type].listReferences?.(data) ?? [];
+  return references.flatMap(([referencedType, id]) =>
+    id === null ? [] : [{ type: referencedType, id }],
+  );
+}
+
+export function assertReferencesExist(transaction: Transaction): void {
+  for (const entry of transaction.listWrittenEntries()) {
+    const missing = listReferences(entry).find(({ type, id }) => !transaction.state[type].get(id));
+    if (missing) {
+      throw new RejectionError(
+        'missingReference',
+        `${entry.type} ${entry.data.id} references ${missing.type} ${missing.id}, which does not exist`,
+      );
+    }
+  }
+}
+
+/** Undeletes the records that the written rows start to use: another device deleted them first. */
+export function restoreReferencedRecords(transaction: Transaction): void {
+  for (const entry of transaction.listWrittenEntries()) {
+    listNewReferences(transaction, entry).forEach((reference) =>
+      restoreRecord(transaction, reference.type, reference.id),
+    );
+  }
+}
+
+function listNewReferences<Type extends EntryType>(
+  transaction: Transaction,
+  { type, data }: Entry<Type>,
+): RecordReference[] {
+  const stored = transaction.initialState[type].get(data.id);
+  const previousIds = new Set(listActiveReferences(type, stored).map((reference) => reference.id));
+  return listActiveReferences(type, data).filter((reference) => !previousIds.has(reference.id));
+}
+
+function listActiveReferences<Type extends EntryType>(
+  type: Type,
+  data: RowByType[Type] | undefined,
+): RecordReference[] {
+  if (!data || ('deleted' in data && data.deleted)) return [];
+  const isActive = entryRules[type].isActive?.(data) ?? true;
+  return isActive ? listReferences({ type, data }) : [];
+}
+
+function restoreRecord<Type extends RecordType>(
+  transaction: Transaction,
+  type: Type,
+  id: string,
+): void {
+  const record = transaction.state[type].get(id);
+  if (!record?.deleted) return;
+  transaction.put(type, { ...record, ...transaction.getUpdateFields(), deleted: false });
+  listReferences({ type, data: record }).forEach((reference) =>
+    restoreRecord(transaction, reference.type, reference.id),
+  );
+}

@@ -1,0 +1,55 @@
+import isEqual from 'fast-deep-equal';
+
+import type { RecordType } from '../../model';
+import { canManageFacility } from '../../permissions';
+import type { LabState } from '../../state';
+import type { Transaction } from '../Transaction';
+
+/** A null `id` is an optional reference that is not set. */
+export type Reference = [type: RecordType, id: string | null];
+
+export interface Write<Row> {
+  /** Undefined for a new record and for an event. */
+  stored: Row | undefined;
+  next: Row;
+}
+
+/** How `applyChangeSet` treats one entry type. */
+export interface EntryRule<Row> {
+  /** Returns the values that replace pushed ones: derived fields, the lab and the author. */
+  getAssignedFields?(write: Write<Row>, transaction: Transaction): Partial<Row>;
+  immutableFields?: readonly (keyof Row)[];
+  isPermitted(write: Write<Row>, transaction: Transaction): boolean;
+  listReferences?(row: Row): Reference[];
+  /** Whether a row that is not deleted needs its references undeleted. The default is true. */
+  isActive?(row: Row): boolean;
+  /** Whether other rows prevent the deletion of the record `id`. */
+  isInUse?(state: LabState, id: string): boolean;
+  /** Throws a `RejectionError`. Runs after every entry is written and before counts are derived. */
+  validate?(write: Write<Row>, transaction: Transaction): void;
+}
+
+const SYNC_META_FIELDS = ['version', 'updatedAt', 'updatedBy'];
+
+/** Returns the fields whose values differ, apart from `version`, `updatedAt` and `updatedBy`. */
+export function listChangedFields<Row extends object>(
+  stored: Row,
+  next: Row,
+): (keyof Row & string)[] {
+  const fields = Object.keys(next) as (keyof Row & string)[];
+  return fields.filter(
+    (field) => !SYNC_META_FIELDS.includes(field) && !isEqual(stored[field], next[field]),
+  );
+}
+
+export function permitEveryMember(): boolean {
+  return true;
+}
+
+export function permitManagers(_write: unknown, { author }: Transaction): boolean {
+  return canManageFacility(author);
+}
+
+export function assignCreator({ stored }: Write<{ createdBy: string }>, { author }: Transaction) {
+  return { createdBy: stored?.createdBy ?? author.id };
+}

@@ -1,0 +1,91 @@
+import {
+  EVENT_TYPES,
+  type Entry,
+  type EntryType,
+  type EventType,
+  type RecordType,
+  type RowByType,
+} from '../model';
+import type { RecordEdit } from './parseChangeSet';
+import { assertEntryValid, RejectionError } from './rejections';
+import { entryRules } from './rules';
+import type { Write } from './rules/ruleTypes';
+import type { Transaction } from './Transaction';
+
+/** Far above any run of offline edits. It keeps one push from exhausting a record's versions. */
+const MAX_VERSION_INCREASE = 1_000_000;
+
+/** Merges `edit` into the stored record by last-writer-wins. */
+export function writeRecord<Type extends RecordType>(
+  transaction: Transaction,
+  edit: RecordEdit<Type>,
+): void {
+  const { type, data, changedFields } = edit;
+  const stored = transaction.initialState[type].get(data.id);
+
+  const merged = { ...(stored && changedFields ? stored : data) };
+  changedFields?.forEach((field) => {
+    merged[field] = data[field];
+  });
+  const next = authorizeWrite(transaction, type, {
+    stored,
+    next: { ...merged, ...transaction.getUpdateFields(), version: data.version },
+  });
+
+  if (stored && next.version <= stored.version) {
+    throw new RejectionError(
+      'staleVersion',
+      `${type} ${next.id} is at version ${stored.version}, got ${next.version}`,
+    );
+  }
+  assertEntryValid(
+    next.version - (stored?.version ?? 0) <= MAX_VERSION_INCREASE,
+    `${type}.version can increase by at most ${MAX_VERSION_INCREASE}, got ${next.version}`,
+  );
+  for (const field of entryRules[type].immutableFields ?? []) {
+    assertEntryValid(
+      !stored || next[field] === stored[field],
+      `${type}.${String(field)} cannot change`,
+    );
+  }
+  transaction.put(type, next);
+}
+
+export function appendEvent<Type extends EventType>(
+  transaction: Transaction,
+  { type, data }: Entry<Type>,
+): void {
+  const { maxEventTime = data.at } = transaction.context;
+  const at = data.at > maxEventTime ? maxEventTime : data.at;
+  const next = authorizeWrite(transaction, type, {
+    stored: undefined,
+    next: { ...data, at, userId: transaction.author.id },
+  });
+
+  // An assignment takes the ID of its event, so event IDs are unique across types.
+  const { initialState } = transaction;
+  if (
+    EVENT_TYPES.some((eventType) => initialState[eventType].get(data.id)) ||
+    initialState.tankAssignment.get(data.id)
+  ) {
+    throw new RejectionError('duplicateEvent', `event ${data.id} already exists`);
+  }
+  transaction.put(type, next);
+}
+
+/** Returns `write.next` with its assigned fields, if the author may write it. */
+function authorizeWrite<Type extends EntryType>(
+  transaction: Transaction,
+  type: Type,
+  write: Write<RowByType[Type]>,
+): RowByType[Type] {
+  const rule = entryRules[type];
+  const next = { ...write.next, ...rule.getAssignedFields?.(write, transaction) };
+  if (!rule.isPermitted({ stored: write.stored, next }, transaction)) {
+    throw new RejectionError(
+      'forbidden',
+      `A ${transaction.author.role} may not make this change to ${type} ${next.id}`,
+    );
+  }
+  return next;
+}

@@ -1,0 +1,2 @@
+export * from './generateTestId';
+export * from './TestLab';
