@@ -1,0 +1,5 @@
+export type DataRoutes = {
+  SpreadsheetImport: undefined;
+  PlaceTanks: undefined;
+  Backup: undefined;
+};

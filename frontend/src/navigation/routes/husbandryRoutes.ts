@@ -1,0 +1,8 @@
+export type HusbandryRoutes = {
+  WaterQuality: { rackId?: string; waterSystemId?: string } | undefined;
+  /** `from` and `to` are inclusive calendar dates. */
+  HealthLog:
+    | { stockId?: string; tankId?: string; kind?: 'death' | 'sickness'; from?: string; to?: string }
+    | undefined;
+  DailyRound: { rackId?: string } | undefined;
+};

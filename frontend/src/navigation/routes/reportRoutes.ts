@@ -1,0 +1,4 @@
+export type ReportRoutes = {
+  Reports: undefined;
+  PrintLabels: { tankIds: string[] };
+};

@@ -1,0 +1,5 @@
+export type TankRoutes = {
+  Scan: undefined;
+  TankDetail: { tankId: string };
+  AddStock: { tankId?: string; strainId?: string } | undefined;
+};
