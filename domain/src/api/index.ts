@@ -1,0 +1,7 @@
+export * from './authSchemas';
+export * from './errors';
+export * from './files';
+export * from './historySchemas';
+export * from './invitationSchemas';
+export * from './limits';
+export * from './syncSchemas';

@@ -1,0 +1,4 @@
+export * from './applyBatch';
+export * from './cursors';
+export * from './requestChecks';
+export * from './revisions';
