@@ -15,16 +15,34 @@ const NO_ROWS: readonly never[] = [];
 /** Rows by ID, with indexes that are built on first use. */
 class Layer<Row extends TableRow> {
   private readonly lookups = new Map<TableIndex<Row>, Map<string, Row[]>>();
+  private readonly duplicateKeys = new Map<TableIndex<Row>, string[]>();
 
   constructor(readonly rowsById: ReadonlyMap<string, Row>) {}
 
   findBy(index: TableIndex<Row>, key: string): readonly Row[] {
+    return this.getLookup(index).get(key) ?? NO_ROWS;
+  }
+
+  listKeys(index: TableIndex<Row>): string[] {
+    return [...this.getLookup(index).keys()];
+  }
+
+  listDuplicateKeys(index: TableIndex<Row>): readonly string[] {
+    let keys = this.duplicateKeys.get(index);
+    if (!keys) {
+      keys = this.listKeys(index).filter((key) => this.findBy(index, key).length > 1);
+      this.duplicateKeys.set(index, keys);
+    }
+    return keys;
+  }
+
+  private getLookup(index: TableIndex<Row>): Map<string, Row[]> {
     let lookup = this.lookups.get(index);
     if (!lookup) {
       lookup = this.buildLookup(index);
       this.lookups.set(index, lookup);
     }
-    return lookup.get(key) ?? NO_ROWS;
+    return lookup;
   }
 
   private buildLookup(index: TableIndex<Row>): Map<string, Row[]> {
@@ -83,6 +101,12 @@ export class Table<Row extends TableRow> {
   /** Returns the rows that `index` lists under `key` and are not soft-deleted, in no particular order. */
   findBy(index: TableIndex<Row>, key: string): readonly Row[] {
     return this.mergeRows(this.base.findBy(index, key), this.overlay.findBy(index, key));
+  }
+
+  /** Returns each set of two or more rows that `index` lists under one key. */
+  findDuplicates(index: TableIndex<Row>): (readonly Row[])[] {
+    const keys = new Set([...this.base.listDuplicateKeys(index), ...this.overlay.listKeys(index)]);
+    return [...keys].map((key) => this.findBy(index, key)).filter((rows) => rows.length > 1);
   }
 
   /** Returns a table in which `rows` are added, or replace the rows with their IDs. */

@@ -15,6 +15,13 @@ function getComparisonKey(name: string): string {
 const strainsByComparisonKey: TableIndex<Strain> = (strain) =>
   [strain.name, ...strain.aliases].map(getComparisonKey);
 
+const strainsByName: TableIndex<Strain> = (strain) => getComparisonKey(strain.name);
+
+/** Returns each set of strains whose names differ only in case, accents, dashes or spacing. */
+export function findDuplicateStrains(state: Pick<LabState, 'strain'>): (readonly Strain[])[] {
+  return state.strain.findDuplicates(strainsByName);
+}
+
 /** Finds a strain whose name or alias differs from `name` only in case, accents, dashes or spacing. */
 export function findSimilarStrain(
   state: LabState,
