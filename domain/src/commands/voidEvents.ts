@@ -19,7 +19,7 @@ export function voidEvents(
   context: CommandContext,
 ): CommandResult<VoidEventsErrorCode> {
   const events = [];
-  for (const eventId of eventIds) {
+  for (const eventId of new Set(eventIds)) {
     const event = state[eventType].get(eventId);
     if (event?.voidedAt !== null || !isEventKindVoidable(event))
       return createFailure('eventNotVoidable');

@@ -12,6 +12,16 @@ function addSexCounts(first: number | null, second: number | null): number | nul
   return first === null && second === null ? null : (first ?? 0) + (second ?? 0);
 }
 
+function createGroup(count: number): FishGroup {
+  return { count, femaleCount: null, maleCount: null };
+}
+
+function getOrCreateGroup(groups: Map<string, FishGroup>, tankId: string): FishGroup {
+  const group = groups.get(tankId) ?? createGroup(0);
+  groups.set(tankId, group);
+  return group;
+}
+
 export function addFish(target: FishGroup, added: FishGroup): void {
   target.count += added.count;
   target.femaleCount = addSexCounts(target.femaleCount, added.femaleCount);
@@ -30,12 +40,22 @@ export class FishLocations {
    */
   private readonly displacedGroups = new Map<string, FishGroup>();
 
+  /**
+   * Negative counts from removals dated before the stock entered their tank. They count as
+   * unassigned until an assignment of that tank opens.
+   */
+  private readonly deferredRemovals = new Map<string, FishGroup>();
+
   constructor(initialCount: number) {
-    this.unassignedGroup = { count: initialCount, femaleCount: null, maleCount: null };
+    this.unassignedGroup = createGroup(initialCount);
   }
 
   getUnassignedCount(): number {
-    const groups = [this.unassignedGroup, ...this.displacedGroups.values()];
+    const groups = [
+      this.unassignedGroup,
+      ...this.displacedGroups.values(),
+      ...this.deferredRemovals.values(),
+    ];
     return groups.reduce((sum, group) => sum + group.count, 0);
   }
 
@@ -57,7 +77,10 @@ export class FishLocations {
     ].filter((group) => group.count > 0);
     if (onlyGroup && otherGroups.length === 0) return onlyGroup;
 
-    return this.listClosedAssignments(tankId).at(-1) ?? this.unassignedGroup;
+    if (tankId === null) return this.unassignedGroup;
+    return (
+      this.listClosedAssignments(tankId).at(-1) ?? getOrCreateGroup(this.deferredRemovals, tankId)
+    );
   }
 
   listClosedAssignments(tankId: string | null): ComputedAssignment[] {
@@ -75,10 +98,9 @@ export class FishLocations {
         tankId,
         from: event.at,
         to: null,
-        count: 0,
-        femaleCount: null,
-        maleCount: null,
+        ...createGroup(this.deferredRemovals.get(tankId)?.count ?? 0),
       };
+      this.deferredRemovals.delete(tankId);
       this.openAssignments.set(tankId, assignment);
       this.assignments.push(assignment);
     }
@@ -88,13 +110,7 @@ export class FishLocations {
   displaceFish(tankId: string): void {
     const assignment = this.openAssignments.get(tankId);
     if (!assignment) return;
-    const group = this.displacedGroups.get(tankId) ?? {
-      count: 0,
-      femaleCount: null,
-      maleCount: null,
-    };
-    addFish(group, assignment);
-    this.displacedGroups.set(tankId, group);
+    addFish(getOrCreateGroup(this.displacedGroups, tankId), assignment);
     assignment.count = 0;
   }
 
@@ -107,8 +123,10 @@ export class FishLocations {
   }
 
   private mergeUnassignedGroups(): FishGroup {
-    this.displacedGroups.forEach((group) => addFish(this.unassignedGroup, group));
-    this.displacedGroups.clear();
+    for (const groups of [this.displacedGroups, this.deferredRemovals]) {
+      groups.forEach((group) => addFish(this.unassignedGroup, group));
+      groups.clear();
+    }
     return this.unassignedGroup;
   }
 }

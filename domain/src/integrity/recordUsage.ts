@@ -24,8 +24,8 @@ export function isProtocolInUse(state: LabState, protocolId: string): boolean {
 }
 
 /**
- * Whether the stock has offspring, a cross, an experiment, or an unvoided event other than its
- * assignment to tanks. The stock's events must be loaded.
+ * Whether the stock has offspring, a cross, an experiment, a pending export, or an unvoided event
+ * other than its assignment to tanks. The stock's events must be loaded.
  */
 export function isStockInUse(state: LabState, stockId: string): boolean {
   return (
@@ -36,7 +36,10 @@ export function isStockInUse(state: LabState, stockId: string): boolean {
     state.cross
       .getAll()
       .some((cross) => cross.femaleStockId === stockId || cross.maleStockId === stockId) ||
-    state.experiment.getAll().some((experiment) => experiment.stockIds.includes(stockId))
+    state.experiment.getAll().some((experiment) => experiment.stockIds.includes(stockId)) ||
+    state.transfer
+      .getAll()
+      .some((transfer) => transfer.state === 'pending' && transfer.stockIds.includes(stockId))
   );
 }
 

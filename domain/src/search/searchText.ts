@@ -13,11 +13,13 @@ const GREEK_LETTER_NAMES: Record<string, string> = {
   μ: 'mu',
   ν: 'nu',
   ξ: 'xi',
+  ο: 'omicron',
   π: 'pi',
   ρ: 'rho',
   σ: 'sigma',
   ς: 'sigma',
   τ: 'tau',
+  υ: 'upsilon',
   φ: 'phi',
   χ: 'chi',
   ψ: 'psi',
@@ -28,6 +30,9 @@ const NON_ASCII_PATTERN = /[^ -~]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
 const GREEK_LETTER_PATTERN = /[α-ω]/g;
+
+/** One code point and the combining marks that follow it. */
+const CHARACTER_PATTERN = /[\s\S][\u0300-\u036f]*/gu;
 
 export interface TextRange {
   start: number;
@@ -51,16 +56,17 @@ export function findMatchRange(text: string, query: string): TextRange | undefin
   if (normalizedQuery === '') return undefined;
 
   let normalizedText = '';
-  const sourceOffsets: number[] = [];
-  for (let offset = 0; offset < text.length; offset++) {
-    normalizedText += normalizeSearchText(text.charAt(offset));
-    while (sourceOffsets.length < normalizedText.length) sourceOffsets.push(offset);
+  const sourceRanges: TextRange[] = [];
+  let start = 0;
+  for (const character of text.match(CHARACTER_PATTERN) ?? []) {
+    const end = start + character.length;
+    normalizedText += normalizeSearchText(character);
+    while (sourceRanges.length < normalizedText.length) sourceRanges.push({ start, end });
+    start = end;
   }
 
   const matchIndex = normalizedText.indexOf(normalizedQuery);
-  const start = sourceOffsets[matchIndex];
-  const lastOffset = sourceOffsets[matchIndex + normalizedQuery.length - 1];
-  return start === undefined || lastOffset === undefined
-    ? undefined
-    : { start, end: lastOffset + 1 };
+  const firstRange = sourceRanges[matchIndex];
+  const lastRange = sourceRanges[matchIndex + normalizedQuery.length - 1];
+  return firstRange && lastRange && { start: firstRange.start, end: lastRange.end };
 }

@@ -11,7 +11,7 @@ import { assertReferencesExist, restoreReferencedRecords } from './references';
 import { assertEntryValid, RejectionError, type Rejection } from './rejections';
 import { entryRules } from './rules';
 import { Transaction, type ApplyContext } from './Transaction';
-import { appendEvent, writeRecord } from './writeEntries';
+import { appendEvent, assertVersionNewer, writeRecord } from './writeEntries';
 
 export interface Acceptance {
   status: 200;
@@ -56,6 +56,8 @@ export function applyChangeSet(
 function writeEntries(transaction: Transaction, { records, events }: ParsedChangeSet): void {
   for (const edit of records) {
     if (edit.type === 'tankAssignment') continue;
+    // A second creation of one stock is a duplicate, whether or not its author may edit the first.
+    if (events.length > 0) assertVersionNewer(transaction, edit);
     writeRecord(transaction, edit);
     assertEntryValid(
       events.length === 0 || !transaction.initialState[edit.type].get(edit.data.id),

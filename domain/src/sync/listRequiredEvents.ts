@@ -54,6 +54,11 @@ function listRestorableEntries(state: LabState, entries: readonly Entry[]): Entr
       visitEntry(deletedEntry);
     }
   };
-  entries.forEach(visitEntry);
+  for (const entry of entries) {
+    visitEntry(entry);
+    // An edit with `changedFields` keeps the stored references, whatever its `data` names.
+    const stored = state[entry.type].get(entry.data.id);
+    if (stored) visitEntry({ type: entry.type, data: stored } as Entry);
+  }
   return [...deletedEntries.values()];
 }

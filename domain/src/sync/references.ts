@@ -55,8 +55,9 @@ function listActiveReferences<Type extends EntryType>(
   data: RowByType[Type] | undefined,
 ): RecordReference[] {
   if (!data || ('deleted' in data && data.deleted)) return [];
-  const isActive = entryRules[type].isActive?.(data) ?? true;
-  return isActive ? listReferences({ type, data }) : [];
+  return listReferences({ type, data }).filter(
+    (reference) => entryRules[type].isReferenceActive?.(data, reference.type) ?? true,
+  );
 }
 
 function restoreRecord<Type extends RecordType>(
@@ -66,8 +67,9 @@ function restoreRecord<Type extends RecordType>(
 ): void {
   const record = transaction.state[type].get(id);
   if (!record?.deleted) return;
-  transaction.put(type, { ...record, ...transaction.getUpdateFields(), deleted: false });
-  listReferences({ type, data: record }).forEach((reference) =>
+  const restoredRecord = { ...record, ...transaction.getUpdateFields(), deleted: false };
+  transaction.put(type, restoredRecord);
+  listActiveReferences(type, restoredRecord).forEach((reference) =>
     restoreRecord(transaction, reference.type, reference.id),
   );
 }

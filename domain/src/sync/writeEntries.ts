@@ -15,6 +15,19 @@ import type { Transaction } from './Transaction';
 /** Far above any run of offline edits. It keeps one push from exhausting a record's versions. */
 const MAX_VERSION_INCREASE = 1_000_000;
 
+export function assertVersionNewer<Type extends RecordType>(
+  { initialState }: Transaction,
+  { type, data }: RecordEdit<Type>,
+): void {
+  const stored = initialState[type].get(data.id);
+  if (stored && data.version <= stored.version) {
+    throw new RejectionError(
+      'staleVersion',
+      `${type} ${data.id} is at version ${stored.version}, got ${data.version}`,
+    );
+  }
+}
+
 /** Merges `edit` into the stored record by last-writer-wins. */
 export function writeRecord<Type extends RecordType>(
   transaction: Transaction,
@@ -32,12 +45,7 @@ export function writeRecord<Type extends RecordType>(
     next: { ...merged, ...transaction.getUpdateFields(), version: data.version },
   });
 
-  if (stored && next.version <= stored.version) {
-    throw new RejectionError(
-      'staleVersion',
-      `${type} ${next.id} is at version ${stored.version}, got ${next.version}`,
-    );
-  }
+  assertVersionNewer(transaction, edit);
   assertEntryValid(
     next.version - (stored?.version ?? 0) <= MAX_VERSION_INCREASE,
     `${type}.version can increase by at most ${MAX_VERSION_INCREASE}, got ${next.version}`,

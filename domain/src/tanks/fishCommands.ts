@@ -61,7 +61,7 @@ export function moveFish(
   const { tankId, count, femaleCount, maleCount, target } = input;
   const fish = findLocatedFish(state, input);
   if (!fish) return createFailure('stockNotFound');
-  if (count > fish.count) return createFailure('countExceedsTank');
+  if (fish.count === 0 || count > fish.count) return createFailure('countExceedsTank');
   if (doSexCountsExceedCount(input)) return createFailure('sexCountsExceedCount');
 
   const isQuarantined = state.tank.get(tankId)?.state === 'quarantine';

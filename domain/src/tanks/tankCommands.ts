@@ -42,8 +42,8 @@ export function createTank(
 
   const tankId = labelledTank?.id ?? context.generateId();
   const record = labelledTank
-    ? editRecord('tank', labelledTank, { ...position, ...fields, state: 'empty' })
-    : createRecord('tank', { id: tankId, ...position, ...fields });
+    ? editRecord('tank', labelledTank, { ...getPosition(position), ...fields, state: 'empty' })
+    : createRecord('tank', { id: tankId, ...getPosition(position), ...fields });
   return createSuccess([createChangeSet(context, { records: [record] })], { tankId });
 }
 
@@ -122,6 +122,7 @@ export function setQuarantine(
 ): CommandResult<TankErrorCode> {
   const tank = findTankInService(state, tankId);
   if (!tank) return createFailure('tankNotFound');
+  if (isQuarantined === (tank.state === 'quarantine')) return createSuccess([]);
   // `applyChangeSet` turns `active` into `empty` for a tank without fish.
   const record = editRecord('tank', tank, { state: isQuarantined ? 'quarantine' : 'active' });
   return createSuccess([createChangeSet(context, { records: [record] })]);
@@ -148,6 +149,7 @@ export function restoreTank(
 ): CommandResult<TankErrorCode> {
   const tank = state.tank.getUndeleted(tankId);
   if (!tank) return createFailure('tankNotFound');
+  if (tank.state !== 'retired') return createSuccess([]);
   return createSuccess([
     createChangeSet(context, { records: [editRecord('tank', tank, { state: previousState })] }),
   ]);

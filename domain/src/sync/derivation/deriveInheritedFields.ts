@@ -6,7 +6,11 @@ import type { Transaction } from '../Transaction';
 
 /** Copies a corrected strain, birth date or parent to the stocks distributed from the edited one. */
 export function deriveInheritedFields(transaction: Transaction): void {
-  const sources = transaction.listWrittenRows('stock');
+  // A restored stock missed the corrections made while it was deleted, so its source is included.
+  const sources = transaction.listWrittenRows('stock').flatMap((stock) => {
+    const source = transaction.state.stock.get(stock.sourceStockId);
+    return source ? [source, stock] : [stock];
+  });
   // The loop also visits the stocks that it appends.
   for (const source of sources) {
     const inheritedFields = getInheritedFields(transaction.state.stock.get(source.id) ?? source);

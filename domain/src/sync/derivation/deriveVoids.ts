@@ -1,5 +1,6 @@
 import type { Stock, VoidableEventType, VoidEvent } from '../../model';
 import { byStockId } from '../../state';
+import { RejectionError } from '../rejections';
 import type { Transaction } from '../Transaction';
 
 /** Sets `voidedAt` and `voidedBy` on the events that the change set cancels. */
@@ -16,8 +17,10 @@ function markVoided<Type extends VoidableEventType>(
   voidEvent: VoidEvent,
 ): void {
   const event = transaction.state[type].get(voidEvent.eventId);
-  if (event)
-    transaction.put(type, { ...event, voidedAt: voidEvent.at, voidedBy: voidEvent.userId });
+  if (event?.voidedAt !== null) {
+    throw new RejectionError('alreadyVoided', `${type} ${voidEvent.eventId} is already voided`);
+  }
+  transaction.put(type, { ...event, voidedAt: voidEvent.at, voidedBy: voidEvent.userId });
 }
 
 /** A distribution is void while the stock that it created is deleted, which returns its fish. */

@@ -33,6 +33,10 @@ export function deriveTankState(state: Tank['state'], stockId: string | null): T
   return stockId === null ? 'empty' : 'active';
 }
 
+function isOutOfService(tank: Tank): boolean {
+  return tank.deleted || tank.state === 'retired';
+}
+
 export const tankRule: EntryRule<Tank> = {
   getAssignedFields({ stored, next }) {
     const stockId = stored?.stockId ?? null;
@@ -40,19 +44,21 @@ export const tankRule: EntryRule<Tank> = {
   },
   isPermitted({ stored, next }, { initialState, author }) {
     if (!stored || canEditTank(initialState, author, stored)) return true;
+    // No role retires an occupied tank, so `validate` reports that as a conflict.
+    if (isOutOfService(next)) return true;
     return listChangedFields(stored, next).every(
       (field) => field === 'labelCode' || (field === 'state' && next.state === 'quarantine'),
     );
   },
   listReferences: (tank) => [['rack', tank.rackId]],
-  isActive: (tank) => tank.state !== 'retired',
+  isReferenceActive: (tank) => tank.state !== 'retired',
   validate({ next }) {
     const positionFields = [next.rackId, next.row, next.col];
     assertEntryValid(
       !positionFields.includes(null) || positionFields.every((field) => field === null),
       'tank.rackId, row and col must be all set or all null',
     );
-    if (next.stockId !== null && (next.deleted || next.state === 'retired')) {
+    if (next.stockId !== null && isOutOfService(next)) {
       throw new RejectionError('recordInUse', `tank ${next.id} holds stock ${next.stockId}`);
     }
   },

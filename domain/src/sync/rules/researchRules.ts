@@ -29,6 +29,7 @@ export const experimentRule: EntryRule<Experiment> = {
 
 export const crossRule: EntryRule<Cross> = {
   getAssignedFields: assignCreator,
+  immutableFields: ['offspringStockId'],
   isPermitted: permitCreator,
   listReferences: (cross) => [
     ['stock', cross.femaleStockId],

@@ -21,8 +21,8 @@ export interface EntryRule<Row> {
   immutableFields?: readonly (keyof Row)[];
   isPermitted(write: Write<Row>, transaction: Transaction): boolean;
   listReferences?(row: Row): Reference[];
-  /** Whether a row that is not deleted needs its references undeleted. The default is true. */
-  isActive?(row: Row): boolean;
+  /** Whether a row that is not deleted needs its references to `type` undeleted. Default: true. */
+  isReferenceActive?(row: Row, type: RecordType): boolean;
   /** Whether other rows prevent the deletion of the record `id`. */
   isInUse?(state: LabState, id: string): boolean;
   /** Throws a `RejectionError`. Runs after every entry is written and before counts are derived. */

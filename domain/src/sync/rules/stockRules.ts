@@ -73,7 +73,7 @@ export const stockRule: EntryRule<Stock> = {
     ['stock', stock.maleParentId],
     ['stock', stock.sourceStockId],
   ],
-  isActive: (stock) => stock.status === 'live',
+  isReferenceActive: (stock, type) => type !== 'strain' || stock.status === 'live',
   isInUse: isStockInUse,
   validate(write, transaction) {
     const { next } = write;

@@ -30,7 +30,5 @@ export const voidEventRule: EntryRule<VoidEvent> = {
       next.stockId === getEventStockId(target),
       `voidEvent.stockId must be that of ${targetName}`,
     );
-    if (target.voidedAt !== null)
-      throw new RejectionError('alreadyVoided', `${targetName} is already voided`);
   },
 };
