@@ -1,12 +1,16 @@
-const ESM_PACKAGES = [
-  '(jest-)?react-native',
+/** Packages that ship Flow, JSX or TypeScript, which need Expo's Babel preset. */
+const BABEL_PACKAGES = [
+  'react-native(?!-paper/lib/commonjs/.*\\.js$)',
   '@react-native',
-  '@react-navigation',
   'expo',
   '@expo',
+];
+
+/** Packages that ship plain ES modules. SWC converts them many times faster than Babel. */
+const ESM_PACKAGES = [
   '@exodus',
+  '@react-navigation',
   '@reduxjs',
-  '@shopify',
   'd3-',
   'github-slugger',
   'immer',
@@ -17,7 +21,9 @@ const ESM_PACKAGES = [
   'uqr',
 ];
 
-const transformIgnorePatterns = [`/node_modules/(?!${ESM_PACKAGES.join('|')})`];
+const transformIgnorePatterns = [
+  `/node_modules/(?!${[...BABEL_PACKAGES, ...ESM_PACKAGES].join('|')})`,
+];
 
 function createNativeProject(platform, testMatch) {
   return {
@@ -28,18 +34,20 @@ function createNativeProject(platform, testMatch) {
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     setupFilesAfterEnv: ['<rootDir>/../dev/testing/jestSetup.ts'],
+    transform: { [`/node_modules/(${ESM_PACKAGES.join('|')}).*\\.m?js$`]: '@swc/jest' },
     transformIgnorePatterns,
   };
 }
 
 module.exports = {
   testTimeout: 60_000,
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       displayName: 'node',
       roots: ['<rootDir>/domain', '<rootDir>/backend', '<rootDir>/dev'],
       testMatch: ['**/__tests__/**/*.test.ts'],
-      transform: { '\\.m?[jt]s$': '@swc/jest' },
+      transform: { '\\.m?[jt]sx?$': '@swc/jest' },
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/frontend/src/$1' },
       transformIgnorePatterns,
     },

@@ -1,0 +1,9 @@
+import type { Haptics } from '@/device';
+
+export class TestHaptics implements Haptics {
+  readonly playedFeedback: string[] = [];
+
+  playFeedback(kind: string): void {
+    this.playedFeedback.push(kind);
+  }
+}
