@@ -17,19 +17,30 @@ export interface EntryKey {
 
 export interface AcceptedChangeSet {
   changeSet: ParsedChangeSet;
+  userId: string;
+  receivedAt: string;
   /** The rows that it wrote, derived ones included. */
   writtenKeys: EntryKey[];
 }
 
-export interface BatchOutcome {
+/** What a server stores in one transaction. */
+export interface LabCommit {
+  /** The final version of each row that changed. */
+  writtenEntries: readonly Entry[];
+  acceptedChangeSets: AcceptedChangeSet[];
+  revisions: RecordRevision[];
+}
+
+export interface BatchOutcome extends LabCommit {
   state: LabState;
   results: PushResult[];
   /** The `records` of the push response. */
   touchedEntries: Entry[];
-  /** The final version of each row that changed. */
-  writtenEntries: Entry[];
-  acceptedChangeSets: AcceptedChangeSet[];
-  revisions: RecordRevision[];
+}
+
+/** Returns the commit of rows that only a server creates: a lab and its users. */
+export function createServerCommit(writtenEntries: readonly Entry[]): LabCommit {
+  return { writtenEntries, acceptedChangeSets: [], revisions: [] };
 }
 
 /** Returns the rows that `changeSet` contains, or none if it is invalid. */
@@ -62,8 +73,12 @@ export function applyBatch(
     const result = applyChangeSet(state, changeSet, context);
     if (result.status !== 200) return { id, ...result };
 
-    const writtenKeys = result.entries.map(getEntryKey);
-    acceptedById.set(id, { changeSet: parseResult.changeSet, writtenKeys });
+    acceptedById.set(id, {
+      changeSet: parseResult.changeSet,
+      userId: context.userId,
+      receivedAt: context.now,
+      writtenKeys: result.entries.map(getEntryKey),
+    });
     revisions.push(...listRevisions(state, result.entries, parseResult.changeSet, context));
     state = result.state;
     return { id, status: 200 };

@@ -1,3 +1,4 @@
+export * from './accounts';
 export * from './applyBatch';
 export * from './cursors';
 export * from './requestChecks';

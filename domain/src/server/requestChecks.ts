@@ -15,3 +15,11 @@ export function assertPdf(body: unknown): asserts body is Uint8Array {
   if (!ArrayBuffer.isView(body) || !hasPdfSignature(body as Uint8Array))
     throw new ApiError('notPdf', 'The body must be a PDF file, which starts with %PDF-');
 }
+
+export function createFileConflictError(id: string): ApiError {
+  return new ApiError('fileConflict', `file ${id} already exists with other content`);
+}
+
+export function createFileNotFoundError(id: string): ApiError {
+  return new ApiError('notFound', `file ${id} does not exist`);
+}

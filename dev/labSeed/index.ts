@@ -1,0 +1,2 @@
+export * from './createSeedCommit';
+export * from './testPassword';

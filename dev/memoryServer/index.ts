@@ -1,0 +1,3 @@
+export { TEST_PASSWORD } from '../labSeed';
+export * from './createAxiosAdapter';
+export * from './MemoryServer';
