@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+export const FRONTEND_DIRECTORY = path.join(ROOT_DIRECTORY, 'frontend');
+export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'output');

@@ -1,0 +1,4 @@
+export * from './directories';
+export * from './expoEnvironment';
+export * from './findChromium';
+export * from './startLoopbackServer';
