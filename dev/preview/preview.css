@@ -34,6 +34,11 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
+/* React Navigation's stack starts with `system-ui`, which is a much wider font on Linux. */
+[style*='system-ui'] {
+  font-family: -apple-system, Roboto, sans-serif !important;
+}
+
 /* A device draws no permanent scroll bar, and no outline around a focused field. */
 * {
   scrollbar-width: none;
