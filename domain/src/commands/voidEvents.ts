@@ -1,3 +1,4 @@
+import { compareStockEvents, listStockEvents } from '../counts';
 import type { VoidableEventType } from '../model';
 import type { LabState } from '../state';
 import { getEventStockId, isEventKindVoidable, type VoidableEvent } from '../sync';
@@ -23,6 +24,7 @@ export function voidEvents(
     const event = state[eventType].get(eventId);
     if (event?.voidedAt !== null || !isEventKindVoidable(event))
       return createFailure('eventNotVoidable');
+    if (isMoveRecounted(state, event)) return createFailure('eventNotVoidable');
     if (isMoveSourceOccupied(state, event)) return createFailure('sourceTankOccupied');
     events.push(
       createEvent('voidEvent', {
@@ -36,6 +38,18 @@ export function voidEvents(
     );
   }
   return createSuccess([createChangeSet(context, { events })]);
+}
+
+/** A later recount of either tank would still hold, so the void would duplicate or lose fish. */
+function isMoveRecounted(state: LabState, event: VoidableEvent): boolean {
+  if (!('kind' in event) || event.kind !== 'move') return false;
+  return listStockEvents(state, event.stockId).some(
+    (other) =>
+      other.kind === 'recount' &&
+      other.voidedAt === null &&
+      (other.tankId === event.tankId || other.tankId === event.targetTankId) &&
+      compareStockEvents(other, event) > 0,
+  );
 }
 
 function isMoveSourceOccupied(state: LabState, event: VoidableEvent): boolean {

@@ -124,6 +124,16 @@ export class TestLab {
     return result;
   }
 
+  /** Returns the error code of `command`, or undefined if it succeeds. Applies nothing. */
+  getErrorCode<Input>(
+    command: Command<Input, string, unknown>,
+    input: Input,
+    user: User = this.admin,
+  ): string | undefined {
+    const result = command(this.state, input, this.getContext(user));
+    return result.ok ? undefined : result.errorCode;
+  }
+
   /** Runs and applies `command`. Throws if it fails or is rejected. */
   runCommand<Input, Value>(
     command: Command<Input, string, Value>,

@@ -1,0 +1,55 @@
+import {
+  countRackFish,
+  getAdjacentTanks,
+  getTankDetail,
+  listRackShelves,
+  suggestLabelCode,
+} from '..';
+import { generateTestId, TestLab } from '../../testing';
+
+it('describes a tank with its position and contents', () => {
+  const lab = new TestLab();
+  const { tank, stock } = lab.addStockedTank();
+  expect(getTankDetail(lab.state, tank.id)).toMatchObject({
+    position: 'A1',
+    contents: { stock, owner: lab.member, strain: { name: 'AB' } },
+  });
+});
+
+it('finds adjacent tanks across free slots and shelves', () => {
+  const lab = new TestLab();
+  const rackId = lab.addRack().id;
+  const [next, previous, tank] = [
+    [3, 1],
+    [1, 2],
+    [1, 5],
+  ].map(([row, col]) => lab.addTank({ position: { rackId, row, col } }));
+  expect(getAdjacentTanks(lab.state, tank.id)).toEqual({ previous, next });
+});
+
+it('lists a wide tank as one slot, and counts its fish once', () => {
+  const lab = new TestLab();
+  const rack = lab.addRack({ rows: 1, cols: 4 });
+  lab.addStockedTank({ tank: { columnSpan: 2 } });
+  const shelves = listRackShelves(lab.state, rack);
+  expect(shelves[0].map((slot) => slot.position.col)).toEqual([1, 3, 4]);
+  expect(countRackFish(shelves)).toBe(10);
+});
+
+describe('suggestLabelCode', () => {
+  it.each([
+    [[], 'T-0042'],
+    [['T-0042'], 'T-0043'],
+  ])('continues the solo sequence past the reserved codes %j', (reservedCodes, expected) => {
+    const lab = new TestLab({ mode: 'solo' });
+    lab.addTank({ labelCode: 't-0041' });
+    expect(suggestLabelCode(lab.state, generateTestId, reservedCodes)).toBe(expected);
+  });
+
+  it('skips a random code that is in use', () => {
+    const lab = new TestLab();
+    lab.addTank({ labelCode: 'T-222222' });
+    const ids = ['00000000-0000-4000-8000-000000000000', '00000000-0000-4000-8000-000000000001'];
+    expect(suggestLabelCode(lab.state, () => ids.shift())).toBe('T-322222');
+  });
+});
