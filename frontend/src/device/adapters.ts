@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import { createContext, useContext, type ComponentType } from 'react';
 
 import type { FileExchange, FileStorage, PdfViewerProps, Printer } from './fileAdapters';
@@ -19,6 +20,8 @@ export interface DeviceAdapters {
   scanner: BarcodeScanner;
   haptics: Haptics;
   network: NetworkMonitor;
+  /** Replaces the transport of the API client. */
+  httpAdapter?: AxiosAdapter;
   /** Returns a random UUID. */
   generateId: () => string;
   DatePicker: ComponentType<DatePickerProps>;

@@ -1,0 +1,50 @@
+import type { TimeRange } from '@tankside/domain/dates';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+
+import {
+  loadEventRange,
+  loadStockEvents,
+  selectAreStockEventsLoaded,
+  selectIsEventRangeLoaded,
+  type AppThunk,
+  type StorageResult,
+} from '@/store';
+
+import { useAppDispatch } from './storeHooks';
+import { useFocusedSelector } from './useFocusedSelector';
+
+export interface EventLoad {
+  status: 'loading' | 'ready' | 'error';
+  retry: () => void;
+}
+
+/** Loads all health and count events of a stock into the lab state. */
+export function useStockEvents(stockId: string | undefined): EventLoad {
+  const isLoaded = useFocusedSelector((state) => selectAreStockEventsLoaded(state, stockId));
+  const loadThunk = useMemo(() => loadStockEvents(stockId ? [stockId] : []), [stockId]);
+  return useEventLoad(isLoaded, loadThunk);
+}
+
+/** Loads the events of every type in a time range into the lab state. */
+export function useEventRange({ start, end }: TimeRange): EventLoad {
+  const isLoaded = useFocusedSelector((state) => selectIsEventRangeLoaded(state, { start, end }));
+  const loadThunk = useMemo(() => loadEventRange({ start, end }), [start, end]);
+  return useEventLoad(isLoaded, loadThunk);
+}
+
+function useEventLoad(isLoaded: boolean, loadThunk: AppThunk<StorageResult>): EventLoad {
+  const dispatch = useAppDispatch();
+  const [failure, setFailure] = useState<{ loadThunk: AppThunk<StorageResult> } | null>(null);
+  const hasFailed = failure?.loadThunk === loadThunk;
+
+  useEffect(() => {
+    if (isLoaded || hasFailed) return;
+    void dispatch(loadThunk).then((result) => {
+      if (!result.ok) setFailure({ loadThunk });
+    });
+  }, [dispatch, hasFailed, isLoaded, loadThunk]);
+
+  const retry = useCallback(() => setFailure(null), []);
+  if (isLoaded) return { status: 'ready', retry };
+  return { status: hasFailed ? 'error' : 'loading', retry };
+}

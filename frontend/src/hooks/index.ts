@@ -1,0 +1,4 @@
+export * from './eventHooks';
+export * from './labHooks';
+export * from './storeHooks';
+export * from './useFocusedSelector';

@@ -1,0 +1,223 @@
+import { MAX_PUSH_BODY_BYTES } from '@tankside/domain/api';
+import { createFailure, type Command } from '@tankside/domain/commands';
+import type { TimeRange } from '@tankside/domain/dates';
+import type { Entry } from '@tankside/domain/model';
+import { listEntries, putEntries, type LabState } from '@tankside/domain/state';
+import {
+  applyChangeSet,
+  listRequiredEvents,
+  type ChangeSet,
+  type RequiredEvents,
+} from '@tankside/domain/sync';
+import { Mutex } from 'async-mutex';
+
+import type { SaveResult } from '../result';
+import { isPeriodInTimeRange } from '../storage/chunks';
+import type { JournalItem, LoggedChange, SyncData } from '../storage/journal';
+import { LabStorage, type Chunk, type LabStorageOptions } from '../storage/LabStorage';
+import { getPushByteCount } from '../sync/pushBatches';
+import {
+  putMissingRows,
+  readPeriods,
+  readRecentData,
+  readRequiredEvents,
+  type ConfirmedData,
+} from './eventLoading';
+
+const SERVER_LOG_RETENTION_DAYS = 30;
+
+export interface ReplicaOptions extends Omit<LabStorageOptions, 'logRetentionDays'> {
+  /** A solo lab confirms its own change sets. */
+  isSolo: boolean;
+  generateId: () => string;
+  onChange: () => void;
+}
+
+/** The device's copy of one lab. Operations run one at a time; each is stored before it is shown. */
+export class LabReplica {
+  /** The confirmed rows with the outbox replayed on top. */
+  visibleState: LabState;
+  private readonly mutex = new Mutex();
+
+  private constructor(
+    private readonly options: ReplicaOptions,
+    private readonly storage: LabStorage,
+    public confirmed: ConfirmedData,
+  ) {
+    this.visibleState = confirmed.state;
+  }
+
+  static async open(options: ReplicaOptions): Promise<LabReplica> {
+    const logRetentionDays = options.isSolo ? null : SERVER_LOG_RETENTION_DAYS;
+    const storage = await LabStorage.open({ ...options, logRetentionDays });
+    const confirmed = await readRecentData(storage, options.getTimestamp());
+    const replica = new LabReplica(options, storage, confirmed);
+    await replica.replayOutbox();
+    return replica;
+  }
+
+  get syncData(): SyncData {
+    return this.storage.syncData;
+  }
+
+  /** Saves all of the command's change sets or none. Rejects if storage fails. */
+  runCommand<Input, ErrorCode extends string, Value>(
+    command: Command<Input, ErrorCode, Value>,
+    input: Input,
+    userId: string,
+  ): Promise<SaveResult<ErrorCode, Value>> {
+    return this.runOperation(async () => {
+      const { getTimestamp, generateId, isSolo } = this.options;
+      const result = command(this.visibleState, input, { userId, now: getTimestamp(), generateId });
+      if (!result.ok) return result;
+      const { changeSets, value } = result;
+      const actionId = changeSets[0]?.id;
+      if (actionId === undefined) return { ok: true, value };
+      if (changeSets.some((changeSet) => getPushByteCount(changeSet) > MAX_PUSH_BODY_BYTES)) {
+        return createFailure('invalidEntry');
+      }
+
+      await this.loadEvents(listRequiredEvents(this.visibleState, changeSets));
+      let state = this.visibleState;
+      let entries: Entry[] = [];
+      for (const changeSet of changeSets) {
+        const outcome = this.applyChange(state, { changeSet, userId });
+        if (outcome.status !== 200) return createFailure(outcome.code);
+        state = outcome.state;
+        entries = entries.concat(outcome.entries);
+      }
+
+      const status = isSolo ? 'confirmed' : 'pending';
+      await this.storage.append({
+        appendedChanges: changeSets.map((changeSet) => ({ changeSet, userId, actionId, status })),
+        entries: isSolo ? entries : undefined,
+      });
+      this.visibleState = state;
+      if (isSolo) this.confirmed = { ...this.confirmed, state };
+      return { ok: true, value };
+    });
+  }
+
+  /** Stores the item that `createItem` returns, if any, and recomputes the visible state. */
+  commit(createItem: () => JournalItem | null): Promise<void> {
+    return this.runOperation(async () => {
+      const item = createItem();
+      if (!item) return;
+      await this.storage.append(item);
+      const state = putEntries(this.confirmed.state, item.entries ?? []);
+      this.confirmed = { ...this.confirmed, state };
+      await this.replayOutbox();
+    });
+  }
+
+  /** Like `commit`, for an item that leaves the visible state as it is. */
+  commitSyncData(createItem: () => Omit<JournalItem, 'entries'>): Promise<void> {
+    return this.runOperation(() => this.storage.append(createItem()));
+  }
+
+  /** Like `commit`, but the item's entries replace all confirmed rows. */
+  commitReplacement(createItem: () => JournalItem): Promise<void> {
+    return this.runOperation(async () => {
+      const { position, ...item } = createItem();
+      await this.storage.replaceEntries(item);
+      this.confirmed = await readRecentData(this.storage, this.options.getTimestamp());
+      await this.replayOutbox();
+      // Last, so that the cursor does not advance past rows that memory failed to take in.
+      if (position) await this.storage.append({ position });
+    });
+  }
+
+  loadStockEvents(stockIds: string[]): Promise<void> {
+    return this.runOperation(() => this.loadEvents({ stockIds, events: [] }));
+  }
+
+  loadEventRange(timeRange: TimeRange): Promise<void> {
+    return this.runOperation(async () => {
+      const { unloadedPeriods } = this.confirmed;
+      const periods = unloadedPeriods.filter((period) => isPeriodInTimeRange(period, timeRange));
+      if (periods.length === 0) return;
+      this.addLoadedRows(await readPeriods(this.storage, periods));
+      this.confirmed = {
+        ...this.confirmed,
+        unloadedPeriods: unloadedPeriods.filter((period) => !periods.includes(period)),
+      };
+    });
+  }
+
+  /** Returns those of `changes` that would apply, in order, to the visible state. */
+  listApplicableChanges(changes: readonly LoggedChange[]): Promise<LoggedChange[]> {
+    return this.runOperation(async () => {
+      await this.loadEventsFor(changes);
+      return this.replayChanges(this.visibleState, changes).appliedChanges;
+    });
+  }
+
+  readLog(): Promise<LoggedChange[]> {
+    return this.storage.readLog();
+  }
+
+  /** Reads every confirmed row and the log, without keeping the older events in memory. */
+  readAll(): Promise<{ entries: Entry[]; log: LoggedChange[] }> {
+    return this.mutex.runExclusive(async () => {
+      const chunks = await readPeriods(this.storage, this.confirmed.unloadedPeriods);
+      const entries = listEntries(putMissingRows(this.confirmed.state, chunks));
+      return { entries, log: await this.storage.readLog() };
+    });
+  }
+
+  waitUntilIdle(): Promise<void> {
+    return this.mutex.runExclusive(() => this.storage.waitForCompaction());
+  }
+
+  /** Removes the lab from the device. The instance must not be used afterwards. */
+  removeAll(): Promise<void> {
+    return this.mutex.runExclusive(() => this.storage.removeAll());
+  }
+
+  private runOperation<Value>(operation: () => Promise<Value>): Promise<Value> {
+    return this.mutex.runExclusive(() => operation().finally(this.options.onChange));
+  }
+
+  private async loadEvents(requiredEvents: RequiredEvents): Promise<void> {
+    this.addLoadedRows(await readRequiredEvents(this.storage, this.confirmed, requiredEvents));
+  }
+
+  private loadEventsFor(changes: readonly LoggedChange[]): Promise<void> {
+    const changeSets = changes.map((change) => change.changeSet);
+    return this.loadEvents(listRequiredEvents(this.confirmed.state, changeSets));
+  }
+
+  private addLoadedRows(chunks: readonly Chunk[]): void {
+    const isStateShared = this.visibleState === this.confirmed.state;
+    const state = putMissingRows(this.confirmed.state, chunks);
+    this.confirmed = { ...this.confirmed, state };
+    this.visibleState = isStateShared ? state : putMissingRows(this.visibleState, chunks);
+  }
+
+  private async replayOutbox(): Promise<void> {
+    const changes = this.syncData.outbox.filter((change) => change.status !== 'rejected');
+    await this.loadEventsFor(changes);
+    this.visibleState = this.replayChanges(this.confirmed.state, changes).state;
+  }
+
+  /** Skips a change that no longer applies: only the server can reject it. */
+  private replayChanges(initialState: LabState, changes: readonly LoggedChange[]) {
+    let state = initialState;
+    const appliedChanges: LoggedChange[] = [];
+    for (const change of changes) {
+      const outcome = this.applyChange(state, change);
+      if (outcome.status !== 200) continue;
+      state = outcome.state;
+      appliedChanges.push(change);
+    }
+    return { state, appliedChanges };
+  }
+
+  private applyChange(
+    state: LabState,
+    { changeSet, userId }: { changeSet: ChangeSet; userId: string },
+  ) {
+    const { generateId } = this.options;
+    return applyChangeSet(state, changeSet, { userId, now: changeSet.createdAt, generateId });
+  }
+}

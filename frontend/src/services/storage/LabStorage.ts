@@ -1,0 +1,209 @@
+import type { Entry, EntryType } from '@tankside/domain/model';
+import { Mutex } from 'async-mutex';
+import { subDays } from 'date-fns/subDays';
+
+import type { KeyValueStorage } from '@/device';
+
+import { getChunkType } from './chunks';
+import { ignoreStorageError } from './errors';
+import { applyJournalItem, type JournalItem, type LoggedChange, type SyncData } from './journal';
+import { JsonStorage } from './JsonStorage';
+import {
+  commitSnapshot,
+  getJournalItemName,
+  isLiveJournalItemName,
+  readSnapshot,
+  removeUnreferencedValues,
+  type Snapshot,
+} from './snapshot';
+import { listChunkValueNames, writeChunks } from './writeChunks';
+
+const MAX_JOURNAL_ITEM_COUNT = 200;
+const MAX_JOURNAL_ENTRY_COUNT = 10_000;
+
+export interface LabStorageOptions {
+  storage: KeyValueStorage;
+  /** Namespaces the keys. */
+  storageId: string;
+  getTimestamp: () => string;
+  /** How long confirmed changes are kept. Null keeps them for good. */
+  logRetentionDays: number | null;
+}
+
+export interface Chunk {
+  type: EntryType;
+  rows: Entry['data'][];
+}
+
+/** One lab's stored data: a snapshot in chunks, and a journal of the writes since. */
+export class LabStorage {
+  syncData: SyncData;
+  private readonly journal: { entries: readonly Entry[]; confirmedChanges: LoggedChange[] }[] = [];
+  private lastGeneration: number;
+  private readonly compactionMutex = new Mutex();
+  /** Keeps a compaction from removing the values that a read has begun to use. */
+  private readonly readMutex = new Mutex();
+
+  private constructor(
+    private readonly options: LabStorageOptions,
+    private readonly storage: JsonStorage,
+    private snapshot: Snapshot,
+  ) {
+    this.syncData = snapshot.syncData;
+    this.lastGeneration = snapshot.generation;
+  }
+
+  /** Writes nothing. A namespace without keys opens as an empty lab. */
+  static async open(options: LabStorageOptions): Promise<LabStorage> {
+    const storage = new JsonStorage(options.storage, `lab:${options.storageId}:`);
+    const [snapshot, names] = await Promise.all([readSnapshot(storage), storage.listNames()]);
+    // The items are read by consecutive number, so that a gap fails the read.
+    const journalNames = [...names]
+      .filter((name) => isLiveJournalItemName(snapshot, name))
+      .map((_, index) => getJournalItemName(snapshot.journalStart + index));
+
+    const labStorage = new LabStorage(options, storage, snapshot);
+    for (const item of await storage.readValues<JournalItem>(journalNames)) {
+      labStorage.applyItem(item);
+    }
+    return labStorage;
+  }
+
+  listChunkNames(): string[] {
+    return Object.keys(this.snapshot.chunkGenerations);
+  }
+
+  /** Returns the rows that are newer than the chunks, oldest first. */
+  listJournalEntries(): Entry[] {
+    return this.journal.flatMap((item) => item.entries);
+  }
+
+  /** Skips the chunks that do not exist. */
+  readChunks(chunkNames: readonly string[]): Promise<Chunk[]> {
+    return this.readMutex.runExclusive(async () => {
+      const { chunkGenerations } = this.snapshot;
+      const storedNames = chunkNames.filter((name) => name in chunkGenerations);
+      const rowLists = await this.storage.readValues<Chunk['rows']>(
+        listChunkValueNames(chunkGenerations, storedNames),
+      );
+      return storedNames.map((name, index) => ({
+        type: getChunkType(name),
+        rows: rowLists[index] ?? [],
+      }));
+    });
+  }
+
+  /** Returns the retained confirmed changes, oldest first. */
+  readLog(): Promise<LoggedChange[]> {
+    return this.readMutex.runExclusive(async () => {
+      const journalChanges = this.listJournalChanges();
+      const segments = await this.storage.readValues<LoggedChange[]>(
+        this.snapshot.logSegments.map((segment) => segment.name),
+      );
+      // A change that was pushed again after a server restore has been confirmed twice.
+      const changes = segments.flat().concat(journalChanges);
+      return [...new Map(changes.map((change) => [change.changeSet.id, change])).values()];
+    });
+  }
+
+  /** Stores `item` atomically. Calls of `append` and `replaceEntries` must not overlap. */
+  async append(item: JournalItem): Promise<void> {
+    const sequenceNumber = this.snapshot.journalStart + this.journal.length;
+    await this.storage.writeValue(getJournalItemName(sequenceNumber), item);
+    this.applyItem(item);
+    // A failed compaction leaves the journal intact, and the next append starts another.
+    if (this.isCompactionDue()) this.compact().catch(ignoreStorageError);
+  }
+
+  /** Like `append`, but `item.entries` replace all stored rows. */
+  replaceEntries(item: JournalItem): Promise<void> {
+    return this.compactionMutex.runExclusive(async () => {
+      const { syncData, confirmedChanges } = applyJournalItem(this.syncData, item);
+      await this.writeSnapshot(
+        { chunkGenerations: {}, syncData },
+        item.entries ?? [],
+        this.listJournalChanges().concat(confirmedChanges),
+      );
+      this.syncData = syncData;
+    });
+  }
+
+  /** Folds the journal into the chunks. Appends can continue meanwhile. */
+  compact(): Promise<void> {
+    return this.compactionMutex.runExclusive(() =>
+      this.writeSnapshot(
+        { chunkGenerations: this.snapshot.chunkGenerations, syncData: this.syncData },
+        this.listJournalEntries(),
+        this.listJournalChanges(),
+      ),
+    );
+  }
+
+  waitForCompaction(): Promise<void> {
+    return this.compactionMutex.waitForUnlock();
+  }
+
+  /** Removes every key of the lab. The instance must not be used afterwards. */
+  removeAll(): Promise<void> {
+    return this.compactionMutex.runExclusive(() => this.storage.removeValues(() => true));
+  }
+
+  private applyItem(item: JournalItem): void {
+    const { syncData, confirmedChanges } = applyJournalItem(this.syncData, item);
+    this.syncData = syncData;
+    this.journal.push({ entries: item.entries ?? [], confirmedChanges });
+  }
+
+  private listJournalChanges(): LoggedChange[] {
+    return this.journal.flatMap((item) => item.confirmedChanges);
+  }
+
+  private isCompactionDue(): boolean {
+    if (this.compactionMutex.isLocked()) return false;
+    const entryCount = this.journal.reduce((sum, item) => sum + item.entries.length, 0);
+    return this.journal.length >= MAX_JOURNAL_ITEM_COUNT || entryCount >= MAX_JOURNAL_ENTRY_COUNT;
+  }
+
+  /** Commits a snapshot that replaces the journal items present at the time of the call. */
+  private async writeSnapshot(
+    { chunkGenerations, syncData }: Pick<Snapshot, 'chunkGenerations' | 'syncData'>,
+    entries: readonly Entry[],
+    confirmedChanges: readonly LoggedChange[],
+  ): Promise<void> {
+    const foldedItemCount = this.journal.length;
+    this.lastGeneration += 1;
+    const generation = this.lastGeneration;
+    const snapshot: Snapshot = {
+      generation,
+      syncData,
+      journalStart: this.snapshot.journalStart + foldedItemCount,
+      chunkGenerations: await writeChunks(this.storage, chunkGenerations, entries, generation),
+      logSegments: await this.writeLogSegment(confirmedChanges, generation),
+    };
+    await commitSnapshot(this.storage, snapshot);
+    this.snapshot = snapshot;
+    this.journal.splice(0, foldedItemCount);
+
+    // The next compaction removes whatever this one leaves.
+    await this.readMutex
+      .runExclusive(() => removeUnreferencedValues(this.storage, snapshot))
+      .catch(ignoreStorageError);
+  }
+
+  /** Returns the segments that have not expired, followed by the new one. */
+  private async writeLogSegment(
+    changes: readonly LoggedChange[],
+    generation: number,
+  ): Promise<Snapshot['logSegments']> {
+    const { getTimestamp, logRetentionDays } = this.options;
+    const now = getTimestamp();
+    const expiryTime =
+      logRetentionDays === null ? '' : subDays(now, logRetentionDays).toISOString();
+    const segments = this.snapshot.logSegments.filter((segment) => segment.writtenAt >= expiryTime);
+    if (changes.length === 0) return segments;
+
+    const name = `log:${generation}`;
+    await this.storage.writeValue(name, changes);
+    return [...segments, { name, writtenAt: now }];
+  }
+}

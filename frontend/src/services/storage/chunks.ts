@@ -1,0 +1,63 @@
+import type { TimeRange } from '@tankside/domain/dates';
+import { isEventEntry, type Entry, type EntryType } from '@tankside/domain/model';
+
+/*
+ * A chunk holds rows of one type. Its name is `TYPE/PERIOD/BUCKET`, such as `stock/current/7` or
+ * `healthEvent/2026Q4/19`.
+ */
+
+/** The period of the chunks that every start-up loads. */
+const CURRENT_PERIOD = 'current';
+const BUCKET_COUNT = 64;
+const BUCKETED_RECORD_TYPES = new Set<EntryType>(['stock', 'tank', 'tankAssignment', 'cross']);
+
+export const LATEST_READINGS_CHUNK_NAME = `waterReading/${CURRENT_PERIOD}/0`;
+
+/** Returns the UTC quarter of `timestamp`, such as `2026Q4`. Periods compare as strings. */
+export function getPeriod(timestamp: string): string {
+  return `${timestamp.slice(0, 4)}Q${Math.ceil(getMonth(timestamp) / 3)}`;
+}
+
+export function isPeriodInTimeRange(period: string, { start, end }: TimeRange): boolean {
+  return period >= getPeriod(start) && period <= getPeriod(end);
+}
+
+export function getChunkName(entry: Entry): string {
+  const { type, data } = entry;
+  if (type === 'healthEvent' || type === 'countEvent') {
+    return getStockEventChunkName(type, getPeriod(data.at), data.stockId);
+  }
+  if (isEventEntry(entry)) return getMonthlyChunkName(type, entry.data.at);
+  return `${type}/${CURRENT_PERIOD}/${BUCKETED_RECORD_TYPES.has(type) ? getBucket(data.id) : 0}`;
+}
+
+export function getStockEventChunkName(type: EntryType, period: string, stockId: string): string {
+  return `${type}/${period}/${getBucket(stockId)}`;
+}
+
+/** For the events that are not loaded by stock. */
+export function getMonthlyChunkName(type: EntryType, at: string): string {
+  return `${type}/${getPeriod(at)}/${getMonth(at)}`;
+}
+
+export function getChunkType(chunkName: string): EntryType {
+  return chunkName.slice(0, chunkName.indexOf('/')) as EntryType;
+}
+
+export function getChunkPeriod(chunkName: string): string {
+  return chunkName.slice(chunkName.indexOf('/') + 1, chunkName.lastIndexOf('/'));
+}
+
+/** Returns the distinct quarters of `chunkNames`. */
+export function listEventPeriods(chunkNames: readonly string[]): string[] {
+  return [...new Set(chunkNames.map(getChunkPeriod))].filter((period) => period !== CURRENT_PERIOD);
+}
+
+function getMonth(timestamp: string): number {
+  return Number(timestamp.slice(5, 7));
+}
+
+/** The last byte of a UUID is random, so it serves as the hash. */
+function getBucket(id: string): number {
+  return Number.parseInt(id.slice(-2), 16) % BUCKET_COUNT;
+}

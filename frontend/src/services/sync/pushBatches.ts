@@ -1,0 +1,29 @@
+import { MAX_PUSH_CHANGE_SET_COUNT } from '@tankside/domain/api';
+import type { ChangeSet } from '@tankside/domain/sync';
+
+import type { LoggedChange } from '../storage/journal';
+
+/** Well under the server's limit, so that a batch crosses a weak network within the timeout. */
+const TARGET_BATCH_BYTES = 1_000_000;
+/** An upper bound of what surrounds a change set in a push body: the keys and the cursor. */
+const ENVELOPE_BYTES = 256;
+
+/** Returns an upper bound of the size of a push body that holds only `changeSet`. */
+export function getPushByteCount(changeSet: ChangeSet): number {
+  return new TextEncoder().encode(JSON.stringify(changeSet)).length + ENVELOPE_BYTES;
+}
+
+/** Returns the longest prefix of `changes` that has one author and fits in one push. */
+export function takeBatch(changes: readonly LoggedChange[]): LoggedChange[] {
+  const batch: LoggedChange[] = [];
+  let byteCount = 0;
+  for (const change of changes.slice(0, MAX_PUSH_CHANGE_SET_COUNT)) {
+    byteCount += getPushByteCount(change.changeSet);
+    const [firstChange] = batch;
+    if (firstChange && (change.userId !== firstChange.userId || byteCount > TARGET_BATCH_BYTES)) {
+      break;
+    }
+    batch.push(change);
+  }
+  return batch;
+}
