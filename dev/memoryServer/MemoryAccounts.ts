@@ -7,12 +7,13 @@ import type {
   Invitation,
   LoginRequest,
 } from '@tankside/domain/api';
-import { deriveCodeCharacters, type User } from '@tankside/domain/model';
+import type { User } from '@tankside/domain/model';
 import {
   buildInvitation,
   buildInvitedUser,
   createAccountError,
   createServerCommit,
+  generateOneTimeCode,
   normalizeOneTimeCode,
 } from '@tankside/domain/server';
 import { getLab } from '@tankside/domain/state';
@@ -104,8 +105,7 @@ export class MemoryAccounts {
   }
 
   private issueCode(email: string): string {
-    const groups = Array.from({ length: 4 }, () => deriveCodeCharacters(generateTestId(), 4));
-    const code = groups.join('-');
+    const code = generateOneTimeCode(generateTestId);
     if (this.isMailAvailable) this.mailedCodes.push({ email, code });
     return code;
   }

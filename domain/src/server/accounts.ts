@@ -4,7 +4,7 @@ import {
   type CreateInvitationRequest,
   type Invitation,
 } from '../api';
-import { userSchema, type User } from '../model';
+import { deriveCodeCharacters, userSchema, type User } from '../model';
 import type { ApplyContext } from '../sync';
 
 type ServerContext = Pick<ApplyContext, 'now' | 'generateId'>;
@@ -29,6 +29,11 @@ export function parseBearerToken(authorization: string | undefined): string {
   const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
   if (!token) throw createAccountError('unauthorized');
   return token;
+}
+
+/** Returns an invitation or password-reset code: 16 characters, or 78 bits of `generateId`. */
+export function generateOneTimeCode(generateId: () => string): string {
+  return Array.from({ length: 4 }, () => deriveCodeCharacters(generateId(), 4)).join('-');
 }
 
 /** Returns the form in which invitation and password-reset codes are compared. */

@@ -1,0 +1,19 @@
+import { exitWithError } from './exitWithError';
+import type { App } from './http/App';
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+/** On SIGINT or SIGTERM, finishes the requests in progress and lets the process end. */
+export function closeOnSignal(app: App): void {
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      app.log.info({ signal }, 'Shutting down');
+      setTimeout(
+        exitWithError,
+        SHUTDOWN_TIMEOUT_MS,
+        `Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`,
+      ).unref();
+      app.close().catch(exitWithError);
+    });
+  }
+}

@@ -1,0 +1,104 @@
+import { ApiError, type PushRequest, type PushResponse } from '@tankside/domain/api';
+import { EVENT_TYPES, isEventType, type Entry, type User } from '@tankside/domain/model';
+import { applyBatch, formatCursor, listEntryKeys, type EntryKey } from '@tankside/domain/server';
+import { putEntries, type LabState } from '@tankside/domain/state';
+import { listRequiredEvents, type ChangeSet } from '@tankside/domain/sync';
+
+import { buildIdCondition } from '../../db/bulkSql';
+import type { Executor } from '../../db/Database';
+import { isDatabaseFailure, isDataError } from '../../db/databaseErrors';
+import { createDomainContext, type ServerContext } from '../../ServerContext';
+import { selectWrittenKeys } from '../labs/commitRepository';
+import { selectEntries } from '../labs/entryRepository';
+import { resolveCursor } from './resolveCursor';
+
+export async function pushChangeSets(
+  context: ServerContext,
+  user: User,
+  request: PushRequest,
+): Promise<PushResponse> {
+  try {
+    return await pushBatch(context, user, request);
+  } catch (error) {
+    if (!isCausedByContent(error)) throw error;
+    return pushIndividually(context, user, request);
+  }
+}
+
+/** Whether repeating the same change sets would fail again, and so block the device's queue. */
+function isCausedByContent(error: unknown): boolean {
+  return isDatabaseFailure(error) ? isDataError(error) : !(error instanceof ApiError);
+}
+
+async function pushIndividually(
+  context: ServerContext,
+  user: User,
+  request: PushRequest,
+): Promise<PushResponse> {
+  const results: PushResponse['results'] = [];
+  const entriesByKey = new Map<string, Entry>();
+  let { cursor } = request;
+  for (const changeSet of request.changeSets) {
+    try {
+      const response = await pushBatch(context, user, { changeSets: [changeSet], cursor });
+      results.push(...response.results);
+      for (const entry of response.records)
+        entriesByKey.set(`${entry.type}/${entry.data.id}`, entry);
+      cursor = response.cursor;
+    } catch (error) {
+      if (!isCausedByContent(error)) throw error;
+      const message = `change set ${changeSet.id} cannot be stored`;
+      context.logger.error({ err: error }, message);
+      results.push({ id: changeSet.id, status: 422, code: 'invalidEntry', message });
+    }
+  }
+  return { results, records: [...entriesByKey.values()], cursor };
+}
+
+async function pushBatch(
+  { labStore }: ServerContext,
+  { id: userId, labId }: User,
+  { changeSets, cursor }: PushRequest,
+): Promise<PushResponse> {
+  const { commit, head } = await labStore.writeLab(labId, async (transaction, version) => {
+    const pulledSequence = await resolveCursor(transaction, labId, cursor, version.head);
+    const changeSetIds = changeSets.map(({ id }) => id);
+    const storedKeys = await selectWrittenKeys(transaction, labId, changeSetIds);
+    const state = await loadEvents(transaction, labId, version.state, changeSets, storedKeys);
+    const outcome = applyBatch(state, changeSets, storedKeys, { ...createDomainContext(), userId });
+    return { ...outcome, pulledSequence };
+  });
+  return {
+    results: commit.results,
+    records: commit.touchedEntries,
+    cursor: cursor && formatCursor({ commitId: head.commitId, sequence: commit.pulledSequence }),
+  };
+}
+
+/** Adds the events that `changeSets` depend on, and the stored events whose IDs they repeat. */
+async function loadEvents(
+  transaction: Executor,
+  labId: string,
+  state: LabState,
+  changeSets: readonly ChangeSet[],
+  storedKeys: ReadonlyMap<string, EntryKey[]>,
+): Promise<LabState> {
+  const required = listRequiredEvents(state, changeSets);
+  const stockEvents = await selectEntries(
+    transaction,
+    labId,
+    ['healthEvent', 'countEvent'],
+    ({ stockId }) => buildIdCondition(stockId, required.stockIds),
+  );
+
+  const pushedKeys = changeSets.flatMap(
+    (changeSet) => storedKeys.get(changeSet.id) ?? listEntryKeys(changeSet),
+  );
+  const eventIds = [...pushedKeys, ...required.events]
+    .filter(({ type }) => isEventType(type))
+    .map(({ id }) => id);
+  const namedEvents = await selectEntries(transaction, labId, EVENT_TYPES, ({ id }) =>
+    buildIdCondition(id, eventIds),
+  );
+  return putEntries(state, [...stockEvents, ...namedEvents]);
+}
