@@ -1,11 +1,11 @@
 export { buildServer, type ServerOptions } from './buildServer';
 export { closeOnSignal } from './closeOnSignal';
 export { loadConfig } from './config';
-export { Database, getConnectionConfig } from './db/Database';
+export { connectClient, Database } from './db/Database';
 export { ConnectionError } from './db/databaseErrors';
 export { migrateDatabase } from './db/migrateDatabase';
 export { exitWithError } from './exitWithError';
 export type { Mailer, MailMessage } from './mail/Mailer';
 export { upsertPassword } from './modules/auth/accountRepository';
 export { hashPassword } from './modules/auth/passwordService';
-export { createLab, insertLab } from './modules/labs/labService';
+export { insertLab } from './modules/labs/labService';

@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
-import { Pool, type ClientConfig, type PoolClient } from 'pg';
+import { Client, Pool, type ClientConfig, type PoolClient } from 'pg';
 
 import { ConnectionError } from './databaseErrors';
 
@@ -28,6 +28,17 @@ export function getConnectionConfig(databaseUrl: string): ClientConfig {
   };
 }
 
+function throwConnectionError(cause: unknown): never {
+  throw new ConnectionError(cause);
+}
+
+/** Opens one connection outside the pool. */
+export async function connectClient(databaseUrl: string): Promise<Client> {
+  const client = new Client(getConnectionConfig(databaseUrl));
+  await client.connect().catch(throwConnectionError);
+  return client;
+}
+
 function createExecutor(client: Pool | PoolClient): Executor {
   return drizzle({ client, casing: 'snake_case' });
 }
@@ -50,9 +61,7 @@ export class Database {
     operation: (transaction: Executor) => Promise<Result>,
     config?: PgTransactionConfig,
   ): Promise<Result> {
-    const client = await this.pool.connect().catch((cause: unknown) => {
-      throw new ConnectionError(cause);
-    });
+    const client = await this.pool.connect().catch(throwConnectionError);
     try {
       return await createExecutor(client).transaction(operation, config);
     } finally {

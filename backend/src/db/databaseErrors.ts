@@ -10,7 +10,7 @@ export class ConnectionError extends Error {
   constructor(cause: unknown) {
     // A refusal on several addresses is an AggregateError that has a code but no message.
     const { message, code } = cause as NodeJS.ErrnoException;
-    super(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`);
+    super(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`, { cause });
   }
 }
 

@@ -1,11 +1,9 @@
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client } from 'pg';
 
 import { MIGRATIONS_DIRECTORY } from '../paths';
-import { getConnectionConfig } from './Database';
-import { ConnectionError } from './databaseErrors';
+import { connectClient } from './Database';
 
 /**
  * Applies the missing migrations. The database's format version is the number of migrations
@@ -14,10 +12,7 @@ import { ConnectionError } from './databaseErrors';
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const config = { migrationsFolder: MIGRATIONS_DIRECTORY };
   const supportedVersion = readMigrationFiles(config).length;
-  const client = new Client(getConnectionConfig(databaseUrl));
-  await client.connect().catch((cause: unknown) => {
-    throw new ConnectionError(cause);
-  });
+  const client = await connectClient(databaseUrl);
   try {
     // Processes that start together take turns. The lock ends with the connection.
     await client.query("SELECT pg_advisory_lock(hashtext('tankside migrations'))");

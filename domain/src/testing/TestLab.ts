@@ -40,6 +40,8 @@ export interface TestLabOptions {
   mode?: Lab['mode'];
   now?: string;
   timeZone?: string;
+  name?: string;
+  generateId?: () => string;
 }
 
 export interface StockedTankOptions extends Partial<Omit<AddStockInput, 'target'>> {
@@ -52,6 +54,7 @@ export interface StockedTankOptions extends Partial<Omit<AddStockInput, 'target'
 export class TestLab {
   state: LabState;
   now: string;
+  readonly generateId: () => string;
   readonly admin: User;
   /** In solo mode these three are the admin. */
   readonly manager: User;
@@ -65,9 +68,12 @@ export class TestLab {
     mode = 'server',
     now = '2027-01-08T12:00:00.000Z',
     timeZone = 'UTC',
+    name = 'Test Lab',
+    generateId = generateTestId,
   }: TestLabOptions = {}) {
-    const lab = { id: generateTestId(), name: 'Test Lab', mode, timeZone, createdAt: now };
-    const admin = { id: generateTestId(), displayName: 'Lab Admin', email: 'admin@example.org' };
+    this.generateId = generateId;
+    const lab = { id: generateId(), name, mode, timeZone, createdAt: now };
+    const admin = { id: generateId(), displayName: 'Lab Admin', email: 'admin@example.org' };
     this.now = now;
     this.state = createLabState(createInitialEntries({ lab, admin }));
     this.admin = this.getRow('user', admin.id);
@@ -85,7 +91,7 @@ export class TestLab {
   }
 
   getContext(user: User = this.admin): CommandContext {
-    return { userId: user.id, now: this.now, generateId: generateTestId };
+    return { userId: user.id, now: this.now, generateId: this.generateId };
   }
 
   getRow<Type extends EntryType>(type: Type, id: string): RowByType[Type] {
@@ -150,7 +156,7 @@ export class TestLab {
     data: Omit<RowInputByType[Type], 'id'>,
     user: User = this.admin,
   ): RowByType[Type] {
-    const record = createRecord(type, { ...data, id: generateTestId() } as RowInputByType[Type]);
+    const record = createRecord(type, { ...data, id: this.generateId() } as RowInputByType[Type]);
     const { entries } = this.applyOrThrow(
       createChangeSet(this.getContext(user), { records: [record] }),
       user,
@@ -229,7 +235,7 @@ export class TestLab {
   private addUser(role: Role, displayName: string, email: string): User {
     const { labId } = this.admin;
     const user = userSchema.parse({
-      id: generateTestId(),
+      id: this.generateId(),
       labId,
       role,
       displayName,

@@ -1,0 +1,2 @@
+export * from './createDemoLab';
+export * from './SeededRandom';

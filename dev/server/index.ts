@@ -1,0 +1,2 @@
+export * from './devConfig';
+export * from './devDatabase';

@@ -1,0 +1,5 @@
+export { TEST_PASSWORD } from '../labSeed';
+export { runQuery, seedLab } from '../server';
+export * from './createTestDatabase';
+export * from './startServerProcess';
+export * from './startTestServer';
