@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
+
+import { radii, spacing } from '@/theme';
+
+import { ActionButton } from './ActionButton';
+import { Column, Row } from './Flex';
+import { Overlay } from './Overlay';
+import { Typography } from './Typography';
+
+export interface Confirmation {
+  title: string;
+  /** Names what the action affects. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  onAnswer,
+}: Confirmation & { onAnswer: (isConfirmed: boolean) => void }) {
+  return (
+    <Overlay>
+      <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
+        <Column role="alertdialog" aria-modal aria-label={title} style={styles.content}>
+          <Typography variant="title" role="heading">
+            {title}
+          </Typography>
+          <Typography color="secondary">{message}</Typography>
+          <Row wrap style={styles.buttons}>
+            <ActionButton
+              fill
+              variant="secondary"
+              label={cancelLabel}
+              onPress={() => onAnswer(false)}
+            />
+            <ActionButton
+              fill
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => onAnswer(true)}
+            />
+          </Row>
+        </Column>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { alignSelf: 'center', width: '88%', maxWidth: 420, borderRadius: radii.sheet },
+  content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  buttons: { marginTop: spacing.sm },
+});

@@ -1,0 +1,100 @@
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { radii, sizes, spacing, useLayout } from '@/theme';
+
+import type { Action } from './ActionButton';
+import { ConfirmDialog, type Confirmation } from './ConfirmDialog';
+import { OverlayHost } from './Overlay';
+
+const SNACKBAR_DURATION_MS = 4_000;
+const ACTION_SNACKBAR_DURATION_MS = 8_000;
+
+/** Each clears the footer buttons, so that a second tap on Save cannot hit Undo. */
+const PHONE_SNACKBAR_OFFSET = 128;
+const TABLET_SNACKBAR_OFFSET = 96;
+
+export interface Feedback {
+  showSnackbar: (message: string, action?: Action) => void;
+  /** Resolves to whether the user confirmed. */
+  requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+}
+
+interface SnackbarState {
+  key: number;
+  message: string;
+  action: Action | undefined;
+}
+
+type ConfirmationRequest = Confirmation & { resolve: (isConfirmed: boolean) => void };
+
+const FeedbackContext = createContext<Feedback | null>(null);
+
+export function useFeedback(): Feedback {
+  const feedback = useContext(FeedbackContext);
+  if (!feedback) throw new Error('useFeedback must be called inside FeedbackProvider');
+  return feedback;
+}
+
+export function FeedbackProvider({ children }: { children: ReactNode }) {
+  const { isPhone } = useLayout();
+  const [snackbar, setSnackbar] = useState<SnackbarState | null>(null);
+  const [request, setRequest] = useState<ConfirmationRequest | null>(null);
+
+  const feedback = useMemo<Feedback>(
+    () => ({
+      showSnackbar(message, action) {
+        AccessibilityInfo.announceForAccessibility(message);
+        // A new key restarts the snackbar's timer.
+        setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, message, action }));
+      },
+      requestConfirmation: (confirmation) =>
+        new Promise((resolve) => setRequest({ ...confirmation, resolve })),
+    }),
+    [],
+  );
+
+  function answerRequest(isConfirmed: boolean) {
+    setRequest(null);
+    request?.resolve(isConfirmed);
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      <OverlayHost>
+        {children}
+        {snackbar && (
+          <Snackbar
+            key={snackbar.key}
+            visible
+            accessibilityLiveRegion="none"
+            duration={snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS}
+            action={
+              snackbar.action && {
+                label: snackbar.action.label,
+                onPress: snackbar.action.onPress,
+                contentStyle: styles.snackbarAction,
+              }
+            }
+            onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
+            wrapperStyle={[
+              styles.snackbarWrapper,
+              { bottom: isPhone ? PHONE_SNACKBAR_OFFSET : TABLET_SNACKBAR_OFFSET },
+            ]}
+            style={styles.snackbar}
+          >
+            {snackbar.message}
+          </Snackbar>
+        )}
+        {request && <ConfirmDialog {...request} onAnswer={answerRequest} />}
+      </OverlayHost>
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbarWrapper: { alignSelf: 'center', maxWidth: sizes.dialog },
+  snackbar: { borderRadius: radii.card, marginHorizontal: spacing.lg },
+  snackbarAction: { minHeight: sizes.touchTarget },
+});

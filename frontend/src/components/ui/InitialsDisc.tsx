@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import { Avatar } from 'react-native-paper';
+
+import { colors, textStyles } from '@/theme';
+import { getInitials } from '@/utils';
+
+export function InitialsDisc({ name }: { name: string }) {
+  return (
+    <Avatar.Text
+      aria-hidden
+      size={36}
+      label={getInitials(name)}
+      color={colors.primary}
+      style={styles.disc}
+      labelStyle={styles.label}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { backgroundColor: colors.tint },
+  label: { fontSize: textStyles.label.fontSize, fontWeight: '700' },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing } from '@/theme';
+
+import { Column, Row, type FlexProps } from './Flex';
+import { Typography } from './Typography';
+
+interface PanelProps extends FlexProps {
+  title?: string;
+  /** Shown opposite the title. */
+  accessory?: ReactNode;
+  /** `rows` suits `ListRow` and `PropertyRow` children, which have their own vertical padding. */
+  padding?: 'default' | 'rows' | 'none';
+}
+
+/** A white outlined card. */
+export function Panel({
+  title,
+  accessory,
+  padding = 'default',
+  style,
+  children,
+  ...flexProps
+}: PanelProps) {
+  return (
+    <Column {...flexProps} style={[panelStyle, paddingStyles[padding], style]}>
+      {title !== undefined && (
+        <Row justify="space-between" wrap>
+          <Typography variant="heading" role="heading">
+            {title}
+          </Typography>
+          {accessory}
+        </Row>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+/** The outline of a card, for a pressable one. */
+export const panelStyle = {
+  backgroundColor: colors.card,
+  borderColor: colors.border,
+  borderRadius: radii.card,
+  borderWidth: 1,
+} as const;
+
+const paddingStyles = StyleSheet.create({
+  default: { padding: spacing.lg },
+  rows: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  none: { overflow: 'hidden' },
+});

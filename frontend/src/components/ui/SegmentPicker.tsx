@@ -1,0 +1,75 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { Column, Row } from './Flex';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface SegmentPickerProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  choices: readonly Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentPicker<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+}: SegmentPickerProps<Value>) {
+  return (
+    <Row role="radiogroup" aria-label={label} gap="none" align="stretch" style={styles.track}>
+      {choices.map((choice) => {
+        const isSelected = choice.value === value;
+        return (
+          <Touchable
+            key={choice.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(choice.value)}
+            style={styles.target}
+          >
+            <Column justify="center" style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Typography
+                variant="strong"
+                align="center"
+                color={isSelected ? 'onPrimary' : 'secondary'}
+                numberOfLines={1}
+                style={styles.label}
+              >
+                {choice.label}
+              </Typography>
+            </Column>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    backgroundColor: colors.track,
+    borderRadius: radii.card,
+    paddingHorizontal: spacing.xs,
+    maxWidth: '100%',
+  },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
+  segment: { flexGrow: 1, borderRadius: radii.input, paddingHorizontal: spacing.md },
+  selectedSegment: { backgroundColor: colors.primary },
+  label: { fontSize: 14 },
+});

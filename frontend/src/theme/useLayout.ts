@@ -1,0 +1,24 @@
+import { useWindowDimensions } from 'react-native';
+
+import { spacing } from './dimensions';
+
+const MIN_TABLET_SIDE = 600;
+const MIN_WIDE_WIDTH = 1_000;
+
+export interface Layout {
+  /** A phone in either orientation, or a narrow split-screen window. */
+  isPhone: boolean;
+  /** A landscape tablet, where a list or a rack sits beside its detail pane. */
+  isWide: boolean;
+  pagePadding: number;
+}
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  const isPhone = Math.min(width, height) < MIN_TABLET_SIDE;
+  return {
+    isPhone,
+    isWide: !isPhone && width >= MIN_WIDE_WIDTH,
+    pagePadding: isPhone ? spacing.lg : spacing.xl,
+  };
+}

@@ -1,0 +1,13 @@
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the first letters of the first and the last word of `name`. */
+export function getInitials(name: string): string {
+  const letters = name
+    .trim()
+    .split(/\s+/)
+    .map(([firstLetter = '']) => firstLetter.toUpperCase());
+  return letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('');
+}

@@ -1,0 +1,3 @@
+export * from './formatDates';
+export * from './formatNumbers';
+export * from './formatText';
