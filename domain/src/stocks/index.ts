@@ -1,4 +1,6 @@
 export * from './addStock';
 export * from './deleteStock';
+export * from './husbandryLimits';
 export * from './lifeStage';
+export * from './stockSearch';
 export * from './stockValidation';

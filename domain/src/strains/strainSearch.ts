@@ -5,7 +5,7 @@ import { memoizeByObject, type LabState, type Table } from '../state';
 export const MIN_STRAIN_QUERY_LENGTH = 2;
 export const MAX_STRAIN_RESULT_COUNT = 100;
 
-const findMatchingStrains = createSearch<Strain>((strain) => [
+export const findMatchingStrains = createSearch<Strain>((strain) => [
   strain.name,
   ...strain.alleles,
   ...strain.aliases,
