@@ -2,3 +2,4 @@ export * from './eventHooks';
 export * from './labHooks';
 export * from './storeHooks';
 export * from './useFocusedSelector';
+export * from './useLabCalendar';

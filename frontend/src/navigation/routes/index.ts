@@ -1,3 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { ComponentType } from 'react';
+
 import type { AccountRoutes } from './accountRoutes';
 import type { AttentionRoutes } from './attentionRoutes';
 import type { ComplianceRoutes } from './complianceRoutes';
@@ -20,3 +24,14 @@ export type LabRoutes = { More: undefined } & AccountRoutes &
   ResearchRoutes &
   StockRoutes &
   TankRoutes;
+
+export type RouteName = keyof LabRoutes;
+
+export type ScreenProps<Name extends RouteName> = StackScreenProps<LabRoutes, Name>;
+
+export type ScreenComponents = { [Name in RouteName]: ComponentType<ScreenProps<Name>> };
+
+/** `navigate` opens a screen above the current one. Use `push` for another of the same name. */
+export function useLabNavigation(): StackNavigationProp<LabRoutes> {
+  return useNavigation<StackNavigationProp<LabRoutes>>();
+}

@@ -1,0 +1,83 @@
+import { StyleSheet } from 'react-native';
+
+import { Column, Icon, Row, TextBox, Touchable } from '@/components/ui';
+import { colors, radii, textStyles } from '@/theme';
+
+import type { InputProps } from './Field';
+import { parseNumberText } from './formSchemas';
+import { InputFrame } from './InputFrame';
+
+const STEPPER_HEIGHT = 56;
+
+interface CountStepperProps extends InputProps<string> {
+  /** The buttons stop at these. Typed text is checked by the form's schema. */
+  min?: number;
+  max?: number;
+}
+
+/** A whole number with buttons that are large enough for wet gloves. */
+export function CountStepper({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  min = 1,
+  max = Infinity,
+}: CountStepperProps) {
+  function changeCount(step: number) {
+    const count = Math.round(parseNumberText(value) ?? 0) + step;
+    onChange(String(Math.min(Math.max(count, min), max)));
+  }
+
+  return (
+    <InputFrame label={label} hint={hint} error={error}>
+      <Row>
+        <Touchable
+          aria-label={`Decrease ${label.toLowerCase()}`}
+          onPress={() => changeCount(-1)}
+          style={styles.button}
+        >
+          <Icon name="remove" size={24} color={colors.primary} />
+        </Touchable>
+        <Column fill>
+          <TextBox
+            aria-label={label}
+            inputMode="numeric"
+            selectTextOnFocus
+            value={value}
+            onChangeText={onChange}
+            error={error !== undefined}
+            style={styles.input}
+          />
+        </Column>
+        <Touchable
+          aria-label={`Increase ${label.toLowerCase()}`}
+          onPress={() => changeCount(1)}
+          style={styles.button}
+        >
+          <Icon name="add" size={24} color={colors.primary} />
+        </Touchable>
+      </Row>
+    </InputFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: 64,
+    height: STEPPER_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.tintBorder,
+    backgroundColor: colors.card,
+  },
+  input: {
+    height: STEPPER_HEIGHT,
+    fontSize: textStyles.figure.fontSize,
+    fontWeight: '700',
+    textAlign: 'center',
+  },
+});

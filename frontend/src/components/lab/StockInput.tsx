@@ -1,0 +1,125 @@
+import { getDisplayCount, listLiveStocks, listOpenAssignments } from '@tankside/domain/counts';
+import type { Stock } from '@tankside/domain/model';
+import type { LabState } from '@tankside/domain/state';
+import { searchStocks, sortStocks } from '@tankside/domain/stocks';
+import { useState } from 'react';
+
+import { PickerInput, type SelectProps } from '@/components/form';
+import { ListRow, NoMatchesView, OptionSheet } from '@/components/ui';
+import { useLabQuery, useLabState } from '@/hooks';
+import { formatFishCount, joinDetails } from '@/utils';
+
+import { formatTankLocation } from './labText';
+import type { RecordSheetProps } from './StrainInput';
+import { TankPickerSheet } from './TankPickerSheet';
+
+interface StockScope {
+  includesArchived?: boolean;
+  /** Narrows the stocks that are offered. */
+  isOffered?: (stock: Stock) => boolean;
+}
+
+/** Returns `AB · 260608-K7M`. */
+export function formatStockName(state: LabState, stock: Stock): string {
+  return joinDetails(state.strain.get(stock.strainId)?.name, stock.code);
+}
+
+/** Picks a stock by search, or by scanning or tapping its tank. */
+export function StockInput({
+  value,
+  onChange,
+  isOptional,
+  includesArchived,
+  isOffered,
+  ...inputProps
+}: SelectProps & StockScope) {
+  const state = useLabState();
+  const stock = state.stock.get(value);
+  return (
+    <PickerInput
+      {...inputProps}
+      valueText={stock && formatStockName(state, stock)}
+      onClear={isOptional ? () => onChange(null) : undefined}
+      renderPicker={(closePicker) => (
+        <StockSheet
+          title={inputProps.label}
+          selectedId={value}
+          includesArchived={includesArchived}
+          isOffered={isOffered}
+          onPick={onChange}
+          onClose={closePicker}
+        />
+      )}
+    />
+  );
+}
+
+function listSortedStocks(state: LabState, includesArchived: boolean): Stock[] {
+  return sortStocks(includesArchived ? state.stock.getAll() : listLiveStocks(state));
+}
+
+function describeStock(state: LabState, stock: Stock) {
+  const [assignment] = listOpenAssignments(state, stock.id);
+  const status = stock.status === 'live' ? formatFishCount(getDisplayCount(stock)) : 'Archived';
+  return {
+    key: stock.id,
+    title: state.strain.get(stock.strainId)?.name ?? stock.code,
+    subtitle: joinDetails(
+      stock.code,
+      stock.genotype,
+      status,
+      assignment && formatTankLocation(state, assignment.tankId),
+    ),
+  };
+}
+
+export function StockSheet({
+  title,
+  selectedId,
+  includesArchived = false,
+  isOffered = () => true,
+  onPick,
+  onClose,
+}: RecordSheetProps & StockScope) {
+  const state = useLabState();
+  const stocks = useLabQuery(listSortedStocks, includesArchived).filter(isOffered);
+  const [isScanning, setIsScanning] = useState(false);
+
+  function pickStock(stockId: string | null | undefined) {
+    onClose();
+    if (stockId) onPick(stockId);
+  }
+
+  if (isScanning) {
+    return (
+      <TankPickerSheet
+        title={title}
+        initialMode="scan"
+        getRefusal={(tank) => {
+          const stock = state.stock.get(tank?.stockId);
+          if (!stock) return 'There are no fish here';
+          return isOffered(stock) ? undefined : 'This stock cannot be used here';
+        }}
+        onPick={(_target, tank) => pickStock(tank?.stockId)}
+        onClose={() => setIsScanning(false)}
+      />
+    );
+  }
+  return (
+    <OptionSheet
+      title={title}
+      searchLabel="Search stocks"
+      listOptions={(query) => searchStocks(state, stocks, query)}
+      describeOption={(stock) => describeStock(state, stock)}
+      selectedKey={selectedId}
+      renderHeader={() => (
+        <ListRow icon="scan-outline" title="Scan its tank" onPress={() => setIsScanning(true)} />
+      )}
+      renderEmpty={() => (
+        <NoMatchesView message="No stock to choose here. Search by strain, stock code or tank label." />
+      )}
+      onPick={(stock) => pickStock(stock.id)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import {
+  voidEvents,
+  type VoidEventsErrorCode,
+  type VoidEventsInput,
+} from '@tankside/domain/commands';
+
+import { useCommandAction, type ErrorMessages } from '@/components/form';
+import type { Action } from '@/components/ui';
+
+const ERROR_MESSAGES: ErrorMessages<VoidEventsErrorCode> = {
+  eventNotVoidable: { message: 'This entry is already voided, or a later recount replaced it.' },
+  sourceTankOccupied: { message: 'The tank these fish came from now holds another stock.' },
+};
+
+export function useVoidEvents() {
+  const runAction = useCommandAction();
+  return {
+    /** Returns the Undo action for the snackbar that confirms the events. */
+    createUndoAction: (input: VoidEventsInput): Action => ({
+      label: 'Undo',
+      onPress: () =>
+        void runAction(voidEvents, input, {
+          errorMessages: ERROR_MESSAGES,
+          successMessage: 'Undone',
+        }),
+    }),
+
+    /** Asks first. `description` names the entry. */
+    confirmAndVoid: (input: VoidEventsInput, description: string) =>
+      runAction(voidEvents, input, {
+        confirmation: {
+          title: 'Void this entry?',
+          message: `${description}. It stays visible, marked as voided, and no longer counts.`,
+          confirmLabel: 'Void entry',
+          isDestructive: true,
+        },
+        errorMessages: ERROR_MESSAGES,
+        successMessage: 'Entry voided',
+      }),
+  };
+}

@@ -1,0 +1,4 @@
+export * from './MissingRecordPage';
+export * from './Page';
+export * from './SplitView';
+export * from './usePageInsets';

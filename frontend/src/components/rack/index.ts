@@ -1,0 +1,3 @@
+export * from './cellAppearance';
+export * from './RackGrid';
+export * from './RackMiniature';

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column, Logo, Row, Typography } from '@/components/ui';
+import { colors, spacing, useLayout } from '@/theme';
+
+import { RackIllustration } from './RackIllustration';
+
+function BrandPanel() {
+  const { isPhone, isWide } = useLayout();
+  return (
+    <Column
+      gap={isPhone ? 'md' : 'xxl'}
+      justify="space-between"
+      style={[styles.brand, isPhone && styles.phoneBrand, isWide && styles.wideBrand]}
+    >
+      <Row gap="md">
+        <Logo size={isPhone ? 44 : 52} backgroundColor={colors.card} fishColor={colors.primary} />
+        <Typography variant={isPhone ? 'figure' : 'hero'} color="onPrimary">
+          Tankside
+        </Typography>
+      </Row>
+      {!isPhone && <RackIllustration />}
+      <Column gap="sm">
+        <Typography variant={isPhone ? 'heading' : 'hero'} color="onPrimary">
+          Every tank, stock and spawn, right at the rack.
+        </Typography>
+        {!isPhone && (
+          <Typography variant="input" color="onPrimaryMuted">
+            Keeps working when the fish room has no signal.
+          </Typography>
+        )}
+      </Column>
+    </Column>
+  );
+}
+
+/** The frame of the screens that are shown before a lab is open. */
+export function WelcomeFrame({ title, children }: { title: string; children: ReactNode }) {
+  const { isPhone, isWide } = useLayout();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      {isWide && <BrandPanel />}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        style={styles.scrollView}
+        contentContainerStyle={[styles.scrollContent, { paddingBottom: bottom }]}
+      >
+        {!isWide && <BrandPanel />}
+        <Column justify={isPhone ? 'flex-start' : 'center'} style={styles.form}>
+          <Typography variant={isPhone ? 'title' : 'figure'} role="heading">
+            {title}
+          </Typography>
+          {children}
+        </Column>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.primary },
+  brand: { padding: 56, backgroundColor: colors.primary },
+  phoneBrand: { padding: spacing.xl },
+  wideBrand: { width: '44%' },
+  scrollView: { flex: 1, backgroundColor: colors.page },
+  scrollContent: { flexGrow: 1 },
+  form: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 508, padding: spacing.xl },
+});

@@ -1,0 +1,2 @@
+export { LaunchScreen } from './screens/LaunchScreen';
+export { WelcomeScreen } from './screens/WelcomeScreen';

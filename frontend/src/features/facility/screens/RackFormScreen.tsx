@@ -1,0 +1,139 @@
+import {
+  addRack,
+  editRack,
+  getRackPresetName,
+  listRooms,
+  RACK_PRESETS,
+  type RackLayout,
+  type RackPresetName,
+} from '@tankside/domain/facility';
+import {
+  columnSchema,
+  MAX_COLUMN_COUNT,
+  MAX_ROW_COUNT,
+  nameSchema,
+  rowSchema,
+  volumeSchema,
+} from '@tankside/domain/model';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import {
+  CountStepper,
+  createNumberTextSchema,
+  Field,
+  FormPage,
+  NumberEntry,
+  TextEntry,
+  useSaveForm,
+} from '@/components/form';
+import { Column, Grid, Panel, useFeedback } from '@/components/ui';
+import { useLabState, useRunCommand } from '@/hooks';
+import type { ScreenProps } from '@/navigation/routes';
+import { useLayout } from '@/theme';
+
+import { RackPresetInput } from '../components/RackPresetInput';
+import { RackPreview } from '../components/RackPreview';
+import { RoomInput } from '../components/RoomInput';
+import { RACK_ERROR_MESSAGES } from '../services/errorMessages';
+
+const schema = z.object({
+  name: nameSchema,
+  room: nameSchema,
+  preset: z.custom<RackPresetName>(),
+  rows: createNumberTextSchema(rowSchema),
+  cols: createNumberTextSchema(columnSchema),
+  defaultVolumeL: createNumberTextSchema(volumeSchema),
+});
+
+function getLayoutValues(layout: RackLayout) {
+  return {
+    preset: getRackPresetName(layout),
+    rows: String(layout.rows),
+    cols: String(layout.cols),
+    defaultVolumeL: String(layout.defaultVolumeL),
+  };
+}
+
+export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
+  const state = useLabState();
+  const runCommand = useRunCommand();
+  const { showSnackbar } = useFeedback();
+  const { isPhone } = useLayout();
+  // Fixed while the form is open, since it decides what the `room` field holds.
+  const [rooms] = useState(() => listRooms(state));
+  const rack = state.rack.get(route.params?.rackId);
+
+  const form = useSaveForm({
+    schema,
+    defaultValues: {
+      name: rack?.name ?? `Rack ${state.rack.getAll().length + 1}`,
+      room: rack?.roomId ?? route.params?.roomId ?? rooms[0]?.id ?? 'Fish room',
+      ...getLayoutValues(rack ?? RACK_PRESETS.generic),
+    },
+    save: ({ preset, room, ...values }) => {
+      const input = {
+        ...values,
+        template: RACK_PRESETS[preset].template,
+        room: rooms.length === 0 ? { name: room } : { id: room },
+      };
+      return rack
+        ? runCommand(editRack, { ...input, rackId: rack.id })
+        : runCommand(addRack, input);
+    },
+    errorMessages: RACK_ERROR_MESSAGES,
+    onSaved: (_value, { name }) => {
+      navigation.goBack();
+      showSnackbar(`${name} ${rack ? 'saved' : 'added'}`);
+    },
+  });
+  const [rowsText, colsText] = useWatch({ control: form.control, name: ['rows', 'cols'] });
+
+  function applyPreset(preset: RackPresetName) {
+    form.reset(
+      { ...form.getValues(), ...getLayoutValues(RACK_PRESETS[preset]) },
+      { keepDefaultValues: true },
+    );
+  }
+
+  return (
+    <FormPage
+      form={form}
+      title={rack ? 'Edit rack' : 'New rack'}
+      subtitle={rack?.name}
+      submitLabel={rack ? 'Save' : 'Create rack'}
+      isNarrow={false}
+    >
+      <Grid columnCount={isPhone ? 1 : 2}>
+        <Panel gap="lg">
+          <Field control={form.control} name="name">
+            {(field) => <TextEntry {...field} label="Rack name" />}
+          </Field>
+          <Field control={form.control} name="room">
+            {(field) => <RoomInput {...field} rooms={rooms} />}
+          </Field>
+          <Field control={form.control} name="preset">
+            {(field) => <RackPresetInput {...field} onChange={applyPreset} />}
+          </Field>
+          <Field control={form.control} name="defaultVolumeL">
+            {(field) => <NumberEntry {...field} label="Usual tank volume" unit="L" />}
+          </Field>
+        </Panel>
+        <Column>
+          <Panel gap="lg">
+            <Field control={form.control} name="rows">
+              {(field) => <CountStepper {...field} label="Shelves" max={MAX_ROW_COUNT} />}
+            </Field>
+            <Field control={form.control} name="cols">
+              {(field) => (
+                <CountStepper {...field} label="Slots per shelf" max={MAX_COLUMN_COUNT} />
+              )}
+            </Field>
+          </Panel>
+          <RackPreview rowsText={rowsText} colsText={colsText} />
+        </Column>
+      </Grid>
+    </FormPage>
+  );
+}

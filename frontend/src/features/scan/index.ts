@@ -1,0 +1,3 @@
+import { ScanScreen } from './screens/ScanScreen';
+
+export const scanScreens = { Scan: ScanScreen };

@@ -1,0 +1,3 @@
+import { AddStockScreen } from './screens/AddStockScreen';
+
+export const stockScreens = { AddStock: AddStockScreen };

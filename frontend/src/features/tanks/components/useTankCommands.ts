@@ -1,0 +1,60 @@
+import type { Tank } from '@tankside/domain/model';
+import { restoreTank, retireTank, setQuarantine } from '@tankside/domain/tanks';
+
+import { useCommandAction } from '@/components/form';
+import { formatTankName } from '@/components/lab';
+
+import { TANK_ERROR_MESSAGES as errorMessages } from '../services/errorMessages';
+
+const UNDO_OPTIONS = { errorMessages, successMessage: 'Undone' };
+
+/** The actions on `tank` that need no form. */
+export function useTankCommands(tank: Tank, canEdit: boolean) {
+  const runAction = useCommandAction();
+  const tankId = tank.id;
+  const tankName = formatTankName(tank);
+
+  function changeQuarantine(isQuarantined: boolean) {
+    const undo = () =>
+      void runAction(setQuarantine, { tankId, isQuarantined: !isQuarantined }, UNDO_OPTIONS);
+    void runAction(
+      setQuarantine,
+      { tankId, isQuarantined },
+      {
+        confirmation: canEdit
+          ? undefined
+          : {
+              title: `Quarantine ${tankName}?`,
+              message: 'Only its owner or a manager can end the quarantine.',
+              confirmLabel: 'Start quarantine',
+            },
+        errorMessages,
+        successMessage: isQuarantined
+          ? `${tankName} is in quarantine`
+          : `${tankName} is out of quarantine`,
+        onUndo: canEdit ? undo : undefined,
+      },
+    );
+  }
+
+  function confirmRetirement() {
+    void runAction(
+      retireTank,
+      { tankId },
+      {
+        confirmation: {
+          title: `Retire ${tankName}?`,
+          message: 'Its slot becomes free. Its history is kept, and its label can be used again.',
+          confirmLabel: 'Retire tank',
+          isDestructive: true,
+        },
+        errorMessages,
+        successMessage: `${tankName} retired`,
+        onUndo: () =>
+          void runAction(restoreTank, { tankId, previousState: tank.state }, UNDO_OPTIONS),
+      },
+    );
+  }
+
+  return { changeQuarantine, confirmRetirement };
+}

@@ -1,0 +1,40 @@
+import { EmptyView, FailureView, LoadingView } from '@/components/ui';
+import { LaunchScreen, WelcomeScreen } from '@/features/auth';
+import { useAppDispatch, useAppSelector } from '@/hooks';
+import { selectSessionStatus, startApp } from '@/store';
+
+import { LabNavigator } from './LabNavigator';
+
+/** Shows the lab once it is open, and what stands in the way until then. */
+export function SessionGate() {
+  const status = useAppSelector(selectSessionStatus);
+  const dispatch = useAppDispatch();
+
+  switch (status) {
+    case 'loading':
+      return <LaunchScreen />;
+    case 'signedOut':
+      return <WelcomeScreen />;
+    case 'firstSync':
+      return <LoadingView label="Downloading your lab…" />;
+    case 'ready':
+      return <LabNavigator />;
+    case 'storageError':
+      return (
+        <FailureView
+          title="Could not open your records"
+          message="The device's storage could not be read. Nothing has been changed or deleted."
+          onRetry={() => void dispatch(startApp())}
+        />
+      );
+    case 'newerFormat':
+      return (
+        <EmptyView
+          icon="arrow-up-circle-outline"
+          tone="info"
+          title="Update Tankside"
+          message="The records on this device were saved by a newer version. They are untouched, and will open once you update the app."
+        />
+      );
+  }
+}
