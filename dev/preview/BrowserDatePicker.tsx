@@ -4,9 +4,7 @@ import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
 
-import type { DatePickerProps } from '@/device';
-
-import { clampPickerDate } from '../testAdapters/clampPickerDate';
+import { clampPickerDate, type DatePickerProps } from '@/device';
 
 const INPUT_BY_MODE = {
   date: { type: 'date', pattern: 'yyyy-MM-dd' },

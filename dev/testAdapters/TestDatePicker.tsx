@@ -2,9 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 
-import type { DatePickerProps } from '@/device';
-
-import { clampPickerDate } from './clampPickerDate';
+import { clampPickerDate, type DatePickerProps } from '@/device';
 
 /**
  * To pick a date, change the text of the field labelled "Picker date" to a local ISO 8601 value
