@@ -5,6 +5,8 @@ import { version } from './package.json';
 // Expo CLI runs this file in Node, whose types the app does not load.
 declare const process: { env: { APP_VARIANT?: string; APP_ID?: string } };
 
+/** The app stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
 const PRIMARY_COLOR = '#047857';
 const PAGE_COLOR = '#f5f8f7';
 
@@ -25,6 +27,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: appId,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -39,6 +42,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/logo-mark.png',
       monochromeImage: './assets/logo-mark.png',

@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
+import { config as loadEnvironment } from 'dotenv';
 
 import { findChromium } from '../tooling';
+
+loadEnvironment({ quiet: true });
 
 export const VIEWPORTS = {
   tablet: { width: 1280, height: 800 },
