@@ -173,20 +173,30 @@ export class LabStorage {
     const foldedItemCount = this.journal.length;
     this.lastGeneration += 1;
     const generation = this.lastGeneration;
-    const snapshot: Snapshot = {
-      generation,
-      syncData,
-      journalStart: this.snapshot.journalStart + foldedItemCount,
-      chunkGenerations: await writeChunks(this.storage, chunkGenerations, entries, generation),
-      logSegments: await this.writeLogSegment(confirmedChanges, generation),
-    };
+    let snapshot: Snapshot;
+    try {
+      snapshot = {
+        generation,
+        syncData,
+        journalStart: this.snapshot.journalStart + foldedItemCount,
+        chunkGenerations: await writeChunks(this.storage, chunkGenerations, entries, generation),
+        logSegments: await this.writeLogSegment(confirmedChanges, generation),
+      };
+    } catch (error) {
+      // On a full disk, the chunks written so far would take the space that saves need.
+      await this.removeUnusedValues();
+      throw error;
+    }
     await commitSnapshot(this.storage, snapshot);
     this.snapshot = snapshot;
     this.journal.splice(0, foldedItemCount);
+    await this.removeUnusedValues();
+  }
 
-    // The next compaction removes whatever this one leaves.
-    await this.readMutex
-      .runExclusive(() => removeUnreferencedValues(this.storage, snapshot))
+  /** The next compaction removes whatever a failure leaves. */
+  private removeUnusedValues(): Promise<void> {
+    return this.readMutex
+      .runExclusive(() => removeUnreferencedValues(this.storage, this.snapshot))
       .catch(ignoreStorageError);
   }
 

@@ -60,7 +60,7 @@ export class LabSync {
     });
     if (!isUploading) return outcome;
     await advanceSoloUpload(context, account, stopSignal);
-    return 'progressed';
+    return this.pushAndPull({ stopSignal, wakeSignal: null });
   }
 
   private async pull(

@@ -6,8 +6,15 @@ import {
   createSuccess,
   editRecord,
 } from '@tankside/domain/commands';
+import { logDeath } from '@tankside/domain/health';
 import { listEntries } from '@tankside/domain/state';
 import { TestLab } from '@tankside/domain/testing';
+import { subDays } from 'date-fns/subDays';
+
+export const OLD_TIME_RANGE = {
+  start: '2024-02-01T00:00:00.000Z',
+  end: '2024-03-01T00:00:00.000Z',
+};
 
 /** A lab with one tank of 10 fish that `lab.member` owns. `death` is the input for one death. */
 export function createLabFixture(options = {}) {
@@ -20,6 +27,15 @@ export function createLabFixture(options = {}) {
     death: { tankId: tank.id, stockId: stock.id, count: 1 },
     getFishCount: ({ state }) => state.stock.get(stock.id)?.currentCount,
   };
+}
+
+/** Adds one death in `OLD_TIME_RANGE` and one 34 days ago. */
+export function createHistoryFixture(mode = 'solo') {
+  const fixture = createLabFixture({ mode, now: OLD_TIME_RANGE.start });
+  const { lab, death } = fixture;
+  const oldEventId = lab.runCommand(logDeath, death).eventId;
+  lab.now = subDays(new Date(), 34).toISOString();
+  return { ...fixture, oldEventId, recentEventId: lab.runCommand(logDeath, death).eventId };
 }
 
 export async function createSoloFixture() {
