@@ -1,12 +1,7 @@
 import type { Entry } from '@tankside/domain/model';
 import { parseChangeSet, type ChangeSet } from '@tankside/domain/sync';
 
-import {
-  isChangePending,
-  type ChangeStatus,
-  type JournalItem,
-  type LoggedChange,
-} from '../storage/journal';
+import type { ChangeStatus, JournalItem } from '../storage/journal';
 import { requeueChanges } from './outboxEdits';
 import type { PagedPull } from './PagedPull';
 import type { SyncContext } from './syncContext';
@@ -19,19 +14,12 @@ export async function commitPull(context: SyncContext, pull: PagedPull): Promise
   const { replica } = context;
   const { entries, cursor, startCursor } = pull;
   const position = { cursor, lastSyncedAt: context.getTimestamp() };
-  const confirmedChanges = listConfirmedChanges(context, entries);
-  const confirmedStatus: ChangeStatus = { status: 'confirmed' };
-  const item: JournalItem = {
-    entries,
-    position,
-    statusByChangeSetId: Object.fromEntries(
-      confirmedChanges.map((change) => [change.changeSet.id, confirmedStatus]),
-    ),
-  };
+  const statusByChangeSetId = getNewStatuses(context, pull);
+  const item: JournalItem = { entries, position, statusByChangeSetId };
 
   if (startCursor === null) {
     await replica.commitReplacement(() => item);
-  } else if (entries.length > 0 || confirmedChanges.length > 0) {
+  } else if (entries.length > 0 || Object.keys(statusByChangeSetId).length > 0) {
     await replica.commit(() => item);
   } else if (cursor !== startCursor || isStoredSyncTimeStale(context)) {
     await replica.commitSyncData(() => ({ position }));
@@ -47,30 +35,32 @@ function isStoredSyncTimeStale({ replica, getTimestamp }: SyncContext): boolean 
   );
 }
 
-/**
- * Requests run one at a time, so the pull includes every accepted change. A change whose author has
- * no token cannot be pushed, so only the pulled rows can tell that the server already has it.
- */
-function listConfirmedChanges(
+function getNewStatuses(
   { replica, device, labId }: SyncContext,
-  entries: readonly Entry[],
-): LoggedChange[] {
-  const { outbox } = replica.syncData;
-  const acceptedChanges = outbox.filter((change) => change.status === 'accepted');
+  { entries, startCursor }: PagedPull,
+): Record<string, ChangeStatus> {
   const accountsByUserId = device.getAccountsByUserId(labId);
-  const orphanedChanges = outbox.filter(
-    (change) => isChangePending(change) && !accountsByUserId.has(change.userId),
-  );
-  if (orphanedChanges.length === 0) return acceptedChanges;
+  let rowsById: Map<string, Entry['data']> | undefined;
+  const isPulled = (changeSet: ChangeSet) => {
+    rowsById ??= new Map(entries.map(({ data }) => [data.id, data]));
+    return doRowsInclude(rowsById, changeSet);
+  };
 
-  const rowsById = new Map(entries.map(({ data }) => [data.id, data]));
-  return acceptedChanges.concat(
-    orphanedChanges.filter(
-      // An event's ID identifies its change set. A version does so only if it was once accepted.
-      ({ changeSet, wasAccepted }) =>
-        (wasAccepted || changeSet.events.length > 0) && doRowsInclude(rowsById, changeSet),
-    ),
-  );
+  const statuses: Record<string, ChangeStatus> = {};
+  for (const { changeSet, status, userId, wasAccepted } of replica.syncData.outbox) {
+    if (status === 'accepted') {
+      // Requests run one at a time, so only a restore can keep an accepted change out of the pull.
+      // With a cursor, that would have been a 410.
+      const isLost = startCursor === null && !isPulled(changeSet);
+      statuses[changeSet.id] = { status: isLost ? 'pending' : 'confirmed' };
+    } else if (status === 'pending' && !accountsByUserId.has(userId)) {
+      // An orphaned change cannot be pushed, so only the rows can tell that the server has it. An
+      // event's ID proves that; a record's version does only if the change was once accepted.
+      const isIdentifiable = wasAccepted || changeSet.events.length > 0;
+      if (isIdentifiable && isPulled(changeSet)) statuses[changeSet.id] = { status: 'confirmed' };
+    }
+  }
+  return statuses;
 }
 
 function doRowsInclude(

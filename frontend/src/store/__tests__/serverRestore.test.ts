@@ -28,6 +28,22 @@ it('pushes the lost changes again, and doubles none that the server kept', async
   expect(listSortedEntries(device)).toEqual(listSortedEntries(server));
 });
 
+it('pushes a change again if a second restore loses it during the recovery', async () => {
+  const { server, device, death, getFishCount } = await createServerFixture();
+  const snapshot = server.createSnapshot();
+  await device.runCommand(logDeath, death);
+  await restoreServer(server, snapshot);
+  server.failNextRequest('unreachable', '/sync/pull');
+  await device.runCommand(logDeath, death);
+  await device.syncNow();
+  await restoreServer(server, snapshot);
+
+  await device.syncNow();
+  await flushPromises();
+
+  expect(getFishCount(server)).toBe(8);
+});
+
 it('drops the rows that the server no longer has', async () => {
   const { lab, server, device, death } = await createServerFixture();
   const snapshot = server.createSnapshot();
