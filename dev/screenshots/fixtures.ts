@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { test as browserTest } from '../browser/fixtures';
+import { test as browserTest } from '../browser/demoLabFixtures';
 import { waitForStablePage } from '../browser/waitForStablePage';
 import { OUTPUT_DIRECTORY } from '../tooling';
 
