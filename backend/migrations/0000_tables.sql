@@ -530,11 +530,11 @@ CREATE UNIQUE INDEX "invitations_code_hash_index" ON "invitations" USING btree (
 CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "count_events_lab_id_sequence_index" ON "count_events" USING btree ("lab_id","sequence");--> statement-breakpoint
-CREATE INDEX "count_events_stock_id_index" ON "count_events" USING btree ("stock_id");--> statement-breakpoint
-CREATE INDEX "count_events_at_index" ON "count_events" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "count_events_lab_id_stock_id_index" ON "count_events" USING btree ("lab_id","stock_id");--> statement-breakpoint
+CREATE INDEX "count_events_lab_id_at_index" ON "count_events" USING btree ("lab_id","at");--> statement-breakpoint
 CREATE UNIQUE INDEX "health_events_lab_id_sequence_index" ON "health_events" USING btree ("lab_id","sequence");--> statement-breakpoint
-CREATE INDEX "health_events_stock_id_index" ON "health_events" USING btree ("stock_id");--> statement-breakpoint
-CREATE INDEX "health_events_at_index" ON "health_events" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "health_events_lab_id_stock_id_index" ON "health_events" USING btree ("lab_id","stock_id");--> statement-breakpoint
+CREATE INDEX "health_events_lab_id_at_index" ON "health_events" USING btree ("lab_id","at");--> statement-breakpoint
 CREATE UNIQUE INDEX "round_events_lab_id_sequence_index" ON "round_events" USING btree ("lab_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "transfer_events_lab_id_sequence_index" ON "transfer_events" USING btree ("lab_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "void_events_lab_id_sequence_index" ON "void_events" USING btree ("lab_id","sequence");--> statement-breakpoint

@@ -49,7 +49,11 @@ export function buildSelectList(table: PgTable, fields: readonly string[]): SQL 
   return sql.raw(expressions.join());
 }
 
-/** Like Drizzle's `inArray`, with one parameter for all of `ids`. */
+/**
+ * Like Drizzle's `inArray`, with one parameter for all of `ids`. The subquery hides their number
+ * from the planner, which otherwise scans the whole lab while a table has no statistics.
+ */
 export function buildIdCondition(column: AnyPgColumn, ids: readonly string[]): SQL {
-  return sql`${column} = ANY(${sql.param(ids)}::uuid[])`;
+  if (ids.length === 0) return sql`false`;
+  return sql`${column} = ANY(ARRAY(SELECT unnest(${sql.param(ids)}::uuid[])))`;
 }

@@ -27,8 +27,8 @@ export const healthEvents = pgTable(
   (table) => [
     ...defineEntryKeys(table),
     ...defineReferences(table, stockEventReferences),
-    index().on(table.stockId),
-    index().on(table.at),
+    index().on(table.labId, table.stockId),
+    index().on(table.labId, table.at),
   ],
 );
 
@@ -52,8 +52,8 @@ export const countEvents = pgTable(
       targetStockId: stocks,
       transferId: transfers,
     }),
-    index().on(table.stockId),
-    index().on(table.at),
+    index().on(table.labId, table.stockId),
+    index().on(table.labId, table.at),
   ],
 );
 

@@ -1,5 +1,5 @@
 import { getTimeRange, type DateRange } from '@tankside/domain/dates';
-import { EVENT_TYPES, RECORD_TYPES } from '@tankside/domain/model';
+import { EVENT_TYPES, isEventEntry, RECORD_TYPES, type Entry } from '@tankside/domain/model';
 import type { Cursor, LabCommit } from '@tankside/domain/server';
 import { createLabState, getLab, putEntries, Table, type LabState } from '@tankside/domain/state';
 import { and, gte, lt } from 'drizzle-orm';
@@ -12,6 +12,15 @@ import { selectEntries, selectEntryRange } from './entryRepository';
 /** Every record of a lab at `head`, and some of its events. */
 export interface LabVersion {
   head: Cursor;
+  state: LabState;
+  /** An upper bound of the events in `state`. */
+  eventCount: number;
+}
+
+/** `version` is the locked version, plus any events that were loaded for the commit. */
+interface PreparedCommit extends LabCommit {
+  version: LabVersion;
+  /** The state after the commit. */
   state: LabState;
 }
 
@@ -28,20 +37,22 @@ export class LabStore {
   constructor(private readonly database: Database) {}
 
   /** Stores the commit that `prepareCommit` derives from the lab's current version, under its lock. */
-  async writeLab<Commit extends LabCommit & { state: LabState }>(
+  async writeLab<Commit extends PreparedCommit>(
     labId: string,
     prepareCommit: (transaction: Executor, version: LabVersion) => Promise<Commit>,
     writeDependentRows?: (transaction: Executor) => Promise<void>,
   ): Promise<{ commit: Commit; head: Cursor }> {
     const result = await this.database.runTransaction(async (transaction) => {
       const lockedHead = await selectHead(transaction, labId, { shouldLock: true });
-      const state = await loadState(transaction, labId, lockedHead, this.cache.get(labId));
-      const commit = await prepareCommit(transaction, { head: lockedHead, state });
+      const version = await loadVersion(transaction, labId, lockedHead, this.cache.get(labId));
+      const commit = await prepareCommit(transaction, version);
       const head = await insertCommit(transaction, labId, lockedHead, commit);
       await writeDependentRows?.(transaction);
       return { commit, head };
     });
-    this.cacheVersion(labId, { head: result.head, state: result.commit.state });
+    const { state, version, writtenEntries } = result.commit;
+    const eventCount = version.eventCount + countEvents(writtenEntries);
+    this.cacheVersion(labId, { head: result.head, state, eventCount });
     return result;
   }
 
@@ -51,50 +62,57 @@ export class LabStore {
     const cachedVersion = this.cache.get(labId);
     return this.database.readSnapshot(async (transaction) => {
       const head = await selectHead(transaction, labId);
-      const state = await loadState(transaction, labId, head, cachedVersion);
-      if (state !== cachedVersion?.state) this.cacheVersion(labId, { head, state });
+      const version = await loadVersion(transaction, labId, head, cachedVersion);
+      if (version !== cachedVersion) this.cacheVersion(labId, version);
 
-      const { start, end } = getTimeRange(dateRange, getLab(state).timeZone);
+      const { start, end } = getTimeRange(dateRange, getLab(version.state).timeZone);
       const events = await selectEntries(
         transaction,
         labId,
         ['healthEvent', 'countEvent'],
         ({ at }) => and(gte(at, start), lt(at, end)),
       );
-      return putEntries(removeEvents(state), events);
+      return putEntries(removeEvents(version).state, events);
     });
   }
 
-  private cacheVersion(labId: string, { head, state }: LabVersion): void {
-    const eventCount = EVENT_TYPES.reduce((sum, type) => sum + state[type].getAll().length, 0);
-    this.cache.set(labId, {
-      head,
-      state: eventCount > MAX_CACHED_EVENT_COUNT ? removeEvents(state) : state,
-    });
+  private cacheVersion(labId: string, version: LabVersion): void {
+    const isTooLarge = version.eventCount > MAX_CACHED_EVENT_COUNT;
+    this.cache.set(labId, isTooLarge ? removeEvents(version) : version);
   }
 }
 
-async function loadState(
+export function addEntries(
+  { head, state, eventCount }: LabVersion,
+  entries: readonly Entry[],
+): LabVersion {
+  return { head, state: putEntries(state, entries), eventCount: eventCount + countEvents(entries) };
+}
+
+async function loadVersion(
   transaction: Executor,
   labId: string,
   head: Cursor,
   cached: LabVersion | undefined,
-): Promise<LabState> {
-  if (cached?.head.commitId === head.commitId) return cached.state;
+): Promise<LabVersion> {
+  if (cached?.head.commitId === head.commitId) return cached;
   if (
     cached &&
     head.sequence - cached.head.sequence <= MAX_CACHED_EVENT_COUNT &&
     (await isCursorKnown(transaction, labId, cached.head, head))
   ) {
     const changes = await selectEntryRange(transaction, labId, cached.head.sequence, head.sequence);
-    return putEntries(cached.state, changes);
+    return addEntries({ ...cached, head }, changes);
   }
-  return createLabState(await selectEntries(transaction, labId, RECORD_TYPES));
+  const records = await selectEntries(transaction, labId, RECORD_TYPES);
+  return { head, state: createLabState(records), eventCount: 0 };
 }
 
-function removeEvents(state: LabState): LabState {
-  return {
-    ...state,
-    ...Object.fromEntries(EVENT_TYPES.map((type) => [type, Table.createEmpty()])),
-  };
+function countEvents(entries: readonly Entry[]): number {
+  return entries.filter(isEventEntry).length;
+}
+
+function removeEvents({ head, state }: LabVersion): LabVersion {
+  const emptyTables = Object.fromEntries(EVENT_TYPES.map((type) => [type, Table.createEmpty()]));
+  return { head, state: { ...state, ...emptyTables }, eventCount: 0 };
 }

@@ -46,25 +46,6 @@ export function selectEntryRange(
   );
 }
 
-/** Returns the sequence number that ends a full page, or undefined if fewer rows remain. */
-export async function findPageEnd(
-  executor: Executor,
-  labId: string,
-  afterSequence: number,
-  pageSize: number,
-): Promise<number | undefined> {
-  const selects = Object.values(entryTables).map(
-    (table) => sql`(
-      SELECT sequence FROM ${table}
-      WHERE lab_id = ${labId} AND sequence > ${afterSequence}
-      ORDER BY sequence LIMIT ${pageSize})`,
-  );
-  const { rows } = await executor.execute<{ sequence: string }>(
-    sql`${sql.join(selects, sql` UNION ALL `)} ORDER BY sequence OFFSET ${pageSize - 1} LIMIT 1`,
-  );
-  return rows[0] && Number(rows[0].sequence);
-}
-
 /** Writes `entries` with the sequence numbers that follow `afterSequence`. */
 export async function upsertEntries(
   transaction: Executor,

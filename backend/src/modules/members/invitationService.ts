@@ -92,10 +92,10 @@ async function createAccount(
   const commit = createServerCommit([{ type: 'user', data: user }]);
   await labStore.writeLab(
     user.labId,
-    async (transaction, { state }) => {
+    async (transaction, version) => {
       if (!(await deleteInvitation(transaction, user.labId, invitationId)))
         throw createAccountError('invalidCode');
-      return { ...commit, state: putEntries(state, commit.writtenEntries) };
+      return { ...commit, version, state: putEntries(version.state, commit.writtenEntries) };
     },
     (transaction) => upsertPassword(transaction, user, passwordHash),
   );

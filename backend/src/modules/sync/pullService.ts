@@ -1,9 +1,10 @@
 import type { PullQuery, PullResponse } from '@tankside/domain/api';
+import type { Entry } from '@tankside/domain/model';
 import { createPullResponse } from '@tankside/domain/server';
 
 import type { ServerContext } from '../../ServerContext';
 import { selectHead } from '../labs/commitRepository';
-import { findPageEnd, selectEntryRange } from '../labs/entryRepository';
+import { selectEntryRange } from '../labs/entryRepository';
 import { resolveCursor } from './resolveCursor';
 
 /** `closeSignal` must abort when the response has been sent or the client has disconnected. */
@@ -34,15 +35,14 @@ function readPage(
 ): Promise<PullResponse> {
   return database.readSnapshot(async (transaction) => {
     const head = await selectHead(transaction, labId);
-    const afterSequence = await resolveCursor(transaction, labId, since, head);
-    if (afterSequence === head.sequence) return createPullResponse([], afterSequence, head);
-
-    const canExceedPage = head.sequence - afterSequence > pageSize;
-    const pageEnd = canExceedPage
-      ? await findPageEnd(transaction, labId, afterSequence, pageSize)
-      : undefined;
-    const lastSequence = pageEnd ?? head.sequence;
-    const records = await selectEntryRange(transaction, labId, afterSequence, lastSequence);
-    return createPullResponse(records, lastSequence, head);
+    let sequence = await resolveCursor(transaction, labId, since, head);
+    const records: Entry[] = [];
+    // A rewritten row leaves a gap at its old sequence number, so a range can hold few rows.
+    while (sequence < head.sequence && records.length < pageSize / 2) {
+      const rangeEnd = Math.min(head.sequence, sequence + pageSize - records.length);
+      records.push(...(await selectEntryRange(transaction, labId, sequence, rangeEnd)));
+      sequence = rangeEnd;
+    }
+    return createPullResponse(records, sequence, head);
   });
 }

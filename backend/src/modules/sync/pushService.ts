@@ -1,7 +1,7 @@
 import { ApiError, type PushRequest, type PushResponse } from '@tankside/domain/api';
 import { EVENT_TYPES, isEventType, type Entry, type User } from '@tankside/domain/model';
 import { applyBatch, formatCursor, listEntryKeys, type EntryKey } from '@tankside/domain/server';
-import { putEntries, type LabState } from '@tankside/domain/state';
+import type { LabState } from '@tankside/domain/state';
 import { listRequiredEvents, type ChangeSet } from '@tankside/domain/sync';
 
 import { buildIdCondition } from '../../db/bulkSql';
@@ -10,6 +10,7 @@ import { isDatabaseFailure, isDataError } from '../../db/databaseErrors';
 import { createDomainContext, type ServerContext } from '../../ServerContext';
 import { selectWrittenKeys } from '../labs/commitRepository';
 import { selectEntries } from '../labs/entryRepository';
+import { addEntries } from '../labs/LabStore';
 import { resolveCursor } from './resolveCursor';
 
 export async function pushChangeSets(
@@ -60,13 +61,23 @@ async function pushBatch(
   { id: userId, labId }: User,
   { changeSets, cursor }: PushRequest,
 ): Promise<PushResponse> {
-  const { commit, head } = await labStore.writeLab(labId, async (transaction, version) => {
-    const pulledSequence = await resolveCursor(transaction, labId, cursor, version.head);
+  const { commit, head } = await labStore.writeLab(labId, async (transaction, lockedVersion) => {
+    const pulledSequence = await resolveCursor(transaction, labId, cursor, lockedVersion.head);
     const changeSetIds = changeSets.map(({ id }) => id);
     const storedKeys = await selectWrittenKeys(transaction, labId, changeSetIds);
-    const state = await loadEvents(transaction, labId, version.state, changeSets, storedKeys);
-    const outcome = applyBatch(state, changeSets, storedKeys, { ...createDomainContext(), userId });
-    return { ...outcome, pulledSequence };
+    const events = await selectRequiredEvents(
+      transaction,
+      labId,
+      lockedVersion.state,
+      changeSets,
+      storedKeys,
+    );
+    const version = addEntries(lockedVersion, events);
+    const outcome = applyBatch(version.state, changeSets, storedKeys, {
+      ...createDomainContext(),
+      userId,
+    });
+    return { ...outcome, version, pulledSequence };
   });
   return {
     results: commit.results,
@@ -75,14 +86,14 @@ async function pushBatch(
   };
 }
 
-/** Adds the events that `changeSets` depend on, and the stored events whose IDs they repeat. */
-async function loadEvents(
+/** Reads the events that `changeSets` depend on, and the stored events whose IDs they repeat. */
+async function selectRequiredEvents(
   transaction: Executor,
   labId: string,
   state: LabState,
   changeSets: readonly ChangeSet[],
   storedKeys: ReadonlyMap<string, EntryKey[]>,
-): Promise<LabState> {
+): Promise<Entry[]> {
   const required = listRequiredEvents(state, changeSets);
   const stockEvents = await selectEntries(
     transaction,
@@ -100,5 +111,5 @@ async function loadEvents(
   const namedEvents = await selectEntries(transaction, labId, EVENT_TYPES, ({ id }) =>
     buildIdCondition(id, eventIds),
   );
-  return putEntries(state, [...stockEvents, ...namedEvents]);
+  return [...stockEvents, ...namedEvents];
 }

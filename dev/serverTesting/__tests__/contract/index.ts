@@ -1,0 +1,22 @@
+import { describeAccounts } from './accounts';
+import { describeConflicts } from './conflicts';
+import { ContractLab } from './ContractLab';
+import { describeFiles } from './files';
+import { describeHistory } from './history';
+import { describeInvitations } from './invitations';
+import { describePull } from './pull';
+import { describePush } from './push';
+import { describeRoles } from './roles';
+
+/** `serveLab` puts a lab on the server under test, and returns a factory of clients for it. */
+export function describeContract(serveLab) {
+  const createLab = () => new ContractLab(serveLab);
+  describe('accounts', () => describeAccounts(createLab));
+  describe('invitations', () => describeInvitations(createLab));
+  describe('push', () => describePush(createLab));
+  describe('pull', () => describePull(createLab));
+  describe('concurrent offline work', () => describeConflicts(createLab));
+  describe('roles', () => describeRoles(createLab));
+  describe('files', () => describeFiles(createLab));
+  describe('history', () => describeHistory(createLab));
+}
