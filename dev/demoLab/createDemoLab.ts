@@ -8,6 +8,13 @@ import { scheduleHealthEvents } from './steps/healthEvents';
 import { scheduleQuarantine } from './steps/quarantine';
 import { scheduleStocks } from './steps/stocks';
 import { scheduleStrains } from './steps/strains';
+import { scheduleDistributions } from './steps/distributions';
+import { scheduleWater } from './steps/water';
+import { scheduleRounds } from './steps/rounds';
+import { scheduleCrosses } from './steps/crosses';
+import { scheduleResearch } from './steps/research';
+import { scheduleDocuments } from './steps/documents';
+import { scheduleTransfers } from './steps/transfers';
 
 /** Append new steps: a step's index is part of its random seed. */
 const DEMO_STEPS: DemoStep[] = [
@@ -17,6 +24,13 @@ const DEMO_STEPS: DemoStep[] = [
   scheduleStocks,
   scheduleQuarantine,
   scheduleHealthEvents,
+  scheduleDistributions,
+  scheduleWater,
+  scheduleRounds,
+  scheduleCrosses,
+  scheduleResearch,
+  scheduleDocuments,
+  scheduleTransfers,
 ];
 
 export interface DemoLabOptions {

@@ -4,5 +4,7 @@ export type HusbandryRoutes = {
   HealthLog:
     | { stockId?: string; tankId?: string; kind?: 'death' | 'sickness'; from?: string; to?: string }
     | undefined;
+  WaterRanges: undefined;
+  WaterSystems: undefined;
   DailyRound: { rackId?: string } | undefined;
 };
