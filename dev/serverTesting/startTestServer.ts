@@ -45,3 +45,10 @@ export async function startDemoServer(
   const lab = createDemoLab(options);
   return { ...(await startTestServer(lab)), lab };
 }
+
+/** Returns the invitation or password-reset code in a mail. */
+export function extractMailedCode({ text }: Pick<MailMessage, 'text'>): string {
+  const code = /code: (\S+)/.exec(text)?.[1];
+  if (!code) throw new Error(`text must contain a code, got ${text}`);
+  return code;
+}

@@ -1,8 +1,11 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const UNAVAILABLE_CODE_PATTERN = /^(08|53|57)/;
+/**
+ * SQLSTATE classes: connection exception, invalid authorization, missing database, insufficient
+ * resources, object not in prerequisite state, operator intervention.
+ */
+const UNAVAILABLE_CODE_PATTERN = /^(08|28|3D|53|55|57)/;
 /** SQLSTATE classes: data exception, integrity constraint violation, program limit exceeded. */
 const DATA_ERROR_CODE_PATTERN = /^(22|23|54)/;
 

@@ -29,7 +29,7 @@ export async function registerOpenApi(app: App): Promise<void> {
 
 export function registerHealthRoute(app: App, { database }: ServerContext): void {
   app.get('/health', {
-    logLevel: 'warn',
+    logLevel: 'silent',
     schema: { summary: 'Check that the database answers', security: PUBLIC_ACCESS },
     handler: async () => {
       await database.executor.execute(sql`SELECT 1`);
