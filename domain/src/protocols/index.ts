@@ -1,0 +1,2 @@
+export * from './checkSpawn';
+export * from './protocolUsage';
