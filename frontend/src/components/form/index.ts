@@ -11,6 +11,7 @@ export * from './SelectInput';
 export * from './SubmitButton';
 export * from './TextEntry';
 export * from './formSchemas';
+export * from './requestErrors';
 export * from './saveErrors';
 export * from './useCommandAction';
 export * from './useDiscardGuard';

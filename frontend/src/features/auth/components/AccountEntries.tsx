@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import { CodeEntry, type TextEntryProps } from '@/components/form';
+import { IconAction } from '@/components/ui';
+
+type LabeledEntryProps = Omit<TextEntryProps, 'label'>;
+
+export function ServerAddressEntry(props: LabeledEntryProps) {
+  return (
+    <CodeEntry
+      label="Server address"
+      placeholder="fish.example.edu"
+      inputMode="url"
+      autoComplete="off"
+      {...props}
+    />
+  );
+}
+
+export function EmailEntry(props: LabeledEntryProps) {
+  return <CodeEntry label="Email" inputMode="email" autoComplete="username" {...props} />;
+}
+
+export function PasswordEntry(props: TextEntryProps) {
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <CodeEntry
+      secureTextEntry={!isVisible}
+      autoComplete="current-password"
+      trailing={
+        <IconAction
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          label={`${isVisible ? 'Hide' : 'Show'} ${props.label.toLowerCase()}`}
+          onPress={() => setIsVisible(!isVisible)}
+        />
+      }
+      {...props}
+    />
+  );
+}
