@@ -9,18 +9,40 @@ export interface TableRow {
  */
 export type TableIndex<Row> = (row: Row) => string | readonly string[] | null;
 
+/** An index with an order among the rows of each key. Define it at module level too. */
+export interface OrderedIndex<Row> {
+  getKeys: TableIndex<Row>;
+  compare: (first: Row, second: Row) => number;
+}
+
 const MIN_OVERLAY_SIZE = 32;
 const NO_ROWS: readonly never[] = [];
+
+function findLastRow<Row>(rows: readonly Row[], { compare }: OrderedIndex<Row>): Row | undefined {
+  if (rows.length === 0) return undefined;
+  return rows.reduce((lastRow, row) => (compare(row, lastRow) > 0 ? row : lastRow));
+}
 
 /** Rows by ID, with indexes that are built on first use. */
 class Layer<Row extends TableRow> {
   private readonly lookups = new Map<TableIndex<Row>, Map<string, Row[]>>();
   private readonly duplicateKeys = new Map<TableIndex<Row>, string[]>();
+  private readonly lastRows = new Map<OrderedIndex<Row>, Map<string, Row | undefined>>();
 
   constructor(readonly rowsById: ReadonlyMap<string, Row>) {}
 
   findBy(index: TableIndex<Row>, key: string): readonly Row[] {
     return this.getLookup(index).get(key) ?? NO_ROWS;
+  }
+
+  findLastBy(index: OrderedIndex<Row>, key: string): Row | undefined {
+    let rowsByKey = this.lastRows.get(index);
+    if (!rowsByKey) {
+      const groups = [...this.getLookup(index.getKeys)];
+      rowsByKey = new Map(groups.map(([groupKey, rows]) => [groupKey, findLastRow(rows, index)]));
+      this.lastRows.set(index, rowsByKey);
+    }
+    return rowsByKey.get(key);
   }
 
   listKeys(index: TableIndex<Row>): string[] {
@@ -101,6 +123,16 @@ export class Table<Row extends TableRow> {
   /** Returns the rows that `index` lists under `key` and are not soft-deleted, in no particular order. */
   findBy(index: TableIndex<Row>, key: string): readonly Row[] {
     return this.mergeRows(this.base.findBy(index, key), this.overlay.findBy(index, key));
+  }
+
+  /** Returns the last row under `key` in the order of `index`, usually without reading the others. */
+  findLastBy(index: OrderedIndex<Row>, key: string): Row | undefined {
+    const baseRow = this.base.findLastBy(index, key);
+    const isBaseRowReplaced = baseRow !== undefined && this.overlay.rowsById.has(baseRow.id);
+    const candidates = isBaseRowReplaced
+      ? this.findBy(index.getKeys, key)
+      : [baseRow, this.overlay.findLastBy(index, key)].filter((row) => row !== undefined);
+    return findLastRow(candidates, index);
   }
 
   /** Returns each set of two or more rows that `index` lists under one key. */

@@ -1,0 +1,2 @@
+export * from './roundQueries';
+export * from './signRack';

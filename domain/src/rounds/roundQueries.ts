@@ -1,0 +1,51 @@
+import { getTimeRange, isInTimeRange } from '../dates';
+import type { HealthEvent, RoundEvent } from '../model';
+import { compareStrings } from '../search';
+import { getLab, type LabState, type Table, type TableIndex } from '../state';
+
+type DatedEvent = Pick<RoundEvent, 'id' | 'at' | 'voidedAt'>;
+
+function getUtcDate(timestamp: string): string {
+  return timestamp.slice(0, 10);
+}
+
+const unvoidedEventsByUtcDate: TableIndex<DatedEvent> = (event) =>
+  event.voidedAt === null ? getUtcDate(event.at) : null;
+
+/** Returns the unvoided events of `table` on the calendar date `date`, oldest first. */
+function listEventsOnDate<Event extends DatedEvent>(
+  table: Table<Event>,
+  date: string,
+  timeZone: string,
+): Event[] {
+  const timeRange = getTimeRange({ from: date, to: date }, timeZone);
+  const utcDates = new Set([getUtcDate(timeRange.start), date, getUtcDate(timeRange.end)]);
+  return [...utcDates]
+    .flatMap((utcDate) => table.findBy(unvoidedEventsByUtcDate, utcDate))
+    .filter((event) => isInTimeRange(event.at, timeRange))
+    .sort((first, second) => compareStrings(first.at, second.at));
+}
+
+function groupByRackId<Event>(
+  events: readonly Event[],
+  getRackId: (event: Event) => string | null | undefined,
+): Map<string, Event[]> {
+  const eventsByRackId = new Map<string, Event[]>();
+  for (const event of events) {
+    const rackId = getRackId(event);
+    if (rackId) eventsByRackId.set(rackId, [...(eventsByRackId.get(rackId) ?? []), event]);
+  }
+  return eventsByRackId;
+}
+
+/** Returns the unvoided signatures of `date` by rack ID. Its keys are the racks that were checked. */
+export function getRackSignatures(state: LabState, date: string): Map<string, RoundEvent[]> {
+  const signatures = listEventsOnDate(state.roundEvent, date, getLab(state).timeZone);
+  return groupByRackId(signatures, (signature) => signature.rackId);
+}
+
+/** Returns the unvoided deaths and sickness of `date`, by the ID of the rack that their tank is on. */
+export function getRackFindings(state: LabState, date: string): Map<string, HealthEvent[]> {
+  const findings = listEventsOnDate(state.healthEvent, date, getLab(state).timeZone);
+  return groupByRackId(findings, (finding) => state.tank.get(finding.tankId)?.rackId);
+}

@@ -1,0 +1,2 @@
+export * from './PeriodPicker';
+export * from './usePeriod';

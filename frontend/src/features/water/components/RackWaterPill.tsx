@@ -1,0 +1,31 @@
+import type { WaterParam } from '@tankside/domain/model';
+import { getRackWaterStatus, getWaterLevel } from '@tankside/domain/water';
+
+import { Pill } from '@/components/ui';
+import { useLabQuery, useLabState, useToday } from '@/hooks';
+import { formatNumber } from '@/utils';
+
+import { LEVEL_APPEARANCES, PARAM_LABELS } from '../services/waterText';
+
+const SHORT_PARAM_LABELS: Record<WaterParam, string> = {
+  ...PARAM_LABELS,
+  temp: 'Temp.',
+  conductivity: 'Cond.',
+  DO: 'Oxygen',
+};
+
+export function RackWaterPill({ rackId }: { rackId: string }) {
+  const state = useLabState();
+  const { kind, alertReadings } = useLabQuery(getRackWaterStatus, rackId, useToday());
+  const [reading] = alertReadings;
+
+  if (alertReadings.length > 1)
+    return <Pill tone="error" icon="water" label={`${alertReadings.length} alerts`} />;
+  if (reading) {
+    const label = `${SHORT_PARAM_LABELS[reading.param]} ${formatNumber(reading.value)}`;
+    return <Pill {...LEVEL_APPEARANCES[getWaterLevel(state, reading)]} label={label} />;
+  }
+  if (kind === 'ok') return <Pill tone="success" label="Water OK" />;
+  if (kind === 'stale') return <Pill tone="warning" label="No recent reading" />;
+  return <Pill label="No readings" />;
+}
