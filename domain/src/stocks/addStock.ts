@@ -1,6 +1,5 @@
 import {
   createChangeSet,
-  createEvent,
   createFailure,
   createRecord,
   createSuccess,
@@ -16,6 +15,7 @@ import {
   type TankTarget,
   type TankTargetErrorCode,
 } from '../tanks';
+import { createFirstAssignment } from './createFirstAssignment';
 import { findStockFieldError, type StockFieldErrorCode } from './stockValidation';
 
 type OptionalField =
@@ -43,16 +43,10 @@ export function addStock(
   const targets = resolveTankTargets(state, [target], context);
   if (!targets.ok) return targets;
 
-  // The event has no count, so it still assigns every fish after `initialCount` is corrected.
-  const assignment = createEvent('countEvent', {
-    id: context.generateId(),
-    kind: 'assign',
-    at: context.now,
-    stockId: stock.id,
-    targetTankId: targets.tankIds[0],
-    femaleCount,
-    maleCount,
-  });
+  const assignment = createFirstAssignment(
+    { stockId: stock.id, targetTankId: targets.tankIds[0], femaleCount, maleCount },
+    context,
+  );
   const records = [
     ...targets.newTankRecords,
     createRecord('stock', { ...stock, origin: 'existing' }),

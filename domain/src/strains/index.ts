@@ -1,3 +1,4 @@
 export * from './strainCommands';
 export * from './strainNames';
 export * from './strainSearch';
+export * from './strainStocks';

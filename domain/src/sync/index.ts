@@ -6,5 +6,6 @@ export { listReferences, type RecordReference } from './references';
 export { REJECTION_STATUSES, type Rejection, type RejectionCode } from './rejections';
 export { isLabEmpty } from './rules/labRules';
 export { listChangedFields } from './rules/ruleTypes';
+export { getInheritedFields } from './rules/stockRules';
 export { getEventStockId, isEventKindVoidable, type VoidableEvent } from './rules/voidEventRule';
 export type { ApplyContext } from './Transaction';
