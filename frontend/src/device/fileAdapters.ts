@@ -1,3 +1,5 @@
+import type { PrintDocument } from '@tankside/domain/exports';
+
 export interface PickedFile {
   name: string;
   byteCount: number;
@@ -34,13 +36,7 @@ export interface FileStorage {
   getFileUri(path: string): Promise<string | null>;
 }
 
-export interface PrintDocument {
-  html: string;
-  /** Lengths are in points, 1/72 inch. `html` declares the same values in its `@page` rule. */
-  pageWidth: number;
-  pageHeight: number;
-  pageMargin: number;
-}
+export type { PrintDocument };
 
 export interface Printer {
   /** Opens the print dialog. Resolves also if the user cancels. */

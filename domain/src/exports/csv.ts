@@ -1,0 +1,34 @@
+import Papa from 'papaparse';
+
+import type { ExportCell, ExportTable } from './exportDocument';
+
+/** Excel reads a file as UTF-8 only if it starts with this. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/**
+ * Text that a spreadsheet would evaluate; papaparse prefixes it with an apostrophe. Text that
+ * already has that form gets one more, which makes the escaping reversible.
+ */
+const FORMULA_PATTERN = /^'*[=+\-@\t\r＝＋－＠]/;
+
+function listTableRows({ columns, rows }: ExportTable): (readonly ExportCell[])[] {
+  return [columns.map((column) => column.header), ...rows];
+}
+
+/**
+ * Returns a CSV file's text. One table is a header row and its rows. Several tables each start
+ * with their title, and have an empty row between them.
+ */
+export function renderCsv(tables: readonly ExportTable[]): string {
+  const rows =
+    tables.length === 1
+      ? tables.flatMap(listTableRows)
+      : tables.flatMap((table) => [[], [table.title ?? null], ...listTableRows(table)]).slice(1);
+  const text = Papa.unparse(rows, { newline: '\r\n', escapeFormulae: FORMULA_PATTERN });
+  return `${BYTE_ORDER_MARK}${text}\r\n`;
+}
+
+/** Returns the original text of a cell that `renderCsv` escaped, and any other text unchanged. */
+export function unescapeCsvText(text: string): string {
+  return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+}

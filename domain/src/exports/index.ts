@@ -1,0 +1,4 @@
+export * from './csv';
+export * from './documentHtml';
+export type * from './exportDocument';
+export * from './printDocument';

@@ -1,0 +1,4 @@
+export * from './ExportButtons';
+export * from './sharePdf';
+export * from './useExport';
+export * from './useFileTask';
