@@ -8,5 +8,8 @@ export * from './StrainInput';
 export * from './TankPickerSheet';
 export * from './TankTargetInput';
 export * from './describeStockEvent';
+export * from './fieldText';
 export * from './labText';
+export * from './recordText';
 export * from './useVoidEvents';
+export * from './waterText';
