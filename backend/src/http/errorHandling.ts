@@ -13,6 +13,8 @@ export function sendErrorResponse(
   const { status, code, message } = convertError(error, request);
   if (status >= 500) request.log.error({ err: error }, message);
   if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSeconds);
+  // Fastify would close the connection, and a client that is still sending would miss the response.
+  if (status === 413) reply.removeHeader('connection');
   reply.code(status).send({ code, message });
 }
 

@@ -12,9 +12,18 @@ const entrySchema = z.union(
   ),
 ) as z.ZodType as z.ZodType<Entry>;
 
+/** Parsing reports every fault, which is slow for millions of them. `z.validate` stops at the first. */
+const pushedChangeSetSchema = z.preprocess((input, context) => {
+  if (!z.validate(changeSetSchema, input))
+    context.addIssue(
+      'Expected { id, createdAt, records, events }, with a UUID id and { type, data } entries',
+    );
+  return input;
+}, changeSetSchema);
+
 /** `POST /sync/push`. Errors: `payloadTooLarge`, `unknownCursor`. */
 export const pushRequestSchema = z.object({
-  changeSets: z.array(changeSetSchema).max(MAX_PUSH_CHANGE_SET_COUNT),
+  changeSets: z.array(pushedChangeSetSchema).max(MAX_PUSH_CHANGE_SET_COUNT),
   /** The device's pull cursor. If the server does not know it, nothing is applied. */
   cursor: cursorSchema.optional(),
 });

@@ -28,7 +28,7 @@ it.each([
   ['POST /sync/push', '{"changeSets": [', 'JSON'],
   ['POST /sync/push', '', 'empty'],
   ['POST /sync/push', 'null', 'expected object'],
-  ['POST /sync/push', '{"changeSets": [{"id": 1}]}', 'changeSets/0/id'],
+  ['POST /sync/push', '{"changeSets": [{"id": 1}]}', 'changeSets/0: Expected { id,'],
   ['POST /auth/login', '{"email": "a\\u0000@example.org", "password": "x"}', 'email'],
   ['POST /auth/accept-invitation', '{"code": "x", "displayName": "\\u0000"}', 'displayName'],
   ['POST /invitations', '{"email": "new@example.org", "role": "owner"}', 'role'],
