@@ -19,6 +19,7 @@ import { registerFileRoutes } from './modules/files/fileRoutes';
 import { registerHistoryRoutes } from './modules/history/historyRoutes';
 import { LabStore } from './modules/labs/LabStore';
 import { registerInvitationRoutes } from './modules/members/invitationRoutes';
+import { registerStatsRoutes } from './modules/stats/statsRoutes';
 import { CommitListener } from './modules/sync/CommitListener';
 import { registerSyncRoutes } from './modules/sync/syncRoutes';
 import type { ServerContext } from './ServerContext';
@@ -96,6 +97,7 @@ export async function buildServer(options: ServerOptions): Promise<App> {
   registerAuthRoutes(app, context);
   registerInvitationRoutes(app, context);
   registerSyncRoutes(app, context);
+  registerStatsRoutes(app, context);
   registerHistoryRoutes(app, context);
   registerFileRoutes(app, context);
   return app;

@@ -1,4 +1,6 @@
+import { computeProtocolStats, resolveStatsRange } from '@tankside/domain/animalCare';
 import * as api from '@tankside/domain/api';
+import { getToday } from '@tankside/domain/commands';
 import type { User } from '@tankside/domain/model';
 import { assertAdmin, assertManager, assertPdf } from '@tankside/domain/server';
 import type { z } from 'zod';
@@ -28,6 +30,7 @@ interface RouteHost {
   readonly lab: MemoryLab;
   readonly accounts: MemoryAccounts;
   readonly sessions: MemorySessions;
+  getContext(): { now: string };
   pushChangeSets(user: User, request: api.PushRequest): api.PushResponse;
   pullChanges(query: api.PullQuery, signal: AbortSignal): Promise<api.PullResponse>;
 }
@@ -72,6 +75,14 @@ const memberRoutes: Routes<MemberRequest> = {
     host.pushChangeSets(user, parseInput(api.pushRequestSchema, body)),
   'GET /sync/pull': (host, { query, signal }) =>
     host.pullChanges(parseInput(api.pullQuerySchema, query), signal),
+  'GET /stats/protocols': (host, request) => {
+    const { state } = host.lab;
+    const query = parseInput(api.protocolStatsQuerySchema, request.query);
+    return computeProtocolStats(
+      state,
+      resolveStatsRange(query, getToday(state, host.getContext())),
+    );
+  },
   'GET /history/:recordType/:recordId': ({ lab }, { params, query }) =>
     lab.readHistory(
       parseInput(api.historyParamsSchema, params),

@@ -20,6 +20,7 @@ import {
 } from '@/store';
 
 import { createAxiosAdapter, TEST_PASSWORD, type MemoryServer } from '../../memoryServer';
+import { MemoryFileStorage } from '../../testAdapters/MemoryFileStorage';
 import { MemoryStorage } from '../../testAdapters/MemoryStorage';
 import { TestNetwork } from '../../testAdapters/TestNetwork';
 
@@ -29,6 +30,7 @@ export const TEST_SERVER_ADDRESS = 'https://lab.example.org';
 export interface TestDeviceAdapters extends ServiceAdapters {
   storage: MemoryStorage;
   secureStorage: MemoryStorage;
+  fileStorage: MemoryFileStorage;
   network: TestNetwork;
 }
 
@@ -99,6 +101,7 @@ export async function startTestDevice(options: TestDeviceOptions = {}): Promise<
   const device = new TestDevice({
     storage: new MemoryStorage(),
     secureStorage: new MemoryStorage(),
+    fileStorage: new MemoryFileStorage(),
     network: new TestNetwork(),
     generateId: generateTestId,
     httpAdapter: server && createAxiosAdapter(server),

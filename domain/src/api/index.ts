@@ -4,4 +4,5 @@ export * from './files';
 export * from './historySchemas';
 export * from './invitationSchemas';
 export * from './limits';
+export * from './statsSchemas';
 export * from './syncSchemas';

@@ -1,2 +1,4 @@
 export * from './checkSpawn';
+export * from './protocolCommands';
+export * from './protocolQueries';
 export * from './protocolUsage';

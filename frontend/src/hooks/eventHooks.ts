@@ -25,24 +25,28 @@ export function useStockEvents(stockId: string | undefined): EventLoad {
   return useEventLoad(isLoaded, loadThunk);
 }
 
-/** Loads the events of every type in a time range into the lab state. */
-export function useEventRange({ start, end }: TimeRange): EventLoad {
+/** Loads the events of every type in a time range into the lab state, once `isEnabled` is true. */
+export function useEventRange({ start, end }: TimeRange, { isEnabled = true } = {}): EventLoad {
   const isLoaded = useFocusedSelector((state) => selectIsEventRangeLoaded(state, { start, end }));
   const loadThunk = useMemo(() => loadEventRange({ start, end }), [start, end]);
-  return useEventLoad(isLoaded, loadThunk);
+  return useEventLoad(isLoaded, loadThunk, isEnabled);
 }
 
-function useEventLoad(isLoaded: boolean, loadThunk: AppThunk<StorageResult>): EventLoad {
+function useEventLoad(
+  isLoaded: boolean,
+  loadThunk: AppThunk<StorageResult>,
+  isEnabled = true,
+): EventLoad {
   const dispatch = useAppDispatch();
   const [failure, setFailure] = useState<{ loadThunk: AppThunk<StorageResult> } | null>(null);
   const hasFailed = failure?.loadThunk === loadThunk;
 
   useEffect(() => {
-    if (isLoaded || hasFailed) return;
+    if (!isEnabled || isLoaded || hasFailed) return;
     void dispatch(loadThunk).then((result) => {
       if (!result.ok) setFailure({ loadThunk });
     });
-  }, [dispatch, hasFailed, isLoaded, loadThunk]);
+  }, [dispatch, hasFailed, isEnabled, isLoaded, loadThunk]);
 
   const retry = useCallback(() => setFailure(null), []);
   if (isLoaded) return { status: 'ready', retry };

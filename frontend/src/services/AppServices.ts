@@ -3,6 +3,8 @@ import { Mutex } from 'async-mutex';
 import type { DeviceAdapters } from '@/device';
 
 import { ApiClient } from './api/ApiClient';
+import { DocumentFiles } from './documents/DocumentFiles';
+import { DocumentSync } from './documents/DocumentSync';
 import type { LabReplica } from './replica/LabReplica';
 import { ReplicaPool } from './replica/ReplicaPool';
 import { DeviceStorage } from './storage/DeviceStorage';
@@ -13,7 +15,7 @@ const MINUTE_MS = 60_000;
 
 export interface ServiceAdapters extends Pick<
   DeviceAdapters,
-  'storage' | 'secureStorage' | 'network' | 'generateId' | 'httpAdapter'
+  'storage' | 'secureStorage' | 'fileStorage' | 'network' | 'generateId' | 'httpAdapter'
 > {
   /** Returns the current time in ISO 8601. The default is the system clock. */
   getTimestamp?: () => string;
@@ -34,6 +36,7 @@ export class AppServices {
   readonly device: DeviceStorage;
   readonly replicas: ReplicaPool;
   readonly api: ApiClient;
+  readonly documents: DocumentSync;
   readonly getTimestamp: () => string;
   readonly generateId: () => string;
   /** Serializes starting, stopping and each change of session. */
@@ -52,6 +55,7 @@ export class AppServices {
     this.device = new DeviceStorage(storage, adapters.secureStorage, onChange);
     this.replicas = new ReplicaPool({ storage, getTimestamp, generateId, onChange });
     this.api = new ApiClient(this.device, adapters.httpAdapter);
+    this.documents = new DocumentSync(new DocumentFiles(adapters.fileStorage), this);
   }
 
   /** Loads the stored session. It does not wait for the server, and never rejects. */
@@ -90,8 +94,8 @@ export class AppServices {
 
   /** Starts the lab's sync loop, or wakes it. */
   startSync(labId: string, replica: LabReplica): void {
-    const { replicas, device, api, getTimestamp, generateId } = this;
-    const context = { labId, replica, replicas, device, api, getTimestamp, generateId };
+    const { replicas, device, api, documents, getTimestamp, generateId } = this;
+    const context = { labId, replica, replicas, device, api, documents, getTimestamp, generateId };
     const sync = this.syncsByLabId.get(labId) ?? new LabSync(context, this.onChange);
     this.syncsByLabId.set(labId, sync);
     sync.restart();
@@ -133,6 +137,7 @@ export class AppServices {
     this.unsubscribeFromNetwork = undefined;
     await Promise.all([...this.syncsByLabId.values()].map((sync) => sync.loop.stop()));
     this.syncsByLabId.clear();
+    await this.documents.stop();
     await this.replicas.closeAll();
   }
 }

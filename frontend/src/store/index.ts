@@ -7,6 +7,7 @@ export type { SoloUploadStatus } from '@/services/storage/DeviceStorage';
 
 export * from './accountThunks';
 export * from './createAppStore';
+export * from './documentThunks';
 export * from './labSelectors';
 export * from './labThunks';
 export * from './outboxThunks';

@@ -1,6 +1,7 @@
 import { createLabState, type LabState } from '@tankside/domain/state';
 
 import type { AppServices } from '@/services/AppServices';
+import type { UploadStatus } from '@/services/documents/DocumentSync';
 import type { SoloUploadStatus } from '@/services/storage/DeviceStorage';
 import type { LoggedChange } from '@/services/storage/journal';
 import { isSoloUploadRunning } from '@/services/sync/soloUpload';
@@ -38,6 +39,8 @@ export interface RootState {
   session: SessionState;
   lab: LabView;
   sync: SyncState;
+  /** By `fileRef`. */
+  uploadStatuses: Readonly<Record<string, UploadStatus>>;
   /** The current time, rounded down to the minute. */
   currentMinute: string;
 }
@@ -64,6 +67,7 @@ export function readRootState(services: AppServices, previous?: RootState): Root
           }
         : previousLab,
     sync: readSyncState(services),
+    uploadStatuses: services.documents.uploadStatuses,
     currentMinute: `${services.getTimestamp().slice(0, 16)}:00.000Z`,
   };
 }

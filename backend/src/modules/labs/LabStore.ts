@@ -1,8 +1,6 @@
-import { getTimeRange, type DateRange } from '@tankside/domain/dates';
 import { EVENT_TYPES, isEventEntry, RECORD_TYPES, type Entry } from '@tankside/domain/model';
 import type { Cursor, LabCommit } from '@tankside/domain/server';
 import { createLabState, getLab, putEntries, Table, type LabState } from '@tankside/domain/state';
-import { and, gte, lt } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
 import type { Database, Executor } from '../../db/Database';
@@ -56,8 +54,11 @@ export class LabStore {
     return result;
   }
 
-  /** Returns the lab's current records, with the health and count events of `dateRange` only. */
-  readLabState(labId: string, dateRange: DateRange): Promise<LabState> {
+  /** Runs `operation` on the lab's current version, in a snapshot of the database at that version. */
+  readLab<Result>(
+    labId: string,
+    operation: (transaction: Executor, version: LabVersion) => Promise<Result>,
+  ): Promise<Result> {
     // Taken before the snapshot, so that it is not newer than the snapshot's head.
     const cachedVersion = this.cache.get(labId);
     return this.database.readSnapshot(async (transaction) => {
@@ -65,14 +66,7 @@ export class LabStore {
       const version = await loadVersion(transaction, labId, head, cachedVersion);
       if (version !== cachedVersion) this.cacheVersion(labId, version);
 
-      const { start, end } = getTimeRange(dateRange, getLab(version.state).timeZone);
-      const events = await selectEntries(
-        transaction,
-        labId,
-        ['healthEvent', 'countEvent'],
-        ({ at }) => and(gte(at, start), lt(at, end)),
-      );
-      return putEntries(removeEvents(version).state, events);
+      return operation(transaction, version);
     });
   }
 

@@ -95,14 +95,16 @@ export class LabSync {
       pullCount: this.status.pullCount + (isIdle ? 0 : 1),
       pullProgress: 0,
     });
+    this.context.documents.startUploads();
     return isIdle ? 'idle' : 'progressed';
   }
 
   /** A 410 means that the server has lost history. Any other error is thrown again. */
   private async recoverFromRestore(error: unknown, options: CycleOptions): Promise<CycleOutcome> {
     if (!hasResponseStatus(error, 410)) throw error;
-    const { replica } = this.context;
+    const { replica, documents, labId } = this.context;
     this.unfinishedPull = null;
+    await documents.deleteReceipts(labId);
     const log = await replica.readLog();
     await replica.commitSyncData(() => requeueLog(log, replica.syncData.outbox));
     return this.pushAndPull({ ...options, wakeSignal: null });

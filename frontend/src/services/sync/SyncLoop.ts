@@ -13,6 +13,10 @@ export interface CycleOptions {
 /** `idle`: nothing changed. `finished`: nothing is left to do until the loop is woken. */
 export type CycleOutcome = 'progressed' | 'idle' | 'finished' | 'failed';
 
+export function getBackoffMs(failureCount: number): number {
+  return Math.min(MIN_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
+}
+
 /** Runs one cycle at a time, and backs off after failures. `runCycle` must not reject. */
 export class SyncLoop {
   private readonly stopController = new AbortController();
@@ -59,7 +63,7 @@ export class SyncLoop {
       listeners.forEach((listener) => listener());
 
       if (outcome === 'failed') {
-        await this.sleep(Math.min(MIN_BACKOFF_MS * 2 ** (this.failureCount - 1), MAX_BACKOFF_MS));
+        await this.sleep(getBackoffMs(this.failureCount));
       } else if (outcome === 'finished') {
         await this.sleep(null);
       } else if (outcome === 'idle' && canWait && Date.now() - startTime < MIN_IDLE_CYCLE_MS) {

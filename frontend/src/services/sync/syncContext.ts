@@ -1,5 +1,6 @@
 import type { ApiClient } from '../api/ApiClient';
 import type { RequestErrorCode } from '../api/requestErrors';
+import type { DocumentSync } from '../documents/DocumentSync';
 import type { LabReplica } from '../replica/LabReplica';
 import type { ReplicaPool } from '../replica/ReplicaPool';
 import type { DeviceStorage } from '../storage/DeviceStorage';
@@ -31,6 +32,7 @@ export interface SyncContext {
   replicas: ReplicaPool;
   device: DeviceStorage;
   api: ApiClient;
+  documents: DocumentSync;
   getTimestamp: () => string;
   generateId: () => string;
 }

@@ -1,0 +1,3 @@
+export * from './computeProtocolStats';
+export { listProtocolEvents, sumPeriodEvents } from './periodEvents';
+export * from './resolveStatsRange';

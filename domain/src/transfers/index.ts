@@ -1,0 +1,11 @@
+export * from './receiveImport';
+export * from './shipExport';
+export * from './suggestArrivalTargets';
+export {
+  cancelTransfer,
+  saveTransfer,
+  type TransferInput,
+  type TransferLineErrorCode,
+  type TransferLineInput,
+} from './transferCommands';
+export * from './transferQueries';
