@@ -1,5 +1,5 @@
 import type { ProtocolStats } from '../api';
-import { getDisplayCount } from '../counts';
+import { sumDisplayCounts } from '../counts';
 import { getDayStart, type DateRange } from '../dates';
 import type { StockEvent } from '../model';
 import { getProtocolUsage, listAnimalProtocols, listLiveProtocolStocks } from '../protocols';
@@ -28,10 +28,7 @@ export function computeProtocolStats(state: LabState, range: DateRange): Protoco
 }
 
 export function countLiveFish(state: LabState, protocolId: string | null): number {
-  return listLiveProtocolStocks(state, protocolId).reduce(
-    (sum, stock) => sum + getDisplayCount(stock),
-    0,
-  );
+  return sumDisplayCounts(listLiveProtocolStocks(state, protocolId));
 }
 
 function sumByProtocol(state: LabState, events: readonly StockEvent[]) {

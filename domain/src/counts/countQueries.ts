@@ -49,18 +49,6 @@ export function doSexCountsExceedCount(group: {
   return (group.femaleCount ?? 0) + (group.maleCount ?? 0) > group.count;
 }
 
-/** Returns the fish of `stock` per tank, then those without a tank (a null `tankId`), if any. */
-export function listFishGroups(
-  state: Pick<LabState, 'tankAssignment'>,
-  stock: Stock,
-): (FishGroup & { tankId: string | null })[] {
-  const unassignedGroup = {
-    tankId: null,
-    count: stock.unassignedCount,
-    femaleCount: null,
-    maleCount: null,
-  };
-  return [...listOpenAssignments(state, stock.id), unassignedGroup].filter(
-    (group) => group.count > 0,
-  );
+export function sumDisplayCounts(stocks: readonly Pick<Stock, 'currentCount'>[]): number {
+  return stocks.reduce((sum, stock) => sum + getDisplayCount(stock), 0);
 }

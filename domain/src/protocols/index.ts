@@ -1,4 +1,5 @@
 export * from './checkSpawn';
+export * from './documentTemplates';
 export * from './protocolCommands';
 export * from './protocolQueries';
 export * from './protocolUsage';

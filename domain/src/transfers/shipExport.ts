@@ -7,9 +7,9 @@ import {
   type CommandContext,
   type CommandResult,
 } from '../commands';
-import { listFishGroups } from '../counts';
 import type { Transfer } from '../model';
 import type { LabState } from '../state';
+import { listStockLocations } from '../stocks';
 import { findLocatedFish } from '../tanks';
 import { createClosingEvent, findLineError, type TransferLineErrorCode } from './transferCommands';
 import { sumCounts } from './transferQueries';
@@ -29,7 +29,7 @@ export function suggestRemovals(state: LabState, transfer: Transfer): Removal[] 
   return transfer.lines.flatMap(({ stockId, count: lineCount }) => {
     const stock = state.stock.getUndeleted(stockId);
     let remainingCount = lineCount;
-    return (stock ? listFishGroups(state, stock) : [])
+    return (stock ? listStockLocations(state, stock) : [])
       .sort((first, second) => second.count - first.count)
       .map((group) => {
         const count = Math.min(group.count, remainingCount);

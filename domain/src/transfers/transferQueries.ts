@@ -1,7 +1,7 @@
-import { listFishGroups } from '../counts';
 import type { Stock, Strain, Transfer, TransferLine } from '../model';
 import { compareStrings, createSearch } from '../search';
 import type { LabState } from '../state';
+import { listStockLocations } from '../stocks';
 
 export function sumCounts(items: readonly { count: number }[]): number {
   return items.reduce((sum, item) => sum + item.count, 0);
@@ -9,7 +9,7 @@ export function sumCounts(items: readonly { count: number }[]): number {
 
 export function countExportableFish(state: LabState, stockId: string): number {
   const stock = state.stock.getUndeleted(stockId);
-  return stock ? sumCounts(listFishGroups(state, stock)) : 0;
+  return stock ? sumCounts(listStockLocations(state, stock)) : 0;
 }
 
 export interface TransferLineDetail {

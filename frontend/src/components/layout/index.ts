@@ -1,3 +1,4 @@
+export * from './DetailPane';
 export * from './MissingRecordPage';
 export * from './Page';
 export * from './SplitView';
