@@ -1,4 +1,5 @@
 export * from './changeSetBuilders';
 export * from './command';
 export * from './commandTime';
+export * from './setRecordDeleted';
 export * from './voidEvents';

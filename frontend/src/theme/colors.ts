@@ -23,6 +23,9 @@ export const colors = {
   info: '#0369a1',
   female: '#be185d',
   male: '#1d4ed8',
+  femaleSurface: '#fdf2f8',
+  maleSurface: '#eff6ff',
+  connector: '#94b3a8',
   backdrop: 'rgba(15, 23, 42, 0.55)',
   camera: '#0f172a',
 } as const;

@@ -58,16 +58,20 @@ function listSortedStocks(state: LabState, includesArchived: boolean): Stock[] {
   return sortStocks(includesArchived ? state.stock.getAll() : listLiveStocks(state));
 }
 
-function describeStock(state: LabState, stock: Stock) {
+/** Returns `12 fish` or `Archived`. */
+export function formatStockStatus(stock: Stock): string {
+  return stock.status === 'live' ? formatFishCount(getDisplayCount(stock)) : 'Archived';
+}
+
+export function describeStock(state: LabState, stock: Stock) {
   const [assignment] = listOpenAssignments(state, stock.id);
-  const status = stock.status === 'live' ? formatFishCount(getDisplayCount(stock)) : 'Archived';
   return {
     key: stock.id,
     title: state.strain.get(stock.strainId)?.name ?? stock.code,
     subtitle: joinDetails(
       stock.code,
       stock.genotype,
-      status,
+      formatStockStatus(stock),
       assignment && formatTankLocation(state, assignment.tankId),
     ),
   };

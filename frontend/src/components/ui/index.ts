@@ -24,6 +24,7 @@ export * from './Panel';
 export * from './Pill';
 export * from './PropertyRow';
 export * from './RecordList';
+export * from './RelatedRecordsPanel';
 export * from './SearchBox';
 export * from './SectionLabel';
 export * from './SegmentPicker';

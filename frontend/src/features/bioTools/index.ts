@@ -1,1 +1,3 @@
+export { LinkedToolsPanel } from './components/LinkedToolsPanel';
+
 export const bioToolScreens = {};

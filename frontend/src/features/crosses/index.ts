@@ -1,1 +1,3 @@
+export { SpawningPanel } from './components/SpawningPanel';
+
 export const crossScreens = {};

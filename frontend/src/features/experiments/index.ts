@@ -1,1 +1,3 @@
+export { ExperimentsPanel } from './components/ExperimentsPanel';
+
 export const experimentScreens = {};

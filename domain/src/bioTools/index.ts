@@ -1,0 +1,2 @@
+export * from './bioToolQueries';
+export * from './saveBioTool';

@@ -1,0 +1,84 @@
+import { countDaysBetween } from '../dates';
+import { findTankByLabel } from '../integrity';
+import type { Cross, Stock } from '../model';
+import { createSearch } from '../search';
+import { memoizeByObject, stocksByStrainId, type LabState, type Table } from '../state';
+import { findMatchingStrains } from '../strains';
+import { sortCrosses } from './crossQueries';
+
+/** Larvae go to the nursery at about 5 days. An older clutch is no longer listed as one to raise. */
+const MAX_INCUBATION_DAYS = 7;
+
+/** `due` lacks an outcome from an earlier day, or has one while its parents are still out. */
+export type CrossStage = 'due' | 'setUpToday' | 'incubating' | 'finished';
+
+/** A clutch is raised once: its stock keeps `offspringStockId` even after it is deleted. */
+export function canRaiseClutch(state: Pick<LabState, 'stock'>, cross: Cross): boolean {
+  return (
+    cross.outcome === 'eggs' &&
+    cross.viableEmbryoCount !== 0 &&
+    !state.stock.get(cross.offspringStockId)
+  );
+}
+
+export function getCrossStage(
+  state: Pick<LabState, 'stock'>,
+  cross: Cross,
+  today: string,
+): CrossStage {
+  if (cross.outcome === 'pending') return cross.setupDate < today ? 'due' : 'setUpToday';
+  if (cross.parentsReturnedAt === null) return 'due';
+  const isIncubating =
+    cross.fertilizationDate !== null &&
+    countDaysBetween(cross.fertilizationDate, today) <= MAX_INCUBATION_DAYS &&
+    canRaiseClutch(state, cross);
+  return isIncubating ? 'incubating' : 'finished';
+}
+
+const sortAllCrosses = memoizeByObject((crosses: Table<Cross>) => sortCrosses(crosses.getAll()));
+
+/** Returns every cross by stage, those that are due first, and newest first within a stage. */
+export function listCrosses(state: LabState, today: string): Cross[] {
+  const stages: Record<CrossStage, Cross[]> = {
+    due: [],
+    setUpToday: [],
+    incubating: [],
+    finished: [],
+  };
+  sortAllCrosses(state.cross).forEach((cross) =>
+    stages[getCrossStage(state, cross, today)].push(cross),
+  );
+  return stages.due.concat(stages.setUpToday, stages.incubating, stages.finished);
+}
+
+const findCrossesByNotes = createSearch<Cross>((cross) => [cross.notes]);
+const findStocksByCode = createSearch<Stock>((stock) => [stock.code]);
+
+/** Keeps, in order, the `crosses` whose notes, or a parent's strain, code or tank label, match. */
+export function searchCrosses(
+  state: LabState,
+  crosses: readonly Cross[],
+  query: string,
+): readonly Cross[] {
+  if (query.trim() === '') return crosses;
+  const matches = [
+    ...findCrossesByNotes(
+      crosses.filter((cross) => cross.notes !== ''),
+      query,
+    ),
+    ...findStocksByCode(state.stock.getAll(), query),
+    ...findMatchingStrains(state.strain.getAll(), query).flatMap((strain) =>
+      state.stock.findBy(stocksByStrainId, strain.id),
+    ),
+  ];
+  const matchingIds = new Set(matches.map((match) => match.id));
+  const tankId = findTankByLabel(state, query)?.id;
+  return crosses.filter(
+    (cross) =>
+      matchingIds.has(cross.femaleStockId) ||
+      matchingIds.has(cross.maleStockId) ||
+      matchingIds.has(cross.id) ||
+      cross.femaleTankId === tankId ||
+      cross.maleTankId === tankId,
+  );
+}

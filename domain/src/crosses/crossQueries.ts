@@ -1,0 +1,66 @@
+import { countDaysBetween } from '../dates';
+import type { Cross } from '../model';
+import { compareStrings } from '../search';
+import { getLab, type LabState, type TableIndex } from '../state';
+
+const UNRETURNED_KEY = 'unreturned';
+
+const unreturnedCrosses: TableIndex<Cross> = (cross) =>
+  cross.parentsReturnedAt === null ? UNRETURNED_KEY : null;
+const crossesByStockId: TableIndex<Cross> = (cross) => [cross.femaleStockId, cross.maleStockId];
+
+/** Returns `crosses` newest first, in an order that recording an outcome does not change. */
+export function sortCrosses(crosses: readonly Cross[]): Cross[] {
+  return [...crosses].sort(
+    (first, second) =>
+      compareStrings(second.setupDate, first.setupDate) || compareStrings(first.id, second.id),
+  );
+}
+
+/** Returns the crosses whose parents are not back in their tanks, in no particular order. */
+export function listUnreturnedCrosses(state: Pick<LabState, 'cross'>): readonly Cross[] {
+  return state.cross.findBy(unreturnedCrosses, UNRETURNED_KEY);
+}
+
+export interface TankRest {
+  daysSinceLastCross: number;
+  /** Whether at least `lab.crossRestDays` have passed. */
+  isRested: boolean;
+}
+
+/** Returns undefined if the stock that is now in the tank has never been crossed from it. */
+export function getTankRest(state: LabState, tankId: string, today: string): TankRest | undefined {
+  const stockId = state.tank.get(tankId)?.stockId;
+  if (!stockId) return undefined;
+  const lastCross = sortCrosses(state.cross.findBy(crossesByStockId, stockId)).find(
+    (cross) => cross.femaleTankId === tankId || cross.maleTankId === tankId,
+  );
+  if (!lastCross) return undefined;
+  const daysSinceLastCross = countDaysBetween(lastCross.setupDate, today);
+  return { daysSinceLastCross, isRested: daysSinceLastCross >= getLab(state).crossRestDays };
+}
+
+export interface SpawningSummary {
+  /** Newest first. */
+  crosses: Cross[];
+  /** The crosses that have an outcome. */
+  completedCount: number;
+  successCount: number;
+  /** Eggs per clutch, over the clutches whose eggs were counted. Null if there is none. */
+  meanClutchSize: number | null;
+}
+
+export function getSpawningSummary(
+  state: Pick<LabState, 'cross'>,
+  stockId: string,
+): SpawningSummary {
+  const crosses = sortCrosses(state.cross.findBy(crossesByStockId, stockId));
+  const eggCounts = crosses.map((cross) => cross.eggCount).filter((count) => count !== null);
+  const eggTotal = eggCounts.reduce((sum, count) => sum + count, 0);
+  return {
+    crosses,
+    completedCount: crosses.filter((cross) => cross.outcome !== 'pending').length,
+    successCount: crosses.filter((cross) => cross.outcome === 'eggs').length,
+    meanClutchSize: eggCounts.length === 0 ? null : eggTotal / eggCounts.length,
+  };
+}

@@ -1,0 +1,3 @@
+export * from './crossCommands';
+export * from './crossList';
+export * from './crossQueries';

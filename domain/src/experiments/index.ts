@@ -1,0 +1,2 @@
+export * from './experimentQueries';
+export * from './saveExperiment';

@@ -1,0 +1,99 @@
+import type { LabState } from '../state';
+import { KinshipMatrix, type ParentIds } from './KinshipMatrix';
+import { computeDepths, type Link } from './links';
+
+type StockTable = Pick<LabState, 'stock'>;
+
+/** The parents of each stock. */
+type Pedigree = ReadonlyMap<string | null, ParentIds>;
+
+/** Stands for the offspring of the two parents, which need not exist yet. */
+const OFFSPRING_ID = 'offspring';
+const UNKNOWN_PARENT_IDS: ParentIds = [null, null];
+
+export interface InbreedingEstimate {
+  /** Null if the result is 0 while a grandparent is unknown: the pedigree is incomplete. */
+  coefficient: number | null;
+  /** The length of the longest recorded line of ancestors. */
+  generationCount: number;
+}
+
+/** Estimates Wright's F for the offspring of two stocks, taking each stock as full siblings. */
+export function estimateInbreeding(
+  state: StockTable,
+  femaleParentId: string | null,
+  maleParentId: string | null,
+): InbreedingEstimate {
+  const parentIds: ParentIds = [
+    getSiblingGroupId(state, femaleParentId),
+    getSiblingGroupId(state, maleParentId),
+  ];
+  const { pedigree, links } = collectPedigree(state, parentIds);
+  const depths = computeDepths(OFFSPRING_ID, links);
+  const coefficient = computeCoefficient(pedigree, [...depths.keys()].reverse());
+  const hasUnknownGrandparent = parentIds.some((parentId) =>
+    (pedigree.get(parentId) ?? UNKNOWN_PARENT_IDS).includes(null),
+  );
+  return {
+    coefficient: coefficient === 0 && hasUnknownGrandparent ? null : coefficient,
+    generationCount: [...depths.values()].at(-1) ?? 0,
+  };
+}
+
+/** A distributed stock is the same group of siblings as its source. */
+function getSiblingGroupId(state: StockTable, stockId: string | null): string | null {
+  let stock = state.stock.get(stockId);
+  while (stock?.sourceStockId) stock = state.stock.get(stock.sourceStockId);
+  return stock?.id ?? null;
+}
+
+function collectPedigree(
+  state: StockTable,
+  offspringParentIds: ParentIds,
+): { pedigree: Pedigree; links: Link[] } {
+  const pedigree = new Map([[OFFSPRING_ID, offspringParentIds]]);
+  const links: Link[] = [];
+  // Iteration over a Map also visits the entries that are added during it.
+  pedigree.forEach((parentIds, stockId) => {
+    for (const parentId of parentIds) {
+      const parent = state.stock.get(parentId);
+      if (!parent) continue;
+      links.push({ nearId: stockId, farId: parent.id });
+      if (pedigree.has(parent.id)) continue;
+      pedigree.set(parent.id, [
+        getSiblingGroupId(state, parent.femaleParentId),
+        getSiblingGroupId(state, parent.maleParentId),
+      ]);
+    }
+  });
+  return { pedigree, links };
+}
+
+/**
+ * The tabular method, which computes each kinship once. `stockIds` lists parents before offspring.
+ * A stock leaves the matrix after its last offspring, so the matrix spans about two generations.
+ */
+function computeCoefficient(pedigree: Pedigree, stockIds: readonly string[]): number {
+  const lastOffspringIds = new Map<string | null, string>();
+  for (const stockId of stockIds)
+    pedigree.get(stockId)?.forEach((parentId) => lastOffspringIds.set(parentId, stockId));
+
+  const matrix = new KinshipMatrix();
+  const coefficients = new Map<string | null, number>();
+  const getCoefficient = (stockId: string | null) => coefficients.get(stockId) ?? 0;
+  for (const stockId of stockIds) {
+    const parentIds = pedigree.get(stockId) ?? UNKNOWN_PARENT_IDS;
+    const [femaleId, maleId] = parentIds;
+    const coefficient = matrix.getKinship(femaleId, maleId);
+    const isFounder = femaleId === null && maleId === null;
+    const selfKinship = isFounder
+      ? 0
+      : (2 + getCoefficient(femaleId) + getCoefficient(maleId)) / 8 + coefficient / 2;
+
+    coefficients.set(stockId, coefficient);
+    matrix.addStock(stockId, parentIds, selfKinship);
+    for (const parentId of parentIds)
+      if (lastOffspringIds.get(parentId) === stockId) matrix.removeStock(parentId);
+  }
+  return getCoefficient(OFFSPRING_ID);
+}

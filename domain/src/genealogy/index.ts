@@ -1,0 +1,3 @@
+export * from './genealogyGraph';
+export * from './genealogyLayout';
+export * from './inbreeding';
