@@ -4,7 +4,7 @@ import type { Cross, Stock } from '../model';
 import { createSearch } from '../search';
 import { memoizeByObject, stocksByStrainId, type LabState, type Table } from '../state';
 import { findMatchingStrains } from '../strains';
-import { sortCrosses } from './crossQueries';
+import { listStockCrosses, sortCrosses } from './crossQueries';
 
 /** Larvae go to the nursery at about 5 days. An older clutch is no longer listed as one to raise. */
 const MAX_INCUBATION_DAYS = 7;
@@ -37,18 +37,27 @@ export function getCrossStage(
 
 const sortAllCrosses = memoizeByObject((crosses: Table<Cross>) => sortCrosses(crosses.getAll()));
 
-/** Returns every cross by stage, those that are due first, and newest first within a stage. */
-export function listCrosses(state: LabState, today: string): Cross[] {
+/** Returns the crosses by stage, those that are due first, and newest first within a stage. */
+export function listCrosses(
+  state: LabState,
+  today: string,
+  { stockId, createdBy }: { stockId?: string; createdBy?: string } = {},
+): { crosses: Cross[]; dueCount: number } {
   const stages: Record<CrossStage, Cross[]> = {
     due: [],
     setUpToday: [],
     incubating: [],
     finished: [],
   };
-  sortAllCrosses(state.cross).forEach((cross) =>
-    stages[getCrossStage(state, cross, today)].push(cross),
-  );
-  return stages.due.concat(stages.setUpToday, stages.incubating, stages.finished);
+  const crosses = stockId ? listStockCrosses(state, stockId) : sortAllCrosses(state.cross);
+  crosses.forEach((cross) => {
+    if (!createdBy || cross.createdBy === createdBy)
+      stages[getCrossStage(state, cross, today)].push(cross);
+  });
+  return {
+    crosses: stages.due.concat(stages.setUpToday, stages.incubating, stages.finished),
+    dueCount: stages.due.length,
+  };
 }
 
 const findCrossesByNotes = createSearch<Cross>((cross) => [cross.notes]);

@@ -17,6 +17,11 @@ export function sortCrosses(crosses: readonly Cross[]): Cross[] {
   );
 }
 
+/** Returns the crosses that have the stock as a parent, newest first. */
+export function listStockCrosses(state: Pick<LabState, 'cross'>, stockId: string): Cross[] {
+  return sortCrosses(state.cross.findBy(crossesByStockId, stockId));
+}
+
 /** Returns the crosses whose parents are not back in their tanks, in no particular order. */
 export function listUnreturnedCrosses(state: Pick<LabState, 'cross'>): readonly Cross[] {
   return state.cross.findBy(unreturnedCrosses, UNRETURNED_KEY);
@@ -32,7 +37,7 @@ export interface TankRest {
 export function getTankRest(state: LabState, tankId: string, today: string): TankRest | undefined {
   const stockId = state.tank.get(tankId)?.stockId;
   if (!stockId) return undefined;
-  const lastCross = sortCrosses(state.cross.findBy(crossesByStockId, stockId)).find(
+  const lastCross = listStockCrosses(state, stockId).find(
     (cross) => cross.femaleTankId === tankId || cross.maleTankId === tankId,
   );
   if (!lastCross) return undefined;
@@ -54,7 +59,7 @@ export function getSpawningSummary(
   state: Pick<LabState, 'cross'>,
   stockId: string,
 ): SpawningSummary {
-  const crosses = sortCrosses(state.cross.findBy(crossesByStockId, stockId));
+  const crosses = listStockCrosses(state, stockId);
   const eggCounts = crosses.map((cross) => cross.eggCount).filter((count) => count !== null);
   const eggTotal = eggCounts.reduce((sum, count) => sum + count, 0);
   return {

@@ -1,5 +1,7 @@
 export * from './DetailPane';
 export * from './MissingRecordPage';
 export * from './Page';
+export * from './RecordDetail';
+export * from './RecordListPage';
 export * from './SplitView';
 export * from './usePageInsets';

@@ -1,3 +1,11 @@
+import { ExperimentDetailScreen } from './screens/ExperimentDetailScreen';
+import { ExperimentFormScreen } from './screens/ExperimentFormScreen';
+import { ExperimentsScreen } from './screens/ExperimentsScreen';
+
 export { ExperimentsPanel } from './components/ExperimentsPanel';
 
-export const experimentScreens = {};
+export const experimentScreens = {
+  Experiments: ExperimentsScreen,
+  ExperimentDetail: ExperimentDetailScreen,
+  ExperimentForm: ExperimentFormScreen,
+};

@@ -1,0 +1,34 @@
+import { setRecordDeleted, type UnreferencedRecord } from '@tankside/domain/commands';
+
+import { useCommandAction } from './useCommandAction';
+
+/** Returns a function that asks, deletes a record and offers Undo. It resolves to whether it deleted. */
+export function useDeleteRecord() {
+  const runAction = useCommandAction();
+  return function confirmAndDelete(
+    record: UnreferencedRecord,
+    name: string,
+    consequence: string,
+  ): Promise<boolean> {
+    return runAction(
+      setRecordDeleted,
+      { ...record, isDeleted: true },
+      {
+        confirmation: {
+          title: `Delete “${name}”?`,
+          message: consequence,
+          confirmLabel: 'Delete',
+          isDestructive: true,
+        },
+        errorMessages: {},
+        successMessage: `“${name}” deleted`,
+        onUndo: () =>
+          void runAction(
+            setRecordDeleted,
+            { ...record, isDeleted: false },
+            { errorMessages: {}, successMessage: 'Undone' },
+          ),
+      },
+    );
+  };
+}

@@ -1,0 +1,82 @@
+import type { BioTool } from '@tankside/domain/model';
+
+import { useDeleteRecord } from '@/components/form';
+import { RecordDetail } from '@/components/layout';
+import {
+  Column,
+  DividedRows,
+  EditDeleteButtons,
+  ListRow,
+  NotesSection,
+  Pill,
+  PropertyRow,
+  SectionLabel,
+  Typography,
+} from '@/components/ui';
+import { useLabCalendar, useLabState } from '@/hooks';
+import { useLabNavigation } from '@/navigation/routes';
+import { formatTimestamp, joinDetails } from '@/utils';
+
+import { KIND_LABELS, KIND_MARKS } from '../services/bioToolKinds';
+
+interface BioToolDetailProps {
+  tool: BioTool;
+  pageTitle?: string;
+  onDeleted?: () => void;
+}
+
+export function BioToolDetail({ tool, pageTitle, onDeleted }: BioToolDetailProps) {
+  const { id, name, kind } = tool;
+  const state = useLabState();
+  const calendar = useLabCalendar();
+  const navigation = useLabNavigation();
+  const confirmAndDelete = useDeleteRecord();
+  const strains = tool.strainIds.flatMap((strainId) => state.strain.getUndeleted(strainId) ?? []);
+
+  async function deleteTool() {
+    if (await confirmAndDelete({ type: 'bioTool', id }, name, 'Its linked strains are kept.'))
+      onDeleted?.();
+  }
+
+  return (
+    <RecordDetail
+      pageTitle={pageTitle}
+      title={name}
+      accessory={<Pill label={KIND_LABELS[kind]} {...KIND_MARKS[kind]} />}
+      footer={
+        <EditDeleteButtons
+          recordName="tool"
+          onEdit={() => navigation.navigate('BioToolForm', { bioToolId: id })}
+          onDelete={() => void deleteTool()}
+        />
+      }
+    >
+      <DividedRows>
+        <PropertyRow label="Storage location" value={tool.location || 'Not recorded'} />
+        <PropertyRow
+          label="Updated"
+          value={joinDetails(
+            formatTimestamp(tool.updatedAt, calendar),
+            state.user.get(tool.updatedBy)?.displayName,
+          )}
+        />
+      </DividedRows>
+      <NotesSection notes={tool.notes} />
+      <Column gap="xs">
+        <SectionLabel>Linked strains</SectionLabel>
+        {strains.length === 0 && <Typography color="muted">No linked strains.</Typography>}
+        <DividedRows>
+          {strains.map((strain) => (
+            <ListRow
+              key={strain.id}
+              icon="git-branch-outline"
+              title={strain.name}
+              subtitle={joinDetails(...strain.alleles)}
+              onPress={() => navigation.navigate('StrainDetail', { strainId: strain.id })}
+            />
+          ))}
+        </DividedRows>
+      </Column>
+    </RecordDetail>
+  );
+}

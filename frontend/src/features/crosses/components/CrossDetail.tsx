@@ -1,0 +1,85 @@
+import type { Cross } from '@tankside/domain/model';
+import { canEditCreatedRecord } from '@tankside/domain/permissions';
+import { useState } from 'react';
+
+import { useDeleteRecord } from '@/components/form';
+import { RecordDetail } from '@/components/layout';
+import { EditDeleteButtons, NotesSection, Notice, Pill } from '@/components/ui';
+import { InbreedingNotice } from '@/features/genealogy';
+import { useCurrentUser, useLabState } from '@/hooks';
+import { useLabNavigation } from '@/navigation/routes';
+import { formatDate } from '@/utils';
+
+import { describeOutcome, formatCrossName } from '../services/crossText';
+import { CrossActions } from './CrossActions';
+import { CrossProperties } from './CrossProperties';
+import { CrossSheet } from './CrossSheet';
+
+interface CrossDetailProps {
+  cross: Cross;
+  pageTitle?: string;
+  onDeleted?: () => void;
+}
+
+export function CrossDetail({ cross, pageTitle, onDeleted }: CrossDetailProps) {
+  const state = useLabState();
+  const navigation = useLabNavigation();
+  const confirmAndDelete = useDeleteRecord();
+  const canEdit = canEditCreatedRecord(useCurrentUser(), cross);
+  const [sheetOutcome, setSheetOutcome] = useState<Cross['outcome']>();
+  const name = formatCrossName(state, cross);
+  const parentIds = { femaleParentId: cross.femaleStockId, maleParentId: cross.maleStockId };
+
+  async function deleteCross() {
+    const consequence = `The cross of ${formatDate(cross.setupDate)} will no longer count in its parents’ spawning record. No stock is deleted.`;
+    if (await confirmAndDelete({ type: 'cross', id: cross.id }, name, consequence)) onDeleted?.();
+  }
+
+  const footer = (
+    <>
+      <CrossActions cross={cross} onRecordEggs={() => setSheetOutcome('eggs')} />
+      {canEdit ? (
+        <EditDeleteButtons
+          recordName="cross"
+          onEdit={() => setSheetOutcome(cross.outcome)}
+          onDelete={() => void deleteCross()}
+        />
+      ) : (
+        <Notice
+          tone="neutral"
+          icon="lock-closed-outline"
+          message="Only the person who set up this cross, or a manager, can change it."
+        />
+      )}
+    </>
+  );
+  return (
+    <RecordDetail
+      pageTitle={pageTitle}
+      title={name}
+      accessory={<Pill {...describeOutcome(state, cross)} />}
+      footer={footer}
+    >
+      {state.stock.get(cross.offspringStockId)?.deleted && (
+        <Notice
+          tone="warning"
+          message="The stock raised from this clutch was deleted."
+          action={{
+            label: 'Spawn from these parents',
+            onPress: () => navigation.navigate('SpawnStock', parentIds),
+          }}
+        />
+      )}
+      <CrossProperties cross={cross} />
+      <InbreedingNotice {...parentIds} />
+      <NotesSection notes={cross.notes} />
+      {sheetOutcome && (
+        <CrossSheet
+          cross={cross}
+          initialOutcome={sheetOutcome}
+          onClose={() => setSheetOutcome(undefined)}
+        />
+      )}
+    </RecordDetail>
+  );
+}

@@ -1,0 +1,163 @@
+import { getDefaultFertilizationDate, updateCross } from '@tankside/domain/crosses';
+import {
+  calendarDateSchema,
+  crossSchema,
+  fishCountSchema,
+  notesSchema,
+  positiveFishCountSchema,
+  type Cross,
+} from '@tankside/domain/model';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import {
+  createOptionalNumberTextSchema,
+  createRequiredSchema,
+  DateInput,
+  Field,
+  FormSheet,
+  listChoices,
+  NumberEntry,
+  SegmentInput,
+  SwitchInput,
+  TextEntry,
+  useSaveForm,
+} from '@/components/form';
+import { Grid, useFeedback } from '@/components/ui';
+import { useLabState, useRunCommand, useToday } from '@/hooks';
+
+import { formatCrossName, formatParentTanks } from '../services/crossText';
+import { CROSS_ERROR_MESSAGES } from '../services/errorMessages';
+import { useCrossUndo } from './useCrossUndo';
+
+const OUTCOME_CHOICES = listChoices<Cross['outcome']>({
+  eggs: 'Eggs',
+  noEggs: 'No eggs',
+  pending: 'Waiting',
+});
+
+const schema = z.object({
+  outcome: crossSchema.shape.outcome.unwrap(),
+  eggCount: createOptionalNumberTextSchema(positiveFishCountSchema),
+  viableEmbryoCount: createOptionalNumberTextSchema(fishCountSchema),
+  setupDate: createRequiredSchema(calendarDateSchema),
+  fertilizationDate: calendarDateSchema.nullable(),
+  areParentsReturned: z.boolean(),
+  notes: notesSchema,
+});
+
+interface CrossSheetProps {
+  cross: Cross;
+  initialOutcome: Cross['outcome'];
+  onClose: () => void;
+}
+
+/** Records the outcome of a cross, or corrects it. */
+export function CrossSheet({ cross, initialOutcome, onClose }: CrossSheetProps) {
+  const state = useLabState();
+  const today = useToday();
+  const runCommand = useRunCommand();
+  const restoreCross = useCrossUndo();
+  const { showSnackbar } = useFeedback();
+  const {
+    id: crossId,
+    outcome,
+    eggCount,
+    viableEmbryoCount,
+    setupDate,
+    fertilizationDate,
+    notes,
+  } = cross;
+  const areParentsReturned = cross.parentsReturnedAt !== null;
+  const storedValues = {
+    outcome,
+    eggCount,
+    viableEmbryoCount,
+    setupDate,
+    fertilizationDate,
+    areParentsReturned,
+    notes,
+  };
+
+  const form = useSaveForm({
+    schema,
+    defaultValues: {
+      ...storedValues,
+      outcome: initialOutcome,
+      eggCount: String(eggCount ?? ''),
+      viableEmbryoCount: String(viableEmbryoCount ?? ''),
+      fertilizationDate: fertilizationDate ?? getDefaultFertilizationDate(cross, today),
+    },
+    save: (values) => runCommand(updateCross, { crossId, ...values }),
+    errorMessages: CROSS_ERROR_MESSAGES,
+    onSaved: () => {
+      onClose();
+      showSnackbar('Cross saved', {
+        label: 'Undo',
+        onPress: () => restoreCross({ crossId, ...storedValues }),
+      });
+    },
+  });
+  const { control } = form;
+  const hasEggs = useWatch({ control, name: 'outcome' }) === 'eggs';
+
+  /** A count that is about to be hidden must not block Save with an error that nobody can see. */
+  function clearInvalidCounts() {
+    for (const name of ['eggCount', 'viableEmbryoCount'] as const)
+      if (!schema.shape[name].safeParse(form.getValues(name)).success)
+        form.setValue(name, '', { shouldValidate: true });
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={formatCrossName(state, cross)}
+      subtitle={formatParentTanks(state, cross)}
+      onClose={onClose}
+    >
+      <Field control={control} name="outcome">
+        {(field) => (
+          <SegmentInput
+            {...field}
+            label="Outcome"
+            choices={OUTCOME_CHOICES}
+            onChange={(value) => {
+              clearInvalidCounts();
+              field.onChange(value);
+            }}
+          />
+        )}
+      </Field>
+      {hasEggs && (
+        <Grid columnCount={2}>
+          <Field control={control} name="eggCount">
+            {(field) => (
+              <NumberEntry {...field} label="Number of eggs" placeholder="Not counted" isInteger />
+            )}
+          </Field>
+          <Field control={control} name="viableEmbryoCount">
+            {(field) => (
+              <NumberEntry {...field} label="Viable embryos" placeholder="Not counted" isInteger />
+            )}
+          </Field>
+        </Grid>
+      )}
+      <Grid columnCount={hasEggs ? 2 : 1}>
+        <Field control={control} name="setupDate">
+          {(field) => <DateInput {...field} label="Set-up date" maxDate={today} />}
+        </Field>
+        {hasEggs && (
+          <Field control={control} name="fertilizationDate">
+            {(field) => <DateInput {...field} label="Fertilization date" maxDate={today} />}
+          </Field>
+        )}
+      </Grid>
+      <Field control={control} name="areParentsReturned">
+        {(field) => <SwitchInput {...field} label="Parents are back in their tanks" />}
+      </Field>
+      <Field control={control} name="notes">
+        {(field) => <TextEntry {...field} label="Notes" multiline />}
+      </Field>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Experiment } from '@tankside/domain/model';
+import { canEditCreatedRecord } from '@tankside/domain/permissions';
+
+import { useDeleteRecord } from '@/components/form';
+import { describeStock } from '@/components/lab';
+import { RecordDetail } from '@/components/layout';
+import {
+  Column,
+  DividedRows,
+  EditDeleteButtons,
+  ListRow,
+  NotesSection,
+  Notice,
+  PropertyRow,
+  SectionLabel,
+  Typography,
+} from '@/components/ui';
+import { useCurrentUser, useLabState } from '@/hooks';
+import { useLabNavigation } from '@/navigation/routes';
+import { formatDate } from '@/utils';
+
+interface ExperimentDetailProps {
+  experiment: Experiment;
+  pageTitle?: string;
+  onDeleted?: () => void;
+}
+
+export function ExperimentDetail({ experiment, pageTitle, onDeleted }: ExperimentDetailProps) {
+  const { id, title, protocolId } = experiment;
+  const state = useLabState();
+  const navigation = useLabNavigation();
+  const confirmAndDelete = useDeleteRecord();
+  const canEdit = canEditCreatedRecord(useCurrentUser(), experiment);
+  const creatorName = state.user.get(experiment.createdBy)?.displayName ?? '';
+  const stocks = experiment.stockIds.flatMap((stockId) => state.stock.getUndeleted(stockId) ?? []);
+
+  async function deleteExperiment() {
+    if (
+      await confirmAndDelete(
+        { type: 'experiment', id },
+        title,
+        'Its stocks and its protocol are kept.',
+      )
+    )
+      onDeleted?.();
+  }
+
+  const footer = canEdit ? (
+    <EditDeleteButtons
+      recordName="experiment"
+      onEdit={() => navigation.navigate('ExperimentForm', { experimentId: id })}
+      onDelete={() => void deleteExperiment()}
+    />
+  ) : (
+    <Notice
+      tone="neutral"
+      icon="lock-closed-outline"
+      message={`Only ${creatorName} or a manager can change this experiment.`}
+    />
+  );
+  return (
+    <RecordDetail pageTitle={pageTitle} title={title} footer={footer}>
+      <DividedRows>
+        <PropertyRow
+          label="Protocol"
+          value={state.protocol.get(protocolId)?.title ?? ''}
+          onPress={() => navigation.navigate('ProtocolDetail', { protocolId })}
+        />
+        <PropertyRow label="Start date" value={formatDate(experiment.start)} />
+        <PropertyRow label="Created by" value={creatorName} />
+      </DividedRows>
+      <NotesSection notes={experiment.notes} />
+      <Column gap="xs">
+        <SectionLabel>Stocks</SectionLabel>
+        {stocks.length === 0 && <Typography color="muted">No stocks yet.</Typography>}
+        <DividedRows>
+          {stocks
+            .map((stock) => describeStock(state, stock))
+            .map(({ key, ...description }) => (
+              <ListRow
+                key={key}
+                {...description}
+                icon="fish-outline"
+                onPress={() => navigation.navigate('StockDetail', { stockId: key })}
+              />
+            ))}
+        </DividedRows>
+      </Column>
+    </RecordDetail>
+  );
+}

@@ -1,0 +1,97 @@
+import { saveExperiment } from '@tankside/domain/experiments';
+import {
+  calendarDateSchema,
+  idListSchema,
+  idSchema,
+  nameSchema,
+  notesSchema,
+} from '@tankside/domain/model';
+import { z } from 'zod';
+
+import {
+  createRequiredSchema,
+  DateInput,
+  Field,
+  FormPage,
+  RecordListInput,
+  TextEntry,
+  useSaveForm,
+} from '@/components/form';
+import { describeStock, ProtocolInput, StockSheet } from '@/components/lab';
+import { Grid, Panel, useFeedback } from '@/components/ui';
+import { useLabState, useRunCommand, useToday } from '@/hooks';
+import type { ScreenProps } from '@/navigation/routes';
+import { useLayout } from '@/theme';
+
+const schema = z.object({
+  title: nameSchema,
+  protocolId: createRequiredSchema(idSchema),
+  start: createRequiredSchema(calendarDateSchema),
+  stockIds: idListSchema,
+  notes: notesSchema,
+});
+
+export function ExperimentFormScreen({ route, navigation }: ScreenProps<'ExperimentForm'>) {
+  const { experimentId, stockId, protocolId } = route.params ?? {};
+  const state = useLabState();
+  const today = useToday();
+  const { isPhone } = useLayout();
+  const runCommand = useRunCommand();
+  const { showSnackbar } = useFeedback();
+  const experiment = state.experiment.get(experimentId);
+
+  const form = useSaveForm({
+    schema,
+    defaultValues: experiment ?? {
+      title: '',
+      protocolId: protocolId ?? state.stock.get(stockId)?.protocolId ?? null,
+      start: today,
+      stockIds: stockId ? [stockId] : [],
+      notes: '',
+    },
+    save: (values) => runCommand(saveExperiment, { ...values, experimentId }),
+    errorMessages: { experimentNotFound: { message: 'This experiment was deleted.' } },
+    onSaved: () => {
+      navigation.goBack();
+      showSnackbar('Experiment saved');
+    },
+  });
+  const { control } = form;
+
+  function describeRecord(id: string) {
+    const stock = state.stock.getUndeleted(id);
+    return stock && describeStock(state, stock);
+  }
+
+  return (
+    <FormPage form={form} title={experiment ? 'Edit experiment' : 'New experiment'}>
+      <Panel gap="lg">
+        <Field control={control} name="title">
+          {(field) => <TextEntry {...field} label="Title" />}
+        </Field>
+        <Grid columnCount={isPhone ? 1 : 2} gap="lg">
+          <Field control={control} name="protocolId">
+            {(field) => <ProtocolInput {...field} label="Protocol" />}
+          </Field>
+          <Field control={control} name="start">
+            {(field) => <DateInput {...field} label="Start date" />}
+          </Field>
+        </Grid>
+        <Field control={control} name="stockIds">
+          {(field) => (
+            <RecordListInput
+              {...field}
+              label="Stocks"
+              addLabel="Link a stock"
+              describeRecord={describeRecord}
+              renderPicker={(sheetProps) => <StockSheet {...sheetProps} includesArchived />}
+            />
+          )}
+        </Field>
+        <Field control={control} name="notes">
+          {(field) => <TextEntry {...field} label="Notes" multiline />}
+        </Field>
+      </Panel>
+    </FormPage>
+  );
+}
