@@ -3,10 +3,12 @@ import {
   createFailure,
   createRecord,
   createSuccess,
+  getToday,
   type CommandContext,
   type CommandResult,
 } from '../commands';
 import type { Cross, Stock } from '../model';
+import { checkSpawn, type SpawnBlockCode } from '../protocols';
 import type { LabState } from '../state';
 import { resolveTankTargets, type TankTarget, type TankTargetErrorCode } from '../tanks';
 import { createFirstAssignment } from './createFirstAssignment';
@@ -31,6 +33,7 @@ export type SpawnStockErrorCode =
   | StockFieldErrorCode
   | TankTargetErrorCode
   | ClutchErrorCode
+  | SpawnBlockCode
   | 'femaleParentNotLive'
   | 'maleParentNotLive';
 
@@ -86,6 +89,8 @@ export function spawnStock(
   const stock = { ...fields, id: stockId, ownerId, protocolId, initialCount: count };
   const fieldError = findStockFieldError(state, stock, context);
   if (fieldError) return createFailure(fieldError);
+  const protocolCheck = checkSpawn(state, { protocolId, count }, getToday(state, context));
+  if (protocolCheck.isBlocked) return createFailure(protocolCheck.errorCode);
   const targets = resolveTankTargets(state, [target], context);
   if (!targets.ok) return targets;
 
