@@ -4,6 +4,7 @@ export * from './RackChip';
 export * from './SexCountFields';
 export * from './StockEventRow';
 export * from './StockInput';
+export * from './StockRow';
 export * from './StrainInput';
 export * from './TankPickerSheet';
 export * from './TankTargetInput';

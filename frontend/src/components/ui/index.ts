@@ -33,6 +33,7 @@ export * from './SegmentPicker';
 export * from './Sheet';
 export * from './StatTile';
 export * from './StatusViews';
+export * from './TabBar';
 export * from './TextBox';
 export * from './Touchable';
 export * from './Typography';
