@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import {
   createChangeSet,
   createFailure,
@@ -9,13 +11,11 @@ import {
 } from '../commands';
 import { isInsideRack, listRackTanks } from '../integrity';
 import type { Rack } from '../model';
-import { normalizeSearchText } from '../search';
 import { getLab, racksByRoomId, type LabState } from '../state';
 import type { UnparsedEntry } from '../sync';
 import type { RackLayout } from './rackPresets';
-
-/** A new rack takes the first free cell of a grid this wide. */
-const DEFAULT_ROOM_COLUMN_COUNT = 4;
+import { createRoomRecord, isNameTaken } from './roomCommands';
+import { findFreeCell, listRoomRows, type RoomCellPosition } from './roomLayout';
 
 export interface RackInput extends RackLayout {
   name: string;
@@ -24,7 +24,7 @@ export interface RackInput extends RackLayout {
 }
 
 export type RackErrorCode =
-  'soloRackLimit' | 'rackNotFound' | 'rackNameTaken' | 'tanksOutsideLayout';
+  'soloRackLimit' | 'rackNotFound' | 'rackNameTaken' | 'tanksOutsideLayout' | 'rackHasFish';
 
 export function isRackLimitReached(state: LabState): boolean {
   return getLab(state).mode === 'solo' && state.rack.getAll().length > 0;
@@ -32,15 +32,18 @@ export function isRackLimitReached(state: LabState): boolean {
 
 export function addRack(
   state: LabState,
-  { room, ...fields }: RackInput,
+  { room, preferredCell, ...fields }: RackInput & { preferredCell?: RoomCellPosition },
   context: CommandContext,
 ): CommandResult<RackErrorCode, { rackId: string }> {
   if (isRackLimitReached(state)) return createFailure('soloRackLimit');
   const { roomId, records } = resolveRoom(state, room, context);
-  if (isRackNameTaken(state, roomId, fields.name)) return createFailure('rackNameTaken');
+  if (isNameTaken(state.rack.findBy(racksByRoomId, roomId), fields.name))
+    return createFailure('rackNameTaken');
 
   const rackId = context.generateId();
-  records.push(createRecord('rack', { id: rackId, ...fields, ...findFreeCell(state, roomId) }));
+  records.push(
+    createRecord('rack', { id: rackId, ...fields, ...findFreeCell(state, roomId, preferredCell) }),
+  );
   return createSuccess([createChangeSet(context, { records })], { rackId });
 }
 
@@ -54,11 +57,54 @@ export function editRack(
   if (listRackTanks(state, rackId).some((tank) => !isInsideRack(fields, tank)))
     return createFailure('tanksOutsideLayout');
   const { roomId, records } = resolveRoom(state, room, context);
-  if (isRackNameTaken(state, roomId, fields.name, rackId)) return createFailure('rackNameTaken');
+  if (isNameTaken(state.rack.findBy(racksByRoomId, roomId), fields.name, rackId))
+    return createFailure('rackNameTaken');
 
   const cell = roomId === rack.roomId ? {} : findFreeCell(state, roomId);
   records.push(editRecord('rack', rack, { ...fields, ...cell }));
   return createSuccess([createChangeSet(context, { records })], { rackId });
+}
+
+/** Moves the rack to a cell of any room. It swaps with a rack that is there. */
+export function moveRack(
+  state: LabState,
+  { rackId, target }: { rackId: string; target: RoomCellPosition },
+  context: CommandContext,
+): CommandResult<RackErrorCode> {
+  const rack = state.rack.getUndeleted(rackId);
+  const source =
+    rack &&
+    listRoomRows(state, rack.roomId)
+      .flat()
+      .find((cell) => cell.rack === rack);
+  if (!rack || !source) return createFailure('rackNotFound');
+
+  const records = [editRecord('rack', rack, target)];
+  const occupant = listRoomRows(state, target.roomId)
+    .flat()
+    .find((cell) => isEqual(cell.position, target))?.rack;
+  if (occupant && occupant !== rack) records.push(editRecord('rack', occupant, source.position));
+  return createSuccess([createChangeSet(context, { records })]);
+}
+
+/** Deletes a rack without fish, and retires its tanks. */
+export function deleteRack(
+  state: LabState,
+  { rackId }: { rackId: string },
+  context: CommandContext,
+): CommandResult<RackErrorCode> {
+  const rack = state.rack.getUndeleted(rackId);
+  if (!rack) return createFailure('rackNotFound');
+  if (hasRackFish(state, rackId)) return createFailure('rackHasFish');
+  const records = [
+    ...listRackTanks(state, rackId).map((tank) => editRecord('tank', tank, { state: 'retired' })),
+    editRecord('rack', rack, { deleted: true }),
+  ];
+  return createSuccess([createChangeSet(context, { records })]);
+}
+
+export function hasRackFish(state: LabState, rackId: string): boolean {
+  return listRackTanks(state, rackId).some((tank) => tank.stockId !== null);
 }
 
 function resolveRoom(
@@ -68,31 +114,5 @@ function resolveRoom(
 ): { roomId: string; records: UnparsedEntry[] } {
   if ('id' in room) return { roomId: room.id, records: [] };
   const roomId = context.generateId();
-  const gridY = Math.max(-1, ...state.room.getAll().map((existingRoom) => existingRoom.gridY)) + 1;
-  return {
-    roomId,
-    records: [createRecord('room', { id: roomId, name: room.name, gridX: 0, gridY })],
-  };
-}
-
-function isRackNameTaken(
-  state: LabState,
-  roomId: string,
-  name: string,
-  ignoredRackId?: string,
-): boolean {
-  const normalizedName = normalizeSearchText(name.trim());
-  return state.rack
-    .findBy(racksByRoomId, roomId)
-    .some((rack) => rack.id !== ignoredRackId && normalizeSearchText(rack.name) === normalizedName);
-}
-
-function findFreeCell(state: LabState, roomId: string): Pick<Rack, 'roomId' | 'posX' | 'posY'> {
-  const racks = state.rack.findBy(racksByRoomId, roomId);
-  for (let cellIndex = 0; ; cellIndex++) {
-    const posX = cellIndex % DEFAULT_ROOM_COLUMN_COUNT;
-    const posY = Math.floor(cellIndex / DEFAULT_ROOM_COLUMN_COUNT);
-    if (!racks.some((rack) => rack.posX === posX && rack.posY === posY))
-      return { roomId, posX, posY };
-  }
+  return { roomId, records: [createRoomRecord(state, roomId, room.name)] };
 }

@@ -105,6 +105,13 @@ export class Table<Row extends TableRow> {
     return this.overlay.rowsById.get(id) ?? this.base.rowsById.get(id);
   }
 
+  /** For an `id` that another row references, which therefore exists. */
+  getOrThrow(id: string | undefined): Row {
+    const row = this.get(id);
+    if (!row) throw new RangeError(`The table has no row with id ${id}`);
+    return row;
+  }
+
   getUndeleted(id: string | null | undefined): Row | undefined {
     const row = this.get(id);
     return row?.deleted ? undefined : row;

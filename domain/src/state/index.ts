@@ -3,3 +3,4 @@ export * from './initialEntries';
 export * from './labState';
 export * from './Table';
 export * from './memoizeByObject';
+export * from './listUnvoidedEvents';

@@ -35,6 +35,9 @@ export function writeRecord<Type extends RecordType>(
 ): void {
   const { type, data, changedFields } = edit;
   const stored = transaction.initialState[type].get(data.id);
+  if (!stored && changedFields && data.version > 1) {
+    throw new RejectionError('missingReference', `The edited ${type} ${data.id} does not exist`);
+  }
 
   const merged = { ...(stored && changedFields ? stored : data) };
   changedFields?.forEach((field) => {

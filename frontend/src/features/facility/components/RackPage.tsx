@@ -13,6 +13,7 @@ import { formatStockName } from '@/components/lab';
 import { Page, SplitView } from '@/components/layout';
 import { EmptyView, Notice } from '@/components/ui';
 import { NewTankSheet, TankPane } from '@/features/tanks';
+import { WaterAlertNotices } from '@/features/water';
 import { useCurrentUser, useLabQuery, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { useLayout } from '@/theme';
@@ -92,6 +93,7 @@ export function RackPage({ rack, selection, onChangeSelection }: RackPageProps) 
       layout="fixed"
     >
       <SplitView pane={pane}>
+        <WaterAlertNotices rackId={rack.id} />
         {highlightedStock && (
           <Notice
             tone="info"

@@ -63,13 +63,14 @@ export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
   const { isPhone } = useLayout();
   // Fixed while the form is open, since it decides what the `room` field holds.
   const [rooms] = useState(() => listRooms(state));
-  const rack = state.rack.get(route.params?.rackId);
+  const { rackId, cell } = route.params ?? {};
+  const rack = state.rack.get(rackId);
 
   const form = useSaveForm({
     schema,
     defaultValues: {
       name: rack?.name ?? `Rack ${state.rack.getAll().length + 1}`,
-      room: rack?.roomId ?? route.params?.roomId ?? rooms[0]?.id ?? 'Fish room',
+      room: rack?.roomId ?? cell?.roomId ?? rooms[0]?.id ?? 'Fish room',
       ...getLayoutValues(rack ?? RACK_PRESETS.generic),
     },
     save: ({ preset, room, ...values }) => {
@@ -80,7 +81,7 @@ export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
       };
       return rack
         ? runCommand(editRack, { ...input, rackId: rack.id })
-        : runCommand(addRack, input);
+        : runCommand(addRack, { ...input, preferredCell: cell });
     },
     errorMessages: RACK_ERROR_MESSAGES,
     onSaved: (_value, { name }) => {

@@ -1,0 +1,64 @@
+import { compareStockEvents, listStockEvents } from '@tankside/domain/counts';
+import type { FishLocation } from '@tankside/domain/tanks';
+import { useState } from 'react';
+
+import { formatTankLocation, StockEventRow } from '@/components/lab';
+import {
+  ActionButton,
+  DividedRows,
+  FailureView,
+  LoadingView,
+  Sheet,
+  Typography,
+} from '@/components/ui';
+import { RecountSheet } from '@/features/tanks';
+import { useLabQuery, useStockEvents } from '@/hooks';
+
+const MAX_EVENT_COUNT = 6;
+
+/** Shows a stock's latest entries, so that one recorded twice can be voided, and offers a recount. */
+export function ExcessRemovalSheet({
+  location,
+  onClose,
+}: {
+  location: Required<FishLocation>;
+  onClose: () => void;
+}) {
+  const { status, retry } = useStockEvents(location.stockId);
+  const tankLocation = useLabQuery(formatTankLocation, location.tankId);
+  const events = useLabQuery(listStockEvents, location.stockId)
+    .filter((event) => event.kind !== 'sickness' && event.kind !== 'assign')
+    .sort((first, second) => compareStockEvents(second, first))
+    .slice(0, MAX_EVENT_COUNT);
+  const [isRecounting, setIsRecounting] = useState(false);
+  if (isRecounting) return <RecountSheet location={location} onClose={onClose} />;
+
+  return (
+    <Sheet
+      title="Resolve the count"
+      subtitle={tankLocation}
+      footer={
+        <ActionButton
+          label="Recount"
+          icon="calculator-outline"
+          onPress={() => setIsRecounting(true)}
+        />
+      }
+      onClose={onClose}
+    >
+      <Typography color="secondary">
+        If two people logged the same fish, tap one entry and void it. If the entries are right,
+        recount the fish.
+      </Typography>
+      {status === 'loading' && <LoadingView />}
+      {status === 'error' && <FailureView onRetry={retry} />}
+      {status === 'ready' && (
+        <DividedRows>
+          {events.map((event) => (
+            <StockEventRow key={event.id} event={event} />
+          ))}
+        </DividedRows>
+      )}
+    </Sheet>
+  );
+}
