@@ -1,6 +1,6 @@
 import { findOpenAssignment, listLiveStocks } from '../counts';
 import { addCalendarDays, countDaysBetween, getTimeRange } from '../dates';
-import type { Stock, Strain } from '../model';
+import type { Stock, Strain, Tank } from '../model';
 import { getLab, listUnvoidedEvents, type LabState } from '../state';
 import { getDensityLevel, isPastRetirementAge } from '../stocks';
 import type { Warning } from './warnings';
