@@ -1,2 +1,3 @@
 export * from './healthCommands';
+export * from './healthLog';
 export * from './healthQueries';

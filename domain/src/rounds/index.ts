@@ -1,2 +1,4 @@
+export * from './rackChecks';
 export * from './roundQueries';
+export * from './roundSheet';
 export * from './signRack';

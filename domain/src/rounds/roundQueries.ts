@@ -44,8 +44,12 @@ export function getRackSignatures(state: LabState, date: string): Map<string, Ro
   return groupByRackId(signatures, (signature) => signature.rackId);
 }
 
-/** Returns the unvoided deaths and sickness of `date`, by the ID of the rack that their tank is on. */
+/** Returns the unvoided deaths and sickness of `date`, oldest first. */
+export function listFindings(state: LabState, date: string): HealthEvent[] {
+  return listEventsOnDate(state.healthEvent, date, getLab(state).timeZone);
+}
+
+/** Returns `listFindings` by the ID of the rack that each tank is on now. */
 export function getRackFindings(state: LabState, date: string): Map<string, HealthEvent[]> {
-  const findings = listEventsOnDate(state.healthEvent, date, getLab(state).timeZone);
-  return groupByRackId(findings, (finding) => state.tank.get(finding.tankId)?.rackId);
+  return groupByRackId(listFindings(state, date), ({ tankId }) => state.tank.get(tankId)?.rackId);
 }

@@ -17,7 +17,10 @@ export function getReadingSourceId({ rackId, waterSystemId }: WaterReading): str
 }
 
 /** Also finds a deleted source, which old readings still name. */
-export function findWaterSource(state: LabState, sourceId?: string): WaterSource | undefined {
+export function findWaterSource(
+  state: LabState,
+  sourceId: string | null | undefined,
+): WaterSource | undefined {
   return state.rack.get(sourceId) ?? state.waterSystem.get(sourceId);
 }
 

@@ -41,7 +41,12 @@ export const SECTION_ROUTE_NAMES = [
   ...new Set([...SIDEBAR_SECTIONS, ...PHONE_SECTIONS].map((section) => section.routeName)),
 ];
 
-const FULL_WIDTH_ROUTE_NAMES: readonly RouteName[] = ['Rack', 'StockDetail', 'PlaceTanks'];
+const FULL_WIDTH_ROUTE_NAMES: readonly RouteName[] = [
+  'DailyRound',
+  'Rack',
+  'StockDetail',
+  'PlaceTanks',
+];
 
 /** Details and forms hide the tabs, which leaves the bottom of the screen to their own buttons. */
 export function hasPhoneTabBar(routeName: string): boolean {

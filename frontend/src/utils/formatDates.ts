@@ -13,17 +13,27 @@ export function formatDate(date: string): string {
   return format(parseISO(date), 'd MMM yyyy');
 }
 
+/** Returns `8 Jun` for a calendar date. */
+export function formatShortDate(date: string): string {
+  return format(parseISO(date), 'd MMM');
+}
+
 /** Returns `Today`, `Yesterday`, `5 Jan`, or the full date if it is half a year away or more. */
 export function formatRelativeDate(date: string, today: string): string {
   const ageDays = countDaysBetween(date, today);
   if (ageDays === 0) return 'Today';
   if (ageDays === 1) return 'Yesterday';
-  return Math.abs(ageDays) < 180 ? format(parseISO(date), 'd MMM') : formatDate(date);
+  return Math.abs(ageDays) < 180 ? formatShortDate(date) : formatDate(date);
 }
 
 /** Returns `08:40`. */
 export function formatTime(timestamp: string, timeZone: string): string {
   return formatInTimeZone(timestamp, timeZone, 'HH:mm');
+}
+
+/** Returns `['2027-01-08', '08:40']`, for the date and time columns of an export. */
+export function splitTimestamp(timestamp: string, timeZone: string): string[] {
+  return formatInTimeZone(timestamp, timeZone, 'yyyy-MM-dd HH:mm').split(' ');
 }
 
 /** Returns `Today 08:40` or `5 Jan 08:40`. */

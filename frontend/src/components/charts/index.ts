@@ -1,1 +1,3 @@
+export * from './RangeLineChart';
 export * from './StackedBarChart';
+export type { LinePoint, RangeLineData } from './RangeLinePlot';

@@ -1,4 +1,6 @@
+export * from './EventSheet';
 export * from './MemberInput';
+export * from './NoRacksView';
 export * from './ProtocolInput';
 export * from './RackChip';
 export * from './SexCountFields';

@@ -4,4 +4,5 @@ export * from './Page';
 export * from './RecordDetail';
 export * from './RecordListPage';
 export * from './SplitView';
+export * from './SummaryList';
 export * from './usePageInsets';

@@ -6,12 +6,13 @@ import { spacing } from '@/theme';
 
 interface RecordListProps<Item> extends FlashListProps<Item> {
   /** `gap` between card rows, `line` between plain rows. */
-  separator?: 'gap' | 'line';
+  separator?: 'gap' | 'line' | 'none';
 }
 
 const SEPARATORS = {
   gap: () => <View style={styles.gap} />,
   line: () => <Divider bold />,
+  none: null,
 };
 
 /** A virtualized list that fills its parent. */

@@ -1,1 +1,4 @@
-export const roundScreens = {};
+import { DailyRoundScreen } from './screens/DailyRoundScreen';
+import { RoundSheetScreen } from './screens/RoundSheetScreen';
+
+export const roundScreens = { DailyRound: DailyRoundScreen, RoundSheet: RoundSheetScreen };

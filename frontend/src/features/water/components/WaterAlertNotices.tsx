@@ -1,11 +1,11 @@
-import { getRackWaterStatus, listWaterAlerts, MAX_READING_AGE_DAYS } from '@tankside/domain/water';
+import { getRackWaterStatus, listWaterAlerts } from '@tankside/domain/water';
 
 import { Notice } from '@/components/ui';
 import { useLabCalendar, useLabQuery, useLabState } from '@/hooks';
 import { useLabNavigation, type LabRoutes } from '@/navigation/routes';
 import { formatCount } from '@/utils';
 
-import { describeWaterAlert } from '../services/waterText';
+import { describeWaterAlert, STALE_WATER_MESSAGE } from '../services/waterText';
 
 /** More notices would push the racks off the screen. */
 const MAX_NOTICE_COUNT = 2;
@@ -29,11 +29,7 @@ export function WaterAlertNotices({ rackId }: { rackId?: string }) {
 
   if (rackId !== undefined && getRackWaterStatus(state, rackId, calendar.today).kind === 'stale') {
     return (
-      <Notice
-        tone="warning"
-        message={`No water reading in the last ${MAX_READING_AGE_DAYS} days.`}
-        action={createAction({ rackId })}
-      />
+      <Notice tone="warning" message={STALE_WATER_MESSAGE} action={createAction({ rackId })} />
     );
   }
 

@@ -5,6 +5,7 @@ import {
   getReadingSourceId,
   getWaterLevel,
   getWaterRange,
+  MAX_READING_AGE_DAYS,
   type WaterLevel,
   type WaterMeasurement,
   type WaterRange,
@@ -12,6 +13,8 @@ import {
 
 import type { PillProps } from '@/components/ui';
 import { formatNumber, formatTimestamp, type LabCalendar } from '@/utils';
+
+export const STALE_WATER_MESSAGE = `No water reading in the last ${MAX_READING_AGE_DAYS} days.`;
 
 export const PARAM_LABELS: Record<WaterParam, string> = {
   temp: 'Temperature',
@@ -39,9 +42,29 @@ export const LEVEL_APPEARANCES: Record<WaterLevel, Required<PillProps>> = {
   high: { label: 'Too high', icon: 'arrow-up', tone: 'error' },
 };
 
+function createValueFormat(minimumFractionDigits: number): Intl.NumberFormat {
+  return new Intl.NumberFormat('en-US', { minimumFractionDigits, maximumFractionDigits: 6 });
+}
+
+/** Each parameter shows at least the decimals that its meter or test kit does. */
+const VALUE_FORMATS: Record<WaterParam, Intl.NumberFormat> = {
+  temp: createValueFormat(1),
+  pH: createValueFormat(1),
+  conductivity: createValueFormat(0),
+  ammonia: createValueFormat(2),
+  nitrite: createValueFormat(2),
+  nitrate: createValueFormat(0),
+  DO: createValueFormat(1),
+};
+
+/** Returns `28.0`. */
+export function formatWaterNumber({ param, value }: WaterMeasurement): string {
+  return VALUE_FORMATS[param].format(value);
+}
+
 /** Returns `28.1 °C`. */
-export function formatWaterValue({ param, value }: WaterMeasurement): string {
-  return `${formatNumber(value)} ${PARAM_UNITS[param]}`.trim();
+export function formatWaterValue(measurement: WaterMeasurement): string {
+  return `${formatWaterNumber(measurement)} ${PARAM_UNITS[measurement.param]}`.trim();
 }
 
 /** Returns `Temperature 28.1 °C`. */

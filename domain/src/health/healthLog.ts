@@ -1,0 +1,106 @@
+import { getISODay, parseISO } from 'date-fns';
+
+import { compareStockEvents } from '../counts';
+import {
+  addCalendarDays,
+  getDayStart,
+  isInTimeRange,
+  type DateRange,
+  type TimeRange,
+} from '../dates';
+import { DEATH_CAUSES, type HealthEvent } from '../model';
+import { byStockId, byTankId, type LabState } from '../state';
+
+export const HEALTH_CATEGORIES = [...DEATH_CAUSES, 'sickness'] as const;
+export type HealthCategory = (typeof HEALTH_CATEGORIES)[number];
+
+/** Numbers of fish, not of events. */
+export type HealthTotals = Record<HealthCategory, number>;
+
+/** One category, or the deaths of every cause. */
+export type HealthKindFilter = HealthCategory | 'death';
+
+/** Covers any 12 months. */
+const MAX_WEEK_COUNT = 54;
+
+export interface HealthWeek extends DateRange {
+  totals: HealthTotals;
+}
+
+export function getHealthCategory({ kind, cause }: HealthEvent): HealthCategory {
+  return kind === 'sickness' ? kind : (cause ?? 'foundDead');
+}
+
+export function isOfHealthKind(event: HealthEvent, kind: HealthKindFilter): boolean {
+  return event.kind === kind || getHealthCategory(event) === kind;
+}
+
+/** Returns the loaded events, voided ones included, newest first. A null ID is no filter. */
+export function listHealthEvents(
+  state: LabState,
+  timeRange: TimeRange,
+  stockId: string | null = null,
+  tankId: string | null = null,
+): HealthEvent[] {
+  return listCandidateEvents(state, stockId, tankId)
+    .filter((event) => tankId === null || event.tankId === tankId)
+    .filter((event) => isInTimeRange(event.at, timeRange))
+    .sort((first, second) => compareStockEvents(second, first));
+}
+
+function listCandidateEvents(state: LabState, stockId: string | null, tankId: string | null) {
+  if (stockId !== null) return state.healthEvent.findBy(byStockId, stockId);
+  if (tankId !== null) return state.healthEvent.findBy(byTankId, tankId);
+  return state.healthEvent.getAll();
+}
+
+/** Voided events count for nothing, here and in the other sums. */
+export function sumHealthEvents(events: readonly HealthEvent[]): HealthTotals {
+  const totals = { foundDead: 0, euthanized: 0, missing: 0, sickness: 0 };
+  for (const event of events) {
+    if (event.voidedAt === null) totals[getHealthCategory(event)] += event.count;
+  }
+  return totals;
+}
+
+export function getDeathTotal(totals: HealthTotals): number {
+  return DEATH_CAUSES.reduce((sum, cause) => sum + totals[cause], 0);
+}
+
+/**
+ * Returns the last `MAX_WEEK_COUNT` weeks of `dateRange`, oldest first. A week starts on Monday and
+ * is cut to the range. `events` must be within the range, newest first.
+ */
+export function sumHealthEventsByWeek(
+  events: readonly HealthEvent[],
+  dateRange: DateRange,
+  timeZone: string,
+): HealthWeek[] {
+  const weeks: HealthWeek[] = [];
+  let { to } = dateRange;
+  let endIndex = 0;
+  while (to >= dateRange.from && weeks.length < MAX_WEEK_COUNT) {
+    const monday = addCalendarDays(to, 1 - getISODay(parseISO(to)));
+    const from = monday < dateRange.from ? dateRange.from : monday;
+    const weekStart = getDayStart(from, timeZone);
+    const startIndex = endIndex;
+    while ((events[endIndex]?.at ?? '') >= weekStart) endIndex++;
+    weeks.unshift({ from, to, totals: sumHealthEvents(events.slice(startIndex, endIndex)) });
+    to = addCalendarDays(monday, -1);
+  }
+  return weeks;
+}
+
+/** Returns the number of dead or sick fish per stock, highest first. */
+export function sumHealthEventsByStock(
+  events: readonly HealthEvent[],
+): { stockId: string; fishCount: number }[] {
+  const countsByStockId = new Map<string, number>();
+  for (const { stockId, count, voidedAt } of events) {
+    if (voidedAt === null)
+      countsByStockId.set(stockId, (countsByStockId.get(stockId) ?? 0) + count);
+  }
+  return [...countsByStockId]
+    .map(([stockId, fishCount]) => ({ stockId, fishCount }))
+    .sort((first, second) => second.fishCount - first.fishCount);
+}

@@ -1,0 +1,90 @@
+import { WATER_PARAMS, type WaterParam } from '@tankside/domain/model';
+import {
+  getWaterLevel,
+  getWaterRange,
+  isOutOfRange,
+  wouldClearAlert,
+} from '@tankside/domain/water';
+import { StyleSheet } from 'react-native';
+
+import { Field, NumberEntry, PastTimeInput, type FieldBinding } from '@/components/form';
+import { Column, Grid, Icon, Notice, Row, Typography } from '@/components/ui';
+import { useLabState } from '@/hooks';
+import { colors, spacing } from '@/theme';
+import { joinDetails } from '@/utils';
+
+import { parseReadingText } from '../services/waterForms';
+import {
+  formatWaterRange,
+  LEVEL_APPEARANCES,
+  PARAM_LABELS,
+  PARAM_UNITS,
+} from '../services/waterText';
+import type { ReadingForm } from './useReadingForm';
+
+export function ReadingFields({ form, source, measurements, at }: ReadingForm) {
+  const state = useLabState();
+  const clearedLabels = measurements
+    .filter((measurement) => wouldClearAlert(state, source.id, measurement, at))
+    .map(({ param }) => PARAM_LABELS[param]);
+  const alertNoun = clearedLabels.length === 1 ? 'alert' : 'alerts';
+
+  return (
+    <Column>
+      <Grid columnCount={2}>
+        {WATER_PARAMS.map((param) => (
+          <Field key={param} control={form.control} name={param}>
+            {(field) => <MeasurementEntry {...field} param={param} />}
+          </Field>
+        ))}
+        <Field control={form.control} name="at">
+          {(field) => <PastTimeInput {...field} label="Time" />}
+        </Field>
+      </Grid>
+      {clearedLabels.length > 0 && (
+        <Notice
+          tone="success"
+          message={`This reading clears the ${clearedLabels.join(', ')} ${alertNoun}.`}
+        />
+      )}
+      {measurements.some((measurement) => isOutOfRange(state, measurement)) && (
+        <Notice tone="warning" message="Out-of-range values are flagged." />
+      )}
+    </Column>
+  );
+}
+
+/** Marks its value as in or out of range while it is typed. */
+function MeasurementEntry({ param, ...field }: FieldBinding<string> & { param: WaterParam }) {
+  const state = useLabState();
+  const value = parseReadingText(param, field.value);
+  const level = value === null ? undefined : getWaterLevel(state, { param, value });
+  const isFlagged = level === 'low' || level === 'high';
+
+  const trailing = (
+    <Row gap="xs" style={styles.trailing}>
+      <Typography variant="detail" color="muted">
+        {PARAM_UNITS[param]}
+      </Typography>
+      {level === 'inRange' && <Icon name="checkmark-circle" color={colors.primary} />}
+      {isFlagged && <Icon name="alert-circle" color={colors.error} />}
+    </Row>
+  );
+  return (
+    <Column gap="xs">
+      <NumberEntry {...field} label={PARAM_LABELS[param]} trailing={trailing} />
+      {isFlagged && (
+        <Typography variant="tag" color="error" aria-live="polite">
+          {joinDetails(
+            LEVEL_APPEARANCES[level].label,
+            formatWaterRange(getWaterRange(state, param)),
+          )}
+        </Typography>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { paddingRight: spacing.md, pointerEvents: 'none' },
+});

@@ -1,0 +1,110 @@
+import { WATER_PARAMS, type WaterParam } from '@tankside/domain/model';
+import {
+  DEFAULT_WATER_RANGES,
+  getWaterRange,
+  setWaterRanges,
+  type WaterRange,
+} from '@tankside/domain/water';
+import { useState } from 'react';
+
+import { Field, FormPage, NumberEntry, useSaveForm } from '@/components/form';
+import { Grid, Panel, Typography, useFeedback } from '@/components/ui';
+import { useLabState, useRunCommand } from '@/hooks';
+import { useLabNavigation } from '@/navigation/routes';
+import { useLayout } from '@/theme';
+
+import { mapWaterParams, rangesSchema } from '../services/waterForms';
+import { formatWaterRange, PARAM_LABELS, PARAM_UNITS } from '../services/waterText';
+
+type WaterRanges = Record<WaterParam, WaterRange>;
+
+const BOUND_LABELS = { min: 'Minimum', max: 'Maximum' };
+
+function getRangeTexts(ranges: WaterRanges) {
+  return mapWaterParams((param) => ({
+    min: String(ranges[param].min),
+    max: String(ranges[param].max),
+  }));
+}
+
+/** Leaves out the unedited ranges, which another device may have changed since the form opened. */
+function pickEditedRanges(ranges: WaterRanges, initialRanges: WaterRanges): Partial<WaterRanges> {
+  return mapWaterParams((param) => {
+    const { min, max } = initialRanges[param];
+    return ranges[param].min === min && ranges[param].max === max ? undefined : ranges[param];
+  });
+}
+
+export function WaterRangesForm() {
+  const navigation = useLabNavigation();
+  const state = useLabState();
+  const runCommand = useRunCommand();
+  const { showSnackbar } = useFeedback();
+  const { isPhone, isWide } = useLayout();
+  const [initialRanges] = useState(() => mapWaterParams((param) => getWaterRange(state, param)));
+  const tabletColumnCount = isWide ? 3 : 2;
+
+  const form = useSaveForm({
+    schema: rangesSchema,
+    defaultValues: getRangeTexts(initialRanges),
+    save: (ranges) => runCommand(setWaterRanges, pickEditedRanges(ranges, initialRanges)),
+    errorMessages: {},
+    onSaved: () => {
+      navigation.goBack();
+      showSnackbar('Water ranges saved');
+    },
+  });
+
+  function renderBound(param: WaterParam, bound: keyof WaterRange) {
+    return (
+      <Field control={form.control} name={`${param}.${bound}`}>
+        {(field) => (
+          <NumberEntry
+            {...field}
+            label={BOUND_LABELS[bound]}
+            aria-label={`${PARAM_LABELS[param]} ${BOUND_LABELS[bound].toLowerCase()}`}
+            unit={PARAM_UNITS[param]}
+          />
+        )}
+      </Field>
+    );
+  }
+
+  return (
+    <FormPage
+      form={form}
+      title="Water ranges"
+      isNarrow={false}
+      menuActions={[
+        {
+          label: 'Fill in the defaults',
+          icon: 'refresh',
+          onPress: () =>
+            form.reset(getRangeTexts(DEFAULT_WATER_RANGES), { keepDefaultValues: true }),
+        },
+      ]}
+    >
+      <Typography color="secondary">
+        A reading outside its range raises an alert on the rack, until an in-range reading follows.
+      </Typography>
+      <Grid columnCount={isPhone ? 1 : tabletColumnCount}>
+        {WATER_PARAMS.map((param) => (
+          <Panel
+            key={param}
+            title={PARAM_LABELS[param]}
+            accessory={
+              <Typography variant="detail" color="muted">
+                {`Default ${formatWaterRange(DEFAULT_WATER_RANGES[param])}`}
+              </Typography>
+            }
+          >
+            <Grid columnCount={2}>
+              {renderBound(param, 'min')}
+              {renderBound(param, 'max')}
+            </Grid>
+          </Panel>
+        ))}
+      </Grid>
+    </FormPage>
+  );
+}
