@@ -1,41 +1,91 @@
-import type { ExportCell, ExportDocument, ExportTable } from './exportDocument';
+import {
+  createHeadingBlock,
+  createRowBlock,
+  createStyleSheet,
+  createTableStartBlock,
+  createTextBlock,
+  joinBlocks,
+  SPACER,
+  TABLE_END,
+} from './documentBlocks';
+import type { ExportContext, ExportDocument, ExportTable } from './exportDocument';
+import { PageWriter } from './PageWriter';
 import { createPrintDocument, escapeHtml, getPaperSize, type PrintDocument } from './printDocument';
+import { layoutTable } from './tableLayout';
 
+/** Lengths are in points. */
 const PAPER_SIDES = { letter: { short: 612, long: 792 }, a4: { short: 595, long: 842 } };
+const PAGE_MARGIN = 36;
 
-export interface ExportContext {
-  labName: string;
-  timeZone: string;
-  /** The calendar date of the export. */
-  today: string;
+/** Includes a tolerance for the print engine's rounding. */
+const FOOTER_HEIGHT = 26;
+
+function writeTable(
+  writer: PageWriter,
+  table: ExportTable,
+  width: number,
+  context: ExportContext,
+): void {
+  const layout = layoutTable(table, width, context);
+  const tableStart = createTableStartBlock(layout);
+  const rows = layout.rows.map((row) => createRowBlock(layout, row, 'body'));
+  if (layout.totals) {
+    // Joined with the last row, so that the totals are never alone on a page.
+    rows.push(joinBlocks([...rows.splice(-1), createRowBlock(layout, layout.totals, 'totals')]));
+  }
+
+  const opening = joinBlocks([SPACER, createTextBlock('h2', table.title ?? '', width), tableStart]);
+  if (!writer.canFit(opening, ...rows.slice(0, 1))) writer.startPage();
+  writer.writeBlock(opening);
+  for (const row of rows) {
+    if (!writer.canFit(row)) {
+      writer.writeBlock(TABLE_END);
+      writer.startPage();
+      writer.writeBlock(tableStart);
+    }
+    writer.writeBlock(row);
+  }
+  writer.writeBlock(TABLE_END);
+
+  const notes = joinBlocks([
+    createTextBlock('p', table.rows.length === 0 ? 'Nothing to report.' : '', width),
+    createTextBlock('p', table.note ?? '', width),
+  ]);
+  if (!writer.canFit(notes)) writer.startPage();
+  writer.writeBlock(notes);
 }
 
-function renderTable({ title = '', columns, rows, totals, note = '' }: ExportTable): string {
-  const renderRow = (cells: readonly ExportCell[]) =>
-    `<tr>${columns.map((column, index) => (column.isCsvOnly ? '' : `<td>${escapeHtml(String(cells[index] ?? ''))}</td>`)).join('')}</tr>`;
-  return `<h2>${escapeHtml(title)}</h2><table><thead>${renderRow(columns.map((column) => column.header))}</thead>${rows.map(renderRow).join('')}${totals ? renderRow(totals) : ''}</table><p>${escapeHtml(note)}</p>`;
-}
-
+/**
+ * Lays `document` out on pages. The page breaks are computed here because WebKit, which prints on
+ * iOS, neither repeats a table's header nor numbers pages.
+ */
 export function renderPrintDocument(
   document: ExportDocument,
   context: ExportContext,
 ): PrintDocument {
   const { short, long } = PAPER_SIDES[getPaperSize(context.timeZone)];
-  const details = [
-    context.labName,
-    context.today,
-    ...document.details.map(({ label, value }) => `${label}: ${value}`),
-  ];
+  const [pageWidth, pageHeight] = document.isLandscape ? [long, short] : [short, long];
+  const contentWidth = pageWidth - 2 * PAGE_MARGIN;
+  const contentHeight = pageHeight - 2 * PAGE_MARGIN - FOOTER_HEIGHT;
+
+  const writer = new PageWriter(contentHeight);
+  writer.writeBlock(createHeadingBlock(document, context, contentWidth));
+  document.tables.forEach((table) => writeTable(writer, table, contentWidth, context));
+
+  const footerText = [context.labName, document.title, context.formatDate(context.today)].join(
+    ' · ',
+  );
+  const pages = writer.listPages();
+  const sections = pages.map(
+    (html, index) => `<section><div class="content">${html}</div>
+<footer><span>${escapeHtml(footerText)}</span><span>Page ${index + 1} of ${pages.length}</span></footer></section>`,
+  );
   return createPrintDocument(
     {
       title: document.title,
-      css: '',
-      bodyHtml: `<h1>${escapeHtml(document.title)}</h1><p>${escapeHtml(details.join(' · '))}</p>${document.tables.map(renderTable).join('')}`,
+      css: createStyleSheet(context, contentHeight),
+      bodyHtml: sections.join(''),
     },
-    {
-      pageWidth: document.isLandscape ? long : short,
-      pageHeight: document.isLandscape ? short : long,
-      pageMargin: 36,
-    },
+    { pageWidth, pageHeight, pageMargin: PAGE_MARGIN },
   );
 }

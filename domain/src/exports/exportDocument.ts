@@ -33,3 +33,14 @@ export interface ExportDocument {
   tables: readonly ExportTable[];
   isLandscape?: boolean;
 }
+
+/** What a PDF takes from the open lab and from the app's look. */
+export interface ExportContext {
+  labName: string;
+  timeZone: string;
+  /** The calendar date of the export. */
+  today: string;
+  colors: Record<'primary' | 'tint' | 'text' | 'muted' | 'border', string>;
+  formatDate: (date: string) => string;
+  formatNumber: (value: number) => string;
+}

@@ -6,7 +6,10 @@ export interface PrintDocument {
   pageMargin: number;
 }
 
-export type PageSetup = Omit<PrintDocument, 'html'>;
+type PageSetup = Omit<PrintDocument, 'html'>;
+
+/** The fonts that `estimateTextWidth` describes. */
+export const PRINT_FONT_FAMILY = 'Helvetica, Roboto, Arial, sans-serif';
 
 export type PaperSize = 'letter' | 'a4';
 
@@ -23,6 +26,10 @@ export function escapeHtml(text: string): string {
     .replaceAll('"', '&quot;');
 }
 
+/**
+ * Each `<section>` of `bodyHtml` starts a page. The body has an explicit width because WebKit prints
+ * CSS lengths about 7% too large unless it has to shrink the content to the page.
+ */
 export function createPrintDocument(
   { title, css, bodyHtml }: { title: string; css: string; bodyHtml: string },
   pageSetup: PageSetup,
@@ -37,6 +44,7 @@ export function createPrintDocument(
 @page { size: ${pageWidth}pt ${pageHeight}pt; margin: ${pageMargin}pt; }
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
+body { width: ${pageWidth - 2 * pageMargin}pt; font-variant-ligatures: none; }
 section + section { page-break-before: always; }
 ${css}
 </style>

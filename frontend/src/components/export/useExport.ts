@@ -3,7 +3,8 @@ import { renderCsv, renderPrintDocument, type ExportDocument } from '@tankside/d
 import { useFeedback, type ActionButtonProps, type IconName } from '@/components/ui';
 import { useAdapters } from '@/device';
 import { useLab, useToday } from '@/hooks';
-import { formatNumber } from '@/utils';
+import { colors } from '@/theme';
+import { formatDate, formatNumber } from '@/utils';
 
 import { sharePdf } from './sharePdf';
 import { useFileTask } from './useFileTask';
@@ -43,7 +44,14 @@ export function useExport(createDocument: () => ExportDocument): {
       );
       return;
     }
-    const printDocument = renderPrintDocument(document, { labName, timeZone, today });
+    const printDocument = renderPrintDocument(document, {
+      labName,
+      timeZone,
+      today,
+      colors,
+      formatDate,
+      formatNumber,
+    });
     await sharePdf(adapters, `${document.title} ${today}`, printDocument);
   }
 

@@ -1,0 +1,97 @@
+import type { ExportCell, ExportColumn, ExportContext, ExportTable } from './exportDocument';
+import { estimateTextWidth, wrapText } from './textLayout';
+
+/** Lengths are in points. */
+export const FONT_SIZE = 8;
+export const LINE_HEIGHT = 10.5;
+export const CELL_PADDING = 3;
+export const RULE_WIDTH = 0.75;
+
+/** A taller row is continued in the next row, so that every row fits on a page. */
+const MAX_ROW_LINE_COUNT = 24;
+
+export interface RowLayout {
+  /** The lines of each cell. */
+  cells: string[][];
+  height: number;
+}
+
+export interface TableLayout {
+  columns: (ExportColumn & { width: number })[];
+  header: RowLayout;
+  rows: RowLayout[];
+  totals: RowLayout | undefined;
+}
+
+function formatCell(cell: ExportCell, column: ExportColumn, context: ExportContext): string {
+  if (cell === null || cell === '') return '';
+  if (typeof cell === 'number') return context.formatNumber(cell);
+  const isDate = column.type === 'date' && /^\d{4}-\d\d-\d\d$/.test(cell);
+  return isDate ? context.formatDate(cell) : cell;
+}
+
+/** Returns the width at which none of `texts` wraps. */
+function getContentWidth(texts: readonly string[]): number {
+  const textWidths = [...new Set(texts)].map(estimateTextWidth);
+  return Math.ceil(Math.max(...textWidths) * FONT_SIZE + RULE_WIDTH) + 2 * CELL_PADDING;
+}
+
+/** Narrow columns get their content width, wide ones share the rest, and all share any surplus. */
+function distributeWidth(contentWidths: readonly number[], tableWidth: number): number[] {
+  const ascendingWidths = [...contentWidths].sort((first, second) => first - second);
+  let remainingWidth = tableWidth;
+  for (const [index, width] of ascendingWidths.entries()) {
+    const equalShare = remainingWidth / (ascendingWidths.length - index);
+    if (width > equalShare) return contentWidths.map((other) => Math.min(other, equalShare));
+    remainingWidth -= width;
+  }
+  return contentWidths.map((width) => width + remainingWidth / contentWidths.length);
+}
+
+function createRow(cells: string[][]): RowLayout {
+  const lineCount = Math.max(...cells.map((lines) => lines.length));
+  return { cells, height: lineCount * LINE_HEIGHT + 2 * CELL_PADDING + RULE_WIDTH };
+}
+
+function createBodyRows(cells: string[][]): RowLayout[] {
+  if (cells.every((lines) => lines.length <= MAX_ROW_LINE_COUNT)) return [createRow(cells)];
+  return [
+    createRow(cells.map((lines) => lines.slice(0, MAX_ROW_LINE_COUNT))),
+    ...createBodyRows(cells.map((lines) => lines.slice(MAX_ROW_LINE_COUNT))),
+  ];
+}
+
+/** Formats the printed columns of `table`, and wraps their text to fit `tableWidth`. */
+export function layoutTable(
+  table: ExportTable,
+  tableWidth: number,
+  context: ExportContext,
+): TableLayout {
+  const printedColumns = table.columns
+    .map((column, cellIndex) => ({ ...column, cellIndex }))
+    .filter((column) => !column.isCsvOnly);
+  const formatRow = (row: readonly ExportCell[]) =>
+    printedColumns.map((column) => formatCell(row[column.cellIndex] ?? null, column, context));
+  const rows = table.rows.map(formatRow);
+  const totals = formatRow(table.totals ?? []);
+
+  const contentWidths = printedColumns.map((column, index) =>
+    getContentWidth([
+      ...column.header.split(' '),
+      ...[...rows, totals].map((row) => row[index] ?? ''),
+    ]),
+  );
+  const widths = distributeWidth(contentWidths, tableWidth);
+  const columns = printedColumns.map((column, index) => ({ ...column, width: widths[index] ?? 0 }));
+  const wrapRow = (texts: readonly string[]) =>
+    columns.map(({ width }, index) =>
+      wrapText(texts[index] ?? '', (width - 2 * CELL_PADDING) / FONT_SIZE),
+    );
+
+  return {
+    columns,
+    header: createRow(wrapRow(columns.map((column) => column.header))),
+    rows: rows.flatMap((row) => createBodyRows(wrapRow(row))),
+    totals: table.totals && createRow(wrapRow(totals)),
+  };
+}
