@@ -1,0 +1,4 @@
+export * from './reportColumns';
+export * from './reportRows';
+export * from './reportTable';
+export * from './sortReportRows';
