@@ -1,1 +1,3 @@
-export const labelScreens = {};
+import { PrintLabelsScreen } from './screens/PrintLabelsScreen';
+
+export const labelScreens = { PrintLabels: PrintLabelsScreen };

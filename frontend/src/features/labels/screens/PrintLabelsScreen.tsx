@@ -1,0 +1,120 @@
+import {
+  countLabelsPerPage,
+  LABEL_FORMATS,
+  planLabels,
+  renderLabelDocument,
+} from '@tankside/domain/labels';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Page } from '@/components/layout';
+import { Column, EmptyView, LoadingView } from '@/components/ui';
+import { useLabQuery, useLabState } from '@/hooks';
+import type { ScreenProps } from '@/navigation/routes';
+import { sizes, useLayout } from '@/theme';
+import { formatDate } from '@/utils';
+
+import { LabelOptions } from '../components/LabelOptions';
+import { LabelPreview, RollPreview } from '../components/LabelPreview';
+import { PrintButtons } from '../components/PrintButtons';
+import { SkippedLabelNotices } from '../components/SkippedLabelNotices';
+import { StartPositionPanel } from '../components/StartPositionPanel';
+import { useLabelPreferences } from '../components/useLabelPreferences';
+import type { LabelPreferences } from '../services/labelPreferences';
+import { formatJobSize } from '../services/labelText';
+
+const TITLE = 'Print labels';
+
+export function PrintLabelsScreen({ route, navigation }: ScreenProps<'PrintLabels'>) {
+  const { tankIds } = route.params;
+  const state = useLabState();
+  const { preferences, savePreferences } = useLabelPreferences();
+
+  if (!tankIds.some((tankId) => state.tank.getUndeleted(tankId))) {
+    return (
+      <Page title={TITLE} layout="fixed">
+        <EmptyView
+          icon="pricetag-outline"
+          title="No tanks to label"
+          message="Create a tank on the rack, then print its label."
+          secondaryAction={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      </Page>
+    );
+  }
+  if (!preferences) {
+    return (
+      <Page title={TITLE} layout="fixed">
+        <LoadingView />
+      </Page>
+    );
+  }
+  return <LabelsPage tankIds={tankIds} preferences={preferences} onChange={savePreferences} />;
+}
+
+interface LabelsPageProps {
+  tankIds: readonly string[];
+  preferences: LabelPreferences;
+  onChange: (preferences: LabelPreferences) => void;
+}
+
+function LabelsPage({ tankIds, preferences, onChange }: LabelsPageProps) {
+  const { isWide } = useLayout();
+  const [startIndex, setStartIndex] = useState(0);
+  const { formatId, barcodeKind } = preferences;
+  const format = LABEL_FORMATS[formatId];
+  const design = useMemo(() => ({ format, barcodeKind }), [format, barcodeKind]);
+  const { labels, skippedTanks } = useLabQuery(planLabels, tankIds, design, formatDate);
+  const hasLabels = labels.length > 0;
+  const isSheet = countLabelsPerPage(format) > 1;
+
+  function changePreferences(nextPreferences: LabelPreferences) {
+    if (nextPreferences.formatId !== formatId) setStartIndex(0);
+    onChange(nextPreferences);
+  }
+
+  return (
+    <Page
+      title={TITLE}
+      subtitle={formatJobSize(labels.length, format, startIndex)}
+      footer={
+        hasLabels && (
+          <PrintButtons
+            labelCount={labels.length}
+            createDocument={() => renderLabelDocument(labels, design, startIndex)}
+          />
+        )
+      }
+    >
+      <SkippedLabelNotices
+        skippedTanks={skippedTanks}
+        barcodeKind={barcodeKind}
+        onChooseQr={() => onChange({ formatId, barcodeKind: 'qr' })}
+      />
+      <Column style={isWide && styles.wideLayout}>
+        <Column fill={isWide}>
+          <LabelPreview labels={labels} design={design} />
+          <LabelOptions value={preferences} onChange={changePreferences} />
+        </Column>
+        {hasLabels && (
+          <Column style={isWide && styles.pane}>
+            {isSheet && (
+              <StartPositionPanel
+                format={format}
+                labels={labels}
+                startIndex={startIndex}
+                onChange={setStartIndex}
+              />
+            )}
+            {!isSheet && isWide && <RollPreview labels={labels} design={design} />}
+          </Column>
+        )}
+      </Column>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  wideLayout: { flexDirection: 'row' },
+  pane: { width: sizes.detailPane },
+});
