@@ -1,6 +1,5 @@
-import { createChangeSet, editRecord } from '@tankside/domain/commands';
 import type { Protocol } from '@tankside/domain/model';
-import { stocksByProtocolId } from '@tankside/domain/state';
+import { getProtocolUsage, saveProtocol } from '@tankside/domain/protocols';
 import type { TestLab } from '@tankside/domain/testing';
 
 import { LAB_AGE_DAYS, type DemoStep } from '../DemoLabBuilder';
@@ -28,6 +27,18 @@ const ANIMAL_PROTOCOLS = {
   },
 };
 
+const PROTOCOL_BODY = `Approved for **zebrafish** of all life stages, kept in the main fish room and the nursery.
+
+## Approved procedures
+
+- Natural spawning, and raising the offspring
+- Fin clips under anaesthesia, for genotyping
+- Live imaging of anaesthetized larvae
+
+## Humane endpoints
+
+A fish that cannot swim upright or has stopped feeding is euthanized the same day.`;
+
 export type DemoProtocolName = keyof typeof ANIMAL_PROTOCOLS;
 
 export function getDemoProtocol(lab: TestLab, name: DemoProtocolName): Protocol {
@@ -43,23 +54,23 @@ export const scheduleAnimalProtocols: DemoStep = (builder) => {
   for (const { title, usageRatio, remainingDayCount } of Object.values(ANIMAL_PROTOCOLS)) {
     builder.scheduleAction({ daysAgo: LAB_AGE_DAYS, hour: 11 }, () => {
       const validUntil = builder.getDate(remainingDayCount);
-      const { id } = lab.insertRecord(
-        'protocol',
-        { title, kind: 'animalProtocol', validUntil },
+      const { protocolId } = lab.runCommand(
+        saveProtocol,
+        { title, kind: 'animalProtocol', validUntil, body: PROTOCOL_BODY },
         lab.manager,
       );
       // After every other action, so that the ratio holds whichever stocks the other steps add.
-      builder.scheduleAction({ daysAgo: 0, hour: 24 }, () => setFishLimit(lab, id, usageRatio));
+      builder.scheduleAction({ daysAgo: 0, hour: 24 }, () =>
+        setFishLimit(lab, protocolId, usageRatio),
+      );
     });
   }
 };
 
 function setFishLimit(lab: TestLab, protocolId: string, usageRatio: number): void {
-  const usedCount = lab.state.stock
-    .findBy(stocksByProtocolId, protocolId)
-    .filter((stock) => stock.origin !== 'distributed')
-    .reduce((sum, stock) => sum + stock.initialCount, 0);
+  const protocol = lab.getRow('protocol', protocolId);
+  const { title, kind } = protocol;
+  const { usedCount } = getProtocolUsage(lab.state, protocol);
   const approvedFishLimit = Math.max(usedCount, Math.floor(usedCount / usageRatio / 10) * 10);
-  const edit = editRecord('protocol', lab.getRow('protocol', protocolId), { approvedFishLimit });
-  lab.applyChangeSet(createChangeSet(lab.getContext(), { records: [edit] }), lab.manager);
+  lab.runCommand(saveProtocol, { protocolId, title, kind, approvedFishLimit }, lab.manager);
 }

@@ -7,6 +7,7 @@ import { describeInvitations } from './invitations';
 import { describePull } from './pull';
 import { describePush } from './push';
 import { describeRoles } from './roles';
+import { describeStats } from './stats';
 
 /** `serveLab` puts a lab on the server under test, and returns a factory of clients for it. */
 export function describeContract(serveLab) {
@@ -18,5 +19,6 @@ export function describeContract(serveLab) {
   describe('concurrent offline work', () => describeConflicts(createLab));
   describe('roles', () => describeRoles(createLab));
   describe('files', () => describeFiles(createLab));
+  describe('statistics', () => describeStats(createLab));
   describe('history', () => describeHistory(createLab));
 }

@@ -1,0 +1,97 @@
+import type { ProtocolStats } from '@tankside/domain/api';
+import type { DateRange } from '@tankside/domain/dates';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DividedRows, Panel, Row, Touchable, Typography } from '@/components/ui';
+import { useLabState } from '@/hooks';
+import { useLabNavigation } from '@/navigation/routes';
+import { sizes, spacing, useLayout } from '@/theme';
+
+import {
+  FIGURE_LABELS,
+  formatFigure,
+  getFigureValue,
+  listPeriodRows,
+  PERIOD_FIGURES,
+  type PeriodRow,
+} from '../services/periodFigures';
+
+/** Deaths per protocol and cause, beside the net recount difference. */
+export function DeathTable({ stats }: { stats: ProtocolStats }) {
+  const rows = listPeriodRows(useLabState(), stats);
+  const { isPhone } = useLayout();
+  if (rows.length === 0) return null;
+
+  return (
+    <Panel title="Deaths by cause" gap="xs">
+      <DividedRows>
+        <TableRow>
+          {PERIOD_FIGURES.map((figure) => (
+            <View key={figure} style={styles.cell}>
+              <Typography variant={isPhone ? 'small' : 'label'} color="muted" align="center">
+                {isPhone ? FIGURE_LABELS[figure].replace(' ', '\n') : FIGURE_LABELS[figure]}
+              </Typography>
+            </View>
+          ))}
+        </TableRow>
+        {rows.map((row) => (
+          <FigureRow key={row.protocolId} row={row} range={stats} />
+        ))}
+        {rows.length > 1 && (
+          <FigureRow row={{ title: 'Total', totals: stats.total }} range={stats} />
+        )}
+      </DividedRows>
+    </Panel>
+  );
+}
+
+function FigureRow({ row, range: { from, to } }: { row: PeriodRow; range: DateRange }) {
+  const navigation = useLabNavigation();
+  const { protocolId, title, totals } = row;
+  return (
+    <TableRow
+      heading={
+        <Typography variant={protocolId === undefined ? 'strong' : 'body'}>{title}</Typography>
+      }
+    >
+      {PERIOD_FIGURES.map((figure) => (
+        <Touchable
+          key={figure}
+          role="link"
+          aria-label={`${title}, ${FIGURE_LABELS[figure]}: ${formatFigure(totals, figure)}`}
+          onPress={() => navigation.navigate('ProtocolEvents', { protocolId, from, to, figure })}
+          style={styles.cell}
+        >
+          <Typography
+            variant="strong"
+            color={getFigureValue(totals, figure) === 0 ? 'muted' : 'primary'}
+          >
+            {formatFigure(totals, figure)}
+          </Typography>
+        </Touchable>
+      ))}
+    </TableRow>
+  );
+}
+
+/** On a phone, the heading is above the cells. */
+function TableRow({ heading, children }: { heading?: ReactNode; children: ReactNode }) {
+  const { isPhone } = useLayout();
+  return (
+    <Row gap="none" wrap={isPhone}>
+      <View style={isPhone ? styles.phoneHeading : styles.heading}>{heading}</View>
+      <Row gap="none" style={isPhone ? styles.phoneCells : styles.cells}>
+        {children}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flex: 2, paddingVertical: spacing.sm },
+  cells: { flex: 3 },
+  phoneHeading: { width: '100%', paddingTop: spacing.sm },
+  phoneCells: { width: '100%' },
+  cell: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+});

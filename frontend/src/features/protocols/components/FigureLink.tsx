@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+
+import { Touchable, Typography } from '@/components/ui';
+import { sizes } from '@/theme';
+
+interface FigureLinkProps {
+  value: string;
+  label: string;
+  onPress: () => void;
+}
+
+/** A figure in a line of text, such as "61 deaths", that opens the rows behind it. */
+export function FigureLink({ value, label, onPress }: FigureLinkProps) {
+  return (
+    <Touchable role="link" onPress={() => onPress()} style={styles.link}>
+      <Typography variant="detail" color="muted">
+        <Typography variant="strong">{value}</Typography> {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,34 @@
+import type { Protocol } from '@tankside/domain/model';
+
+import { MissingRecordPage, Page } from '@/components/layout';
+import { useLabState } from '@/hooks';
+import { useLabNavigation, type ScreenProps } from '@/navigation/routes';
+
+import { ProtocolView } from '../components/ProtocolView';
+import { useProtocolActions } from '../components/useProtocolActions';
+import { KIND_LABELS } from '../services/protocolText';
+
+export function ProtocolDetailScreen({ route }: ScreenProps<'ProtocolDetail'>) {
+  const protocol = useLabState().protocol.getUndeleted(route.params.protocolId);
+  return protocol ? (
+    <ProtocolPage protocol={protocol} />
+  ) : (
+    <MissingRecordPage recordName="Document" />
+  );
+}
+
+function ProtocolPage({ protocol }: { protocol: Protocol }) {
+  const navigation = useLabNavigation();
+  const actionProps = useProtocolActions(protocol, () => navigation.goBack());
+  return (
+    <Page
+      title={protocol.title}
+      subtitle={KIND_LABELS[protocol.kind]}
+      layout="fixed"
+      isNarrow
+      {...actionProps}
+    >
+      <ProtocolView protocol={protocol} />
+    </Page>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Transfer } from '@tankside/domain/model';
+import { receiveImport, sumCounts, type ReceiveErrorCode } from '@tankside/domain/transfers';
+import { useState } from 'react';
+
+import { Field, FormPage, SwitchInput, useSaveForm, type ErrorMessages } from '@/components/form';
+import { MissingRecordPage } from '@/components/layout';
+import { Panel, useFeedback } from '@/components/ui';
+import { useLabState, useRunCommand } from '@/hooks';
+import { useLabNavigation, type ScreenProps } from '@/navigation/routes';
+import { formatFishCount } from '@/utils';
+
+import { ArrivalFields } from '../components/ArrivalFields';
+import { ImportLimitNotices } from '../components/TransferView';
+import { getReceiveFormValues, receiveFormSchema } from '../services/receiveFormSchema';
+
+const ERROR_MESSAGES: ErrorMessages<ReceiveErrorCode> = {
+  targetNotFound: { message: 'One of the tanks is no longer in use.' },
+  targetOccupied: { message: 'A tank is chosen twice, or now holds another stock.' },
+  nothingArrived: { message: 'If no fish arrived alive, cancel the import instead.' },
+  linesChanged: { message: 'Someone changed this import. Go back and open it again.' },
+  birthDateInFuture: { message: 'A birth date cannot be in the future.' },
+};
+
+export function ReceiveImportScreen({ route }: ScreenProps<'ReceiveImport'>) {
+  // The form's rows follow the lines as they were when it opened.
+  const [transfer] = useState(useLabState().transfer.getUndeleted(route.params.transferId));
+  return transfer ? (
+    <ReceiveForm transfer={transfer} />
+  ) : (
+    <MissingRecordPage recordName="Transfer" />
+  );
+}
+
+function ReceiveForm({ transfer }: { transfer: Transfer }) {
+  const state = useLabState();
+  const navigation = useLabNavigation();
+  const runCommand = useRunCommand();
+  const { showSnackbar } = useFeedback();
+  const [defaultValues] = useState(() => getReceiveFormValues(state, transfer));
+
+  const form = useSaveForm({
+    schema: receiveFormSchema,
+    defaultValues,
+    save: (values) => runCommand(receiveImport, { ...values, transferId: transfer.id }),
+    errorMessages: ERROR_MESSAGES,
+    onSaved: ({ tankIds }, { arrivals }) => {
+      const fishCount = sumCounts(arrivals.flatMap((arrival) => arrival.placements));
+      navigation.goBack();
+      showSnackbar(`${formatFishCount(fishCount)} received`, {
+        label: 'Print labels',
+        onPress: () => navigation.navigate('PrintLabels', { tankIds }),
+      });
+    },
+  });
+
+  return (
+    <FormPage
+      form={form}
+      title="Receive import"
+      subtitle={transfer.institution}
+      submitLabel="Complete import"
+    >
+      <ImportLimitNotices lines={transfer.lines} />
+      <Panel padding="rows">
+        <Field control={form.control} name="isQuarantined">
+          {(field) => (
+            <SwitchInput
+              {...field}
+              label="Quarantine these tanks"
+              hint="End it later from each tank"
+            />
+          )}
+        </Field>
+      </Panel>
+      {transfer.lines.map((line, index) => (
+        <ArrivalFields key={line.stockId} control={form.control} index={index} line={line} />
+      ))}
+    </FormPage>
+  );
+}

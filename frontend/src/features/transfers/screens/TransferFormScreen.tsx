@@ -1,0 +1,113 @@
+import { MAX_TRANSFER_LINE_COUNT } from '@tankside/domain/model';
+import { saveTransfer } from '@tankside/domain/transfers';
+import { useFieldArray } from 'react-hook-form';
+
+import { CodeEntry, DateInput, Field, FormPage, TextEntry, useSaveForm } from '@/components/form';
+import { ActionButton, Grid, IconAction, Panel, useFeedback } from '@/components/ui';
+import { useLabState, useRunCommand, useToday } from '@/hooks';
+import type { ScreenProps } from '@/navigation/routes';
+import { useLayout } from '@/theme';
+
+import { ExportLineFields, ImportLineFields } from '../components/LineFields';
+import {
+  createTransferFormSchema,
+  EMPTY_LINE,
+  getTransferFormValues,
+} from '../services/transferFormSchema';
+import { DIRECTIONS, LINE_ERROR_MESSAGES } from '../services/transferText';
+
+export function TransferFormScreen({ route, navigation }: ScreenProps<'TransferForm'>) {
+  const { direction, transferId } = route.params;
+  const state = useLabState();
+  const today = useToday();
+  const runCommand = useRunCommand();
+  const { showSnackbar } = useFeedback();
+  const { isPhone } = useLayout();
+  const transfer = state.transfer.get(transferId);
+  const { label, institutionLabel, dateLabel } = DIRECTIONS[direction];
+  const LineFields = direction === 'import' ? ImportLineFields : ExportLineFields;
+
+  const form = useSaveForm({
+    schema: createTransferFormSchema(state, direction),
+    defaultValues: getTransferFormValues(transfer, today),
+    save: (values) => {
+      const lines = values.lines.map((line) => ({ ...line, stockId: line.stockId ?? undefined }));
+      return runCommand(saveTransfer, {
+        ...values,
+        transferId,
+        direction,
+        lines: lines.length > 0 ? lines : undefined,
+      });
+    },
+    errorMessages: LINE_ERROR_MESSAGES,
+    onSaved: (saved) => {
+      if (transfer) navigation.goBack();
+      else navigation.replace('TransferDetail', saved);
+      showSnackbar(`${label} saved`);
+    },
+  });
+  const { control } = form;
+  const { fields: lines, append, remove } = useFieldArray({ control, name: 'lines' });
+
+  return (
+    <FormPage
+      form={form}
+      title={`${transfer ? 'Edit' : 'New'} ${label.toLowerCase()}`}
+      subtitle={transfer?.institution ?? 'Counts change only when you complete it'}
+      submitLabel={`Save ${label.toLowerCase()}`}
+    >
+      <Panel title="Shipment">
+        <Field control={control} name="institution">
+          {(field) => <TextEntry {...field} label={institutionLabel} autoCapitalize="words" />}
+        </Field>
+        <Grid columnCount={isPhone ? 1 : 2}>
+          <Field control={control} name="date">
+            {(field) => <DateInput {...field} label={dateLabel} />}
+          </Field>
+          <Field control={control} name="permitNo">
+            {(field) => (
+              <CodeEntry {...field} label="Permit number" placeholder="Can be added later" />
+            )}
+          </Field>
+        </Grid>
+      </Panel>
+      {lines.map(({ id }, index) => (
+        <Panel
+          key={id}
+          title={`Stock ${index + 1}`}
+          accessory={
+            lines.length > 1 && (
+              <IconAction
+                label={`Remove stock ${index + 1}`}
+                icon="trash-outline"
+                onPress={() => remove(index)}
+              />
+            )
+          }
+        >
+          <LineFields control={control} index={index} />
+        </Panel>
+      ))}
+      {lines.length > 0 && lines.length < MAX_TRANSFER_LINE_COUNT && (
+        <ActionButton
+          variant="secondary"
+          icon="add"
+          label="Add another stock"
+          onPress={() => append(EMPTY_LINE)}
+        />
+      )}
+      <Panel>
+        <Field control={control} name="notes">
+          {(field) => (
+            <TextEntry
+              {...field}
+              label="Notes (optional)"
+              placeholder="Courier, contact, health report"
+              multiline
+            />
+          )}
+        </Field>
+      </Panel>
+    </FormPage>
+  );
+}
