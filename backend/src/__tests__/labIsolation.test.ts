@@ -61,6 +61,12 @@ describe("another lab's admin", () => {
     expect((await admin.pullState()).strain.get(stock.strainId).name).toBe('AB');
   });
 
+  it('cannot read its statistics', async () => {
+    const { data } = await otherAdmin.http.get('/stats/protocols');
+
+    expect(data.withoutProtocol.liveCount).toBe(0);
+  });
+
   it('cannot read its history', async () => {
     expect((await otherAdmin.http.get(`/history/stock/${stock.id}`)).data.revisions).toEqual([]);
   });

@@ -1,2 +1,3 @@
 export * from './generateTestId';
 export * from './TestLab';
+export * from './transferFixtures';

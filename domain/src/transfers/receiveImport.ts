@@ -9,6 +9,7 @@ import {
   type CommandResult,
 } from '../commands';
 import type { LabState } from '../state';
+import { sumFishCounts } from '../stocks';
 import type { ChangeSet, UnparsedEntry } from '../sync';
 import {
   resolveTankTargets,
@@ -17,7 +18,6 @@ import {
   type TankTargetErrorCode,
 } from '../tanks';
 import { createClosingEvent } from './transferCommands';
-import { sumCounts } from './transferQueries';
 
 /** The fish of one import line that arrived alive. */
 export interface Arrival {
@@ -61,7 +61,7 @@ export function receiveImport(
         protocolId: line.protocolId,
         genotype: line.genotype,
         birthDate,
-        initialCount: sumCounts(placements),
+        initialCount: sumFishCounts(placements),
       }),
     );
   }

@@ -9,10 +9,9 @@ import {
 } from '../commands';
 import type { Transfer } from '../model';
 import type { LabState } from '../state';
-import { listStockLocations } from '../stocks';
+import { listStockLocations, sumFishCounts } from '../stocks';
 import { findLocatedFish } from '../tanks';
 import { createClosingEvent, findLineError, type TransferLineErrorCode } from './transferCommands';
-import { sumCounts } from './transferQueries';
 
 /** The fish that an export takes from one tank, or from a stock's fish without a tank. */
 export interface Removal {
@@ -74,10 +73,10 @@ export function shipExport(
 
 function doRemovalsMatchLines(removals: readonly Removal[], { lines }: Transfer): boolean {
   return (
-    sumCounts(removals) === sumCounts(lines) &&
+    sumFishCounts(removals) === sumFishCounts(lines) &&
     lines.every(
       (line) =>
-        sumCounts(removals.filter(({ stockId }) => stockId === line.stockId)) === line.count,
+        sumFishCounts(removals.filter(({ stockId }) => stockId === line.stockId)) === line.count,
     )
   );
 }

@@ -10,8 +10,9 @@ import {
 } from '../commands';
 import { transferLineSchema, type Transfer, type TransferEvent, type TransferLine } from '../model';
 import type { LabState } from '../state';
+import { sumFishCounts } from '../stocks';
 import type { UnparsedEntry } from '../sync';
-import { countExportableFish, sumCounts } from './transferQueries';
+import { countExportableFish } from './transferQueries';
 
 /** An export line needs `stockId`. An import line needs `strainId`, and keeps `stockId` when edited. */
 export type TransferLineInput = Pick<TransferLine, 'count'> & Partial<TransferLine>;
@@ -55,7 +56,7 @@ export function saveTransfer(
   if (lineError) return createFailure(lineError);
 
   const stockIds = lines.map((line) => line.stockId);
-  const fields = { ...details, lines, stockIds, fishCount: sumCounts(lines) };
+  const fields = { ...details, lines, stockIds, fishCount: sumFishCounts(lines) };
   return saveRecord(
     stored ? editRecord('transfer', stored, fields) : createRecord('transfer', { ...fields, id }),
   );

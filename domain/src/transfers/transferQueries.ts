@@ -1,15 +1,11 @@
 import type { Stock, Strain, Transfer, TransferLine } from '../model';
 import { compareStrings, createSearch } from '../search';
 import type { LabState } from '../state';
-import { listStockLocations } from '../stocks';
-
-export function sumCounts(items: readonly { count: number }[]): number {
-  return items.reduce((sum, item) => sum + item.count, 0);
-}
+import { listStockLocations, sumFishCounts } from '../stocks';
 
 export function countExportableFish(state: LabState, stockId: string): number {
   const stock = state.stock.getUndeleted(stockId);
-  return stock ? sumCounts(listStockLocations(state, stock)) : 0;
+  return stock ? sumFishCounts(listStockLocations(state, stock)) : 0;
 }
 
 export interface TransferLineDetail {
@@ -35,7 +31,11 @@ export function getTransferDetail(state: LabState, transfer: Transfer): Transfer
     const strain = state.strain.get(stock?.strainId ?? line.strainId);
     return { line, stock, strain, count: isReceived ? (stock?.initialCount ?? 0) : line.count };
   });
-  return { transfer, lines, fishCount: lines.length > 0 ? sumCounts(lines) : transfer.fishCount };
+  return {
+    transfer,
+    lines,
+    fishCount: lines.length > 0 ? sumFishCounts(lines) : transfer.fishCount,
+  };
 }
 
 /** Pending transfers come first, the next one due at the top; then the others, newest first. */

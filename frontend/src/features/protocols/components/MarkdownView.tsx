@@ -5,6 +5,8 @@ import { useMarkdown, type MarkedStyles } from 'react-native-marked';
 import { ErrorBoundary, useFeedback } from '@/components/ui';
 import { colors, radii, spacing, textStyles, tones } from '@/theme';
 
+import { DocumentRenderer } from './DocumentRenderer';
+
 const bodyStyle = { ...textStyles.body, lineHeight: 24, color: colors.text };
 
 const headingStyle = {

@@ -1,5 +1,6 @@
 import type { Transfer } from '@tankside/domain/model';
-import { getTransferDetail, sumCounts } from '@tankside/domain/transfers';
+import { sumFishCounts } from '@tankside/domain/stocks';
+import { getTransferDetail } from '@tankside/domain/transfers';
 import { ScrollView } from 'react-native';
 
 import {
@@ -85,7 +86,7 @@ export function ImportLimitNotices({ lines }: { lines: Transfer['lines'] }) {
     <ProtocolLimitNotice
       key={protocolId}
       protocolId={protocolId}
-      addedCount={sumCounts(protocolLines)}
+      addedCount={sumFishCounts(protocolLines)}
     />
   ));
 }

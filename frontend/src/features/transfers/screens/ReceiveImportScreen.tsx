@@ -1,5 +1,6 @@
 import type { Transfer } from '@tankside/domain/model';
-import { receiveImport, sumCounts, type ReceiveErrorCode } from '@tankside/domain/transfers';
+import { sumFishCounts } from '@tankside/domain/stocks';
+import { receiveImport, type ReceiveErrorCode } from '@tankside/domain/transfers';
 import { useState } from 'react';
 
 import { Field, FormPage, SwitchInput, useSaveForm, type ErrorMessages } from '@/components/form';
@@ -44,7 +45,7 @@ function ReceiveForm({ transfer }: { transfer: Transfer }) {
     save: (values) => runCommand(receiveImport, { ...values, transferId: transfer.id }),
     errorMessages: ERROR_MESSAGES,
     onSaved: ({ tankIds }, { arrivals }) => {
-      const fishCount = sumCounts(arrivals.flatMap((arrival) => arrival.placements));
+      const fishCount = sumFishCounts(arrivals.flatMap((arrival) => arrival.placements));
       navigation.goBack();
       showSnackbar(`${formatFishCount(fishCount)} received`, {
         label: 'Print labels',

@@ -1,0 +1,133 @@
+import type { Page } from '@playwright/test';
+import { saveProtocol } from '@tankside/domain/protocols';
+import { TestLab } from '@tankside/domain/testing';
+
+import { fillField, fillSearch, getButton, openSection, pressButton } from '../browser/userActions';
+import { test } from './fixtures';
+
+/** Leaves a detail screen. On a landscape tablet the detail is a pane beside the list. */
+async function returnToList(page: Page): Promise<void> {
+  if (await getButton(page, 'Back').isVisible()) await pressButton(page, 'Back');
+}
+
+async function choosePdf(page: Page, buffer: Buffer): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose PDF');
+  await (await chooser).setFiles({ name: 'feeding.pdf', mimeType: 'application/pdf', buffer });
+}
+
+test('animal care', async ({ page, context, openLab, captureScreen }) => {
+  await openLab();
+  await openSection(page, 'Animal care');
+  await page.getByText('Deaths by month').waitFor();
+  await captureScreen('animal-care');
+  await page.getByRole('link', { name: /^Total, All deaths/ }).scrollIntoViewIfNeeded();
+  await captureScreen('animal-care-deaths');
+  await page
+    .getByRole('link', { name: /fish used/ })
+    .first()
+    .click();
+  await captureScreen('animal-care-stocks');
+  await pressButton(page, 'Back');
+  await page
+    .getByRole('link', { name: /deaths this period/ })
+    .first()
+    .click();
+  await page.getByRole('radio', { name: /^All deaths/ }).waitFor();
+  await captureScreen('animal-care-events');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Export report');
+  await captureScreen('animal-care-export');
+  await pressButton(page, 'Close');
+  await context.setOffline(true);
+  await page.getByRole('radio', { name: 'Quarter' }).click();
+  await page
+    .getByText(/^Last sync/)
+    .first()
+    .waitFor();
+  await captureScreen('animal-care-offline');
+});
+
+test('reading protocols', async ({ page, demoLab, openLab, captureScreen }) => {
+  const fileRef = demoLab.generateId();
+  demoLab.runCommand(saveProtocol, { title: 'Fin clipping', kind: 'procedure', fileRef });
+  await openLab();
+  await openSection(page, 'Protocols & SOPs');
+  await captureScreen('protocols');
+  await pressButton(page, /Fin clipping/);
+  await page.getByText('Not uploaded yet').waitFor();
+  await captureScreen('protocol-pdf-not-uploaded');
+  await returnToList(page);
+  await fillSearch(page, 'water');
+  await pressButton(page, /Water testing/);
+  await captureScreen('protocol-reader');
+  await returnToList(page);
+  await fillSearch(page, '');
+  await pressButton(page, /Heart and vessel/);
+  await captureScreen('protocol-detail');
+  await pressButton(page, 'More actions');
+  await pressButton(page, /Move to protocol/);
+  await pressButton(page, /^New protocol:/);
+  await pressButton(page, /Tumour/);
+  await captureScreen('protocol-move');
+});
+
+test('writing protocols', async ({ page, context, openLab, captureScreen }) => {
+  const pdfPage = await context.newPage();
+  await pdfPage.setContent('<h1>Feeding</h1><p>Feed adults twice a day.</p>');
+  const pdf = await pdfPage.pdf();
+  await pdfPage.close();
+
+  await openLab('manager', new TestLab({ now: new Date().toISOString() }));
+  await openSection(page, 'Animal care');
+  await captureScreen('animal-care-empty');
+  await openSection(page, 'Transfers');
+  await captureScreen('transfers-empty');
+  await openSection(page, 'Protocols & SOPs');
+  await captureScreen('protocols-empty');
+  await pressButton(page, 'New document');
+  await pressButton(page, /Start from a template/);
+  await captureScreen('protocol-templates');
+  await pressButton(page, /Daily health check/);
+  await captureScreen('protocol-form');
+  await page.getByRole('radio', { name: 'Animal protocol' }).click();
+  await choosePdf(page, Buffer.from('Plain text'));
+  await page.getByRole('radio', { name: 'Preview' }).click();
+  await captureScreen('protocol-form-preview');
+
+  await page.getByRole('radio', { name: 'Write' }).click();
+  await page.getByRole('radio', { name: 'SOP' }).click();
+  await fillField(page, 'Text', '');
+  await choosePdf(page, pdf);
+  await getButton(page, 'Remove PDF').waitFor();
+  await context.setOffline(true);
+  await pressButton(page, 'Save');
+  await page.getByText('Waiting to upload.').waitFor();
+  await captureScreen('protocol-pdf-waiting');
+});
+
+test('transfers', async ({ page, openLab, captureScreen }) => {
+  await openLab();
+  await openSection(page, 'Transfers');
+  await captureScreen('transfers');
+  await pressButton(page, 'New import');
+  await captureScreen('transfer-import-form');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'New export');
+  await pressButton(page, 'Save export');
+  await captureScreen('transfer-export-form-errors');
+  await pressButton(page, 'Back');
+  await pressButton(page, /Northfield.*Pending/);
+  await captureScreen('transfer-pending');
+  await pressButton(page, 'Mark as shipped');
+  await captureScreen('transfer-ship');
+  await pressButton(page, 'Back');
+  await getButton(page, 'Mark as shipped').waitFor();
+  await returnToList(page);
+  await pressButton(page, /Stock Centre.*Pending/);
+  await pressButton(page, 'Mark as received');
+  await page.getByRole('textbox', { name: 'Fish alive' }).first().fill('9');
+  await captureScreen('transfer-receive');
+  await pressButton(page, 'Complete import');
+  await captureScreen('transfer-received');
+});

@@ -1,0 +1,147 @@
+import { renderApp } from '@tankside/dev/testing';
+import { chooseRadio, openSection, pressButton, pressLink } from '@tankside/dev/userActions';
+import { logDeath } from '@tankside/domain/health';
+import { recountFish } from '@tankside/domain/tanks';
+import { TestLab } from '@tankside/domain/testing';
+import { act, screen } from '@testing-library/react-native';
+
+/** 100 fish used: 5 euthanized last June, and 2 found dead today. */
+function createLabFixture({ mode = 'server', validUntil = null } = {}) {
+  const lab = new TestLab({ mode });
+  const protocol = lab.insertRecord('protocol', {
+    title: 'Colony',
+    kind: 'animalProtocol',
+    approvedFishLimit: 1000,
+    validUntil,
+  });
+  const tankId = lab.addStockedTank({ protocolId: protocol.id, count: 100, ageDays: 400 }).tank.id;
+  lab.runCommand(logDeath, {
+    tankId,
+    count: 5,
+    cause: 'euthanized',
+    at: '2026-06-01T12:00:00.000Z',
+  });
+  lab.runCommand(logDeath, { tankId, count: 2 });
+  return { lab, tankId };
+}
+
+async function openAnimalCare(lab) {
+  const app = await renderApp({ lab });
+  await openSection('Animal care');
+  return app;
+}
+
+function countStatsRequests(server) {
+  return server.requests.filter(({ path }) => path === '/stats/protocols').length;
+}
+
+it('asks the server again after a pull', async () => {
+  const { lab, tankId } = createLabFixture();
+  const { server } = await openAnimalCare(lab);
+  await screen.findByText('7 deaths this period');
+  const requestCount = countStatsRequests(server);
+
+  await act(async () => server.runCommand(logDeath, { tankId, count: 3 }, lab.member));
+
+  expect(await screen.findByText('10 deaths this period')).toBeOnTheScreen();
+  expect(countStatsRequests(server)).toBeGreaterThan(requestCount);
+});
+
+it('counts the older deaths of a solo lab', async () => {
+  await openAnimalCare(createLabFixture({ mode: 'solo' }).lab);
+
+  expect(await screen.findByText('7 deaths this period')).toBeOnTheScreen();
+});
+
+it('computes the figures on the device if the request fails', async () => {
+  const { server } = await renderApp({ lab: createLabFixture().lab });
+  server.failNextRequest('serverError', '/stats/protocols');
+
+  await openSection('Animal care');
+
+  expect(await screen.findByText('7 deaths this period')).toBeOnTheScreen();
+});
+
+it('includes a change that the server does not have yet', async () => {
+  const { server } = await openAnimalCare(createLabFixture().lab);
+  await pressLink('7 deaths this period');
+  server.failNextRequest('unreachable', '/sync/push');
+
+  await pressButton('2 deaths');
+  await pressButton('Void this entry');
+  await pressButton('Void entry');
+  await pressButton('Back');
+
+  expect(await screen.findByText('5 deaths this period')).toBeOnTheScreen();
+});
+
+it('says when it last synced while offline', async () => {
+  const { server } = await openAnimalCare(createLabFixture().lab);
+
+  await act(async () => server.setFailure('unreachable'));
+
+  expect(await screen.findByText(/^Last sync: Today 12:00/)).toBeOnTheScreen();
+});
+
+it('counts only the deaths of the chosen period', async () => {
+  await openAnimalCare(createLabFixture().lab);
+
+  await chooseRadio('30 days');
+
+  expect(await screen.findByText('2 deaths this period')).toBeOnTheScreen();
+});
+
+it('opens the deaths of one cause', async () => {
+  await openAnimalCare(createLabFixture().lab);
+
+  await pressLink('Colony, Euthanized: 5');
+
+  expect(await screen.findByRole('button', { name: '5 deaths' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: '2 deaths' })).toBeNull();
+});
+
+it('opens the recounts behind the net difference', async () => {
+  const { lab, tankId } = createLabFixture();
+  lab.runCommand(recountFish, { tankId, count: 90 });
+  await openAnimalCare(lab);
+
+  await pressLink('−3 by recount');
+
+  expect(await screen.findByText('Recounted 90 fish')).toBeOnTheScreen();
+});
+
+it('opens the stocks behind the usage with their starting counts', async () => {
+  await openAnimalCare(createLabFixture().lab);
+
+  await pressLink('100 of 1,000 fish used');
+
+  expect(await screen.findByRole('button', { name: 'AB' })).toHaveTextContent(/100 fish/);
+});
+
+it('lists the live stocks without a protocol', async () => {
+  const { lab } = createLabFixture();
+  lab.addStockedTank({ strainName: 'nacre', count: 14 });
+  await openAnimalCare(lab);
+
+  await pressButton('See stocks');
+
+  expect(await screen.findByText('14 fish in 1 stock')).toBeOnTheScreen();
+});
+
+it('says that an expired protocol blocks spawns', async () => {
+  await openAnimalCare(createLabFixture({ validUntil: '2027-01-07' }).lab);
+
+  expect(await screen.findByText('Expired · spawns blocked')).toBeOnTheScreen();
+});
+
+it('exports the report of the chosen period', async () => {
+  const { adapters } = await openAnimalCare(createLabFixture().lab);
+  await chooseRadio('30 days');
+
+  await pressButton('Export report');
+  await pressButton('Export CSV');
+
+  expect(adapters.fileExchange.sharedFiles[0].content.split('\r\n')).toEqual(
+    expect.arrayContaining(['Colony,,1000,100,10,93,Within limit', 'Colony,2,0,0,2,0']),
+  );
+});

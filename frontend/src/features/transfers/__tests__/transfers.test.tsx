@@ -1,0 +1,149 @@
+import { renderApp } from '@tankside/dev/testing';
+import {
+  chooseRadio,
+  fillField,
+  openPicker,
+  openSection,
+  pressButton,
+} from '@tankside/dev/userActions';
+import { logDeath } from '@tankside/domain/health';
+import { addPendingExport, addPendingImport, TestLab } from '@tankside/domain/testing';
+import { screen, waitFor } from '@testing-library/react-native';
+
+let lab, tank, stock;
+
+beforeEach(() => {
+  lab = new TestLab();
+  ({ tank, stock } = lab.addStockedTank({ strainName: 'nacre', count: 30 }));
+});
+
+async function openTransfers(options = {}) {
+  const app = await renderApp({ lab, user: lab.manager, ...options });
+  await openSection('Transfers');
+  return app;
+}
+
+async function saveExport(fishCount) {
+  await pressButton('New export');
+  await fillField('Receiving institution', 'Northfield University');
+  await openPicker('Stock');
+  await pressButton('nacre');
+  await fillField('Number of fish', fishCount);
+  await pressButton('Save export');
+}
+
+it('records a pending import', async () => {
+  const { server } = await openTransfers();
+
+  await pressButton('New import');
+  await fillField('Sending institution', 'Northfield University');
+  await fillField('Permit number', 'IMP-7');
+  await openPicker('Strain');
+  await pressButton('nacre');
+  await fillField('Number of fish', '24');
+  await pressButton('Save import');
+
+  await waitFor(() =>
+    expect(server.state.transfer.getAll()).toMatchObject([
+      { direction: 'import', state: 'pending', permitNo: 'IMP-7', fishCount: 24 },
+    ]),
+  );
+});
+
+it('lowers the count of the stock when an export is shipped', async () => {
+  const { server } = await openTransfers();
+  await saveExport('12');
+
+  await pressButton('Mark as shipped');
+  await pressButton('Complete export');
+
+  await waitFor(() => expect(server.state.stock.get(stock.id).currentCount).toBe(18));
+});
+
+it('refuses an export of more fish than the stock has', async () => {
+  await openTransfers();
+
+  await saveExport('31');
+
+  expect(await screen.findByText('This stock has only 30 fish')).toBeOnTheScreen();
+});
+
+it('refuses to ship fish that have died since', async () => {
+  addPendingExport(lab, stock.id, 30);
+  lab.runCommand(logDeath, { tankId: tank.id, count: 2 });
+  await openTransfers({ size: 'tablet' });
+
+  await pressButton('Mark as shipped');
+  await pressButton('Complete export');
+
+  expect(
+    await screen.findByText(/A stock has fewer fish than this export lists/),
+  ).toBeOnTheScreen();
+});
+
+it('shows how many of the expected fish arrived', async () => {
+  addPendingImport(lab, { count: 50 });
+  await openTransfers({ size: 'tablet' });
+
+  await pressButton('Mark as received');
+  await fillField('Fish alive', '47');
+  await pressButton('Complete import');
+
+  expect(await screen.findByRole('button', { name: 'casper' })).toHaveTextContent(
+    /47 fish50 expected/,
+  );
+});
+
+it('asks for a missing birth date on arrival', async () => {
+  addPendingImport(lab, { birthDate: null });
+  await openTransfers({ size: 'tablet' });
+
+  await pressButton('Mark as received');
+  await pressButton('Complete import');
+
+  expect(await screen.findByText('Required')).toBeOnTheScreen();
+});
+
+it('keeps the stock ID of an import line through an edit', async () => {
+  const { transferId, stockId } = addPendingImport(lab);
+  const { server } = await openTransfers({ size: 'tablet' });
+
+  await pressButton('Edit');
+  await fillField('Number of fish', '60');
+  await pressButton('Save import');
+
+  await waitFor(() =>
+    expect(server.state.transfer.get(transferId).lines).toMatchObject([{ stockId, count: 60 }]),
+  );
+});
+
+it('cancels a transfer after asking', async () => {
+  const { transferId } = addPendingImport(lab);
+  const { server } = await openTransfers();
+  await pressButton('Stock Centre');
+
+  await pressButton('Cancel import');
+  await pressButton('Cancel import');
+
+  await waitFor(() => expect(server.state.transfer.get(transferId).state).toBe('cancelled'));
+});
+
+it('filters by direction', async () => {
+  addPendingImport(lab);
+  await openTransfers();
+
+  await chooseRadio('Exports');
+
+  expect(await screen.findByText('No matches')).toBeOnTheScreen();
+});
+
+it('offers a member no way to change a transfer', async () => {
+  addPendingImport(lab);
+
+  await openTransfers({ user: lab.member, size: 'tablet' });
+
+  expect(await screen.findByText('Permit number')).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: /New import|Edit|Mark as received|Cancel import/ }),
+  ).toBeNull();
+});
