@@ -1,0 +1,3 @@
+export * from './labCommands';
+export * from './memberCommands';
+export * from './memberQueries';
