@@ -1,2 +1,3 @@
+export * from './accountActions';
 export * from './headless';
 export * from './renderApp';

@@ -3,3 +3,4 @@ export * from './labHooks';
 export * from './storeHooks';
 export * from './useFocusedSelector';
 export * from './useLabCalendar';
+export * from './useSyncNow';

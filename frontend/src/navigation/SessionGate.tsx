@@ -1,6 +1,11 @@
-import { EmptyView, FailureView, LoadingView } from '@/components/ui';
-import { LaunchScreen, WelcomeScreen } from '@/features/auth';
-import { useAppDispatch, useAppSelector } from '@/hooks';
+import { EmptyView, FailureView } from '@/components/ui';
+import {
+  FirstSyncScreen,
+  LaunchScreen,
+  SoloUploadOutcomeSheet,
+  WelcomeNavigator,
+} from '@/features/auth';
+import { useAppDispatch, useAppSelector, useLab } from '@/hooks';
 import { selectSessionStatus, startApp } from '@/store';
 
 import { LabNavigator } from './LabNavigator';
@@ -14,11 +19,11 @@ export function SessionGate() {
     case 'loading':
       return <LaunchScreen />;
     case 'signedOut':
-      return <WelcomeScreen />;
+      return <WelcomeNavigator />;
     case 'firstSync':
-      return <LoadingView label="Downloading your lab…" />;
+      return <FirstSyncScreen />;
     case 'ready':
-      return <LabNavigator />;
+      return <OpenLab />;
     case 'storageError':
       return (
         <FailureView
@@ -37,4 +42,15 @@ export function SessionGate() {
         />
       );
   }
+}
+
+/** Connecting a solo lab to a server resets the navigation, whose screens name solo records. */
+function OpenLab() {
+  const { mode } = useLab();
+  return (
+    <>
+      <LabNavigator key={mode} />
+      <SoloUploadOutcomeSheet />
+    </>
+  );
 }

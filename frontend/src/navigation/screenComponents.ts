@@ -1,5 +1,6 @@
 import { animalCareScreens } from '@/features/animalCare';
 import { attentionScreens } from '@/features/attention';
+import { authScreens } from '@/features/auth';
 import { backupScreens } from '@/features/backup';
 import { bioToolScreens } from '@/features/bioTools';
 import { changeHistoryScreens } from '@/features/changeHistory';
@@ -28,6 +29,7 @@ export const screenComponents: Partial<ScreenComponents> = {
   More: MoreScreen,
   ...animalCareScreens,
   ...attentionScreens,
+  ...authScreens,
   ...backupScreens,
   ...bioToolScreens,
   ...changeHistoryScreens,

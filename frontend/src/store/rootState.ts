@@ -14,7 +14,10 @@ export interface SessionState {
   status: SessionStatus;
   /** The server of the session, or else of the last sign-in. */
   serverUrl: string | null;
+  lastEmail: string | null;
   hasSoloLab: boolean;
+  /** Whether the next sign-in tries to upload the solo lab. */
+  isSoloUploadDue: boolean;
   /** Whether the server, not the user, ended the last session. */
   isExpired: boolean;
   soloUploadStatus: SoloUploadStatus | null;
@@ -73,11 +76,14 @@ export function readRootState(services: AppServices, previous?: RootState): Root
 }
 
 function readSessionState(services: AppServices): SessionState {
-  const { session, lastServerUrl, soloLab, isSessionExpired } = services.device.data;
+  const { session, lastServerUrl, lastEmail, soloLab, isSoloUploadDue, isSessionExpired } =
+    services.device.data;
   return {
     status: getSessionStatus(services),
     serverUrl: lastServerUrl,
+    lastEmail,
     hasSoloLab: soloLab !== null,
+    isSoloUploadDue,
     isExpired: isSessionExpired,
     soloUploadStatus: session?.soloUploadStatus ?? null,
   };

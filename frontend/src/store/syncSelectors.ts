@@ -80,11 +80,14 @@ export const selectReplacedChanges = createStableSelector([selectOutbox], (outbo
   listRefusedChanges(outbox).filter((change) => change.rejection.status === 409),
 );
 
-/** Returns how many other changes a retry or a discard of `changeId` includes. */
-export function selectDependantCount(state: RootState, changeId: string): number {
-  const changes = listRejectedWithDependants(state.sync.outbox, changeId);
-  return countActions(changes.filter((change) => change.actionId !== changeId));
-}
+/** The other changes that a retry or a discard of `changeId` includes. */
+export const selectDependantChanges = createStableSelector(
+  [selectOutbox, (_state, changeId: string) => changeId],
+  (outbox, changeId) =>
+    listRefusedChanges(listRejectedWithDependants(outbox, changeId)).filter(
+      (change) => change.id !== changeId,
+    ),
+);
 
 function listRefusedChanges(outbox: readonly LoggedChange[]): RejectedChange[] {
   return groupByAction(outbox.filter((change) => change.status === 'rejected')).map((changes) => ({

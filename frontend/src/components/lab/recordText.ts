@@ -55,12 +55,21 @@ const NAME_FORMATTERS: {
     `${direction === 'import' ? 'Import from' : 'Export to'} ${institution}`,
 };
 
-/** Returns what people call a record, even a deleted one; `Unknown` if `state` does not have it. */
+/** Returns what people call `record`. `state` supplies the records that it refers to. */
+export function formatRowName<Type extends RecordType>(
+  state: LabState,
+  type: Type,
+  record: RowByType[Type],
+): string {
+  return NAME_FORMATTERS[type](record, state);
+}
+
+/** Names the record with `id`, even a deleted one; `Unknown` if `state` does not have it. */
 export function formatRecordName<Type extends RecordType>(
   state: LabState,
   type: Type,
   id: string | null,
 ): string {
   const record = state[type].get(id);
-  return record ? NAME_FORMATTERS[type](record, state) : 'Unknown';
+  return record ? formatRowName(state, type, record) : 'Unknown';
 }

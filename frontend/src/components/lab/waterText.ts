@@ -1,4 +1,5 @@
 import type { WaterParam } from '@tankside/domain/model';
+import type { WaterMeasurement } from '@tankside/domain/water';
 
 import { formatNumber } from '@/utils';
 
@@ -12,7 +13,7 @@ export const WATER_PARAM_LABELS: Record<WaterParam, string> = {
   DO: 'Dissolved oxygen',
 };
 
-export const WATER_PARAM_UNITS: Record<WaterParam, string> = {
+const WATER_PARAM_UNITS: Record<WaterParam, string> = {
   temp: '°C',
   pH: '',
   conductivity: 'µS/cm',
@@ -22,7 +23,7 @@ export const WATER_PARAM_UNITS: Record<WaterParam, string> = {
   DO: 'mg/L',
 };
 
-/** Returns `28.4 °C`. */
-export function formatWaterValue(param: WaterParam, value: number): string {
-  return `${formatNumber(value)} ${WATER_PARAM_UNITS[param]}`.trim();
+/** Returns `Temperature 28.1 °C`. */
+export function formatMeasurement({ param, value }: WaterMeasurement): string {
+  return `${WATER_PARAM_LABELS[param]} ${formatNumber(value)} ${WATER_PARAM_UNITS[param]}`.trim();
 }

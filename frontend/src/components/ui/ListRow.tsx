@@ -20,6 +20,8 @@ export interface ListRowProps {
   /** Replaces the icon. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Shown below the subtitle. */
+  footer?: ReactNode;
   /** A `card` stands on the page; a `plain` row is inside a panel or a sheet. */
   variant?: 'plain' | 'card';
   isSelected?: boolean;
@@ -36,6 +38,7 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  footer,
   variant = 'plain',
   isSelected,
   isStruckThrough,
@@ -63,6 +66,7 @@ export function ListRow({
             numberOfLines={2}
           />
         ) : null}
+        {footer}
       </Column>
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color={colors.disabled} />}

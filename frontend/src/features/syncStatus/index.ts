@@ -1,1 +1,5 @@
-export const syncStatusScreens = {};
+import { SyncStatusScreen } from './screens/SyncStatusScreen';
+
+export { useSyncDescription } from './services/useSyncDescription';
+
+export const syncStatusScreens = { SyncStatus: SyncStatusScreen };

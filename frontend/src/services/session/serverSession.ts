@@ -32,6 +32,7 @@ export function openServerSession(
         soloUploadStatus: isSoloUploadDue ? 'checking' : null,
       },
       lastServerUrl: serverUrl,
+      lastEmail: user.email,
       isSessionExpired: false,
     }));
     services.startSync(labId, replica);

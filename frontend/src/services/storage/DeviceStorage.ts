@@ -35,8 +35,9 @@ export interface DeviceData {
   /** Oldest first. */
   accounts: Account[];
   soloLab: LabIdentity | null;
-  /** The last server that a user signed in to. */
+  /** The server and the email address of the last sign-in. */
   lastServerUrl: string | null;
+  lastEmail: string | null;
   /** Whether the next sign-in tries to upload the solo lab. */
   isSoloUploadDue: boolean;
   /** Whether the server ended the last session. */
@@ -48,6 +49,7 @@ export const EMPTY_DEVICE_DATA: DeviceData = {
   accounts: [],
   soloLab: null,
   lastServerUrl: null,
+  lastEmail: null,
   isSoloUploadDue: false,
   isSessionExpired: false,
 };

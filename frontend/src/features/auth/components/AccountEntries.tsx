@@ -1,3 +1,4 @@
+import { MIN_PASSWORD_LENGTH } from '@tankside/domain/api';
 import { useState } from 'react';
 
 import { CodeEntry, type TextEntryProps } from '@/components/form';
@@ -21,6 +22,17 @@ export function EmailEntry(props: LabeledEntryProps) {
   return <CodeEntry label="Email" inputMode="email" autoComplete="username" {...props} />;
 }
 
+export function OneTimeCodeEntry(props: TextEntryProps) {
+  return (
+    <CodeEntry
+      placeholder="XXXX-XXXX-XXXX-XXXX"
+      autoCapitalize="characters"
+      autoComplete="one-time-code"
+      {...props}
+    />
+  );
+}
+
 export function PasswordEntry(props: TextEntryProps) {
   const [isVisible, setIsVisible] = useState(false);
   return (
@@ -34,6 +46,19 @@ export function PasswordEntry(props: TextEntryProps) {
           onPress={() => setIsVisible(!isVisible)}
         />
       }
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordEntry(props: LabeledEntryProps) {
+  return (
+    <PasswordEntry
+      label="New password"
+      hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+      autoComplete="new-password"
+      passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
+      enterKeyHint="go"
       {...props}
     />
   );

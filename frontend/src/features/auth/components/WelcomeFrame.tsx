@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, Logo, Row, Typography } from '@/components/ui';
+import { Column, IconAction, Logo, Row, Typography } from '@/components/ui';
 import { colors, spacing, useLayout } from '@/theme';
 
 import { RackIllustration } from './RackIllustration';
@@ -36,8 +36,14 @@ function BrandPanel() {
   );
 }
 
+interface WelcomeFrameProps {
+  title: string;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
 /** The frame of the screens that are shown before a lab is open. */
-export function WelcomeFrame({ title, children }: { title: string; children: ReactNode }) {
+export function WelcomeFrame({ title, onBack, children }: WelcomeFrameProps) {
   const { isPhone, isWide } = useLayout();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
@@ -54,9 +60,12 @@ export function WelcomeFrame({ title, children }: { title: string; children: Rea
       >
         {!isWide && <BrandPanel />}
         <Column justify={isPhone ? 'flex-start' : 'center'} style={styles.form}>
-          <Typography variant={isPhone ? 'title' : 'figure'} role="heading">
-            {title}
-          </Typography>
+          <Row gap="xs" style={onBack && styles.titleWithBack}>
+            {onBack && <IconAction label="Back" icon="arrow-back" onPress={onBack} />}
+            <Typography variant={isPhone ? 'title' : 'figure'} role="heading">
+              {title}
+            </Typography>
+          </Row>
           {children}
         </Column>
       </ScrollView>
@@ -71,5 +80,6 @@ const styles = StyleSheet.create({
   wideBrand: { width: '44%' },
   scrollView: { flex: 1, backgroundColor: colors.page },
   scrollContent: { flexGrow: 1 },
+  titleWithBack: { marginLeft: -spacing.md },
   form: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 508, padding: spacing.xl },
 });

@@ -9,23 +9,27 @@ import { SignInForm } from '../components/SignInForm';
 import { WelcomeFrame } from '../components/WelcomeFrame';
 
 export function WelcomeScreen() {
-  const dispatch = useAppDispatch();
-  const { serverUrl } = useAppSelector(selectSession);
+  const { serverUrl, hasSoloLab, isExpired, isSoloUploadDue } = useAppSelector(selectSession);
   const [isSolo, setIsSolo] = useState(serverUrl === null);
-  const [hasFailed, setHasFailed] = useState(false);
-
-  async function openSoloLab() {
-    const result = await dispatch(startSoloMode());
-    setHasFailed(!result.ok);
-  }
 
   return (
     <WelcomeFrame title="How will you use Tankside?">
+      {isExpired && (
+        <Notice
+          tone="warning"
+          title="You were signed out."
+          message="Your password changed, your session expired or your account was deactivated. Pending changes are kept."
+        />
+      )}
       <Column role="radiogroup" aria-label="Mode">
         <ChoiceCard
           icon="tablet-landscape-outline"
           title="Single rack on this device"
-          description="Free, with no account. Connect to a lab later."
+          description={
+            hasSoloLab
+              ? 'Open the rack that is stored here.'
+              : 'Free, with no account. Connect to a lab later.'
+          }
           isSelected={isSolo}
           onPress={() => setIsSolo(true)}
         />
@@ -37,12 +41,30 @@ export function WelcomeScreen() {
           onPress={() => setIsSolo(false)}
         />
       </Column>
-      {hasFailed && <Notice tone="error" message={SAVE_ERROR_MESSAGES.storageFailed} />}
-      {isSolo ? (
-        <ActionButton label="Continue" onPress={() => void openSoloLab()} />
-      ) : (
-        <SignInForm />
+      {!isSolo && isSoloUploadDue && (
+        <Notice
+          tone="info"
+          message="If the lab is empty and you manage it, connecting uploads the rack on this device."
+        />
       )}
+      {isSolo ? <SoloModeButton /> : <SignInForm />}
     </WelcomeFrame>
+  );
+}
+
+function SoloModeButton() {
+  const dispatch = useAppDispatch();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  async function openSoloLab() {
+    const result = await dispatch(startSoloMode());
+    setHasFailed(!result.ok);
+  }
+
+  return (
+    <>
+      {hasFailed && <Notice tone="error" message={SAVE_ERROR_MESSAGES.storageFailed} />}
+      <ActionButton label="Continue" onPress={() => void openSoloLab()} />
+    </>
   );
 }

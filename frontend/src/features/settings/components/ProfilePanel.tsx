@@ -1,0 +1,58 @@
+import { ROLE_LABELS } from '@/components/lab';
+import {
+  ActionButton,
+  Column,
+  InitialsDisc,
+  Panel,
+  Pill,
+  Row,
+  Typography,
+  useFeedback,
+} from '@/components/ui';
+import { useSignOut } from '@/features/auth';
+import { useAppSelector, useCurrentUser, useLab } from '@/hooks';
+import { selectSyncSummary } from '@/store';
+
+import { ROLE_TONES } from '../services/roleText';
+import { createSignOutConfirmation } from '../services/signOutConfirmation';
+
+export function ProfilePanel() {
+  const user = useCurrentUser();
+  const hasServer = useLab().mode === 'server';
+  return (
+    <Panel>
+      <Row gap="md">
+        <InitialsDisc name={user.displayName} />
+        <Column gap="none" fill>
+          <Typography variant="heading" numberOfLines={2}>
+            {user.displayName}
+          </Typography>
+          <Typography variant="detail" color="muted" numberOfLines={2}>
+            {hasServer ? user.email : 'Single rack, stored only on this device'}
+          </Typography>
+        </Column>
+        {hasServer && <Pill label={ROLE_LABELS[user.role]} tone={ROLE_TONES[user.role]} />}
+      </Row>
+      {hasServer && <SignOutButton />}
+    </Panel>
+  );
+}
+
+function SignOutButton() {
+  const summary = useAppSelector(selectSyncSummary);
+  const { requestConfirmation } = useFeedback();
+  const signOut = useSignOut();
+
+  async function confirmSignOut() {
+    if (await requestConfirmation(createSignOutConfirmation(summary))) await signOut();
+  }
+
+  return (
+    <ActionButton
+      variant="secondary"
+      icon="log-out-outline"
+      label="Sign out"
+      onPress={() => void confirmSignOut()}
+    />
+  );
+}
