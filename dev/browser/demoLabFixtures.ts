@@ -11,17 +11,23 @@ type UserName = 'admin' | 'manager' | 'member' | 'otherMember';
 interface DemoLabFixtures {
   /** The demo lab. Commands that run on it before `openLab` are in the server's data. */
   demoLab: TestLab;
+  /** Starts a real server that stops when the test ends. */
+  startServer: typeof startTestServer;
   /** Starts a real server with `lab` (the demo lab by default), and signs in to it. */
   openLab: (userName?: UserName, lab?: TestLab) => Promise<TestServer>;
+}
+
+export async function submitSignIn(page: Page, serverUrl: string, email: string): Promise<void> {
+  await fillField(page, 'Server address', serverUrl);
+  await fillField(page, 'Email', email);
+  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await pressButton(page, 'Connect');
 }
 
 /** Signs in from the mode choice, and waits for the first sync. */
 export async function signIn(page: Page, serverUrl: string, email: string): Promise<void> {
   await page.getByRole('radio', { name: 'Connect to lab server' }).click();
-  await fillField(page, 'Server address', serverUrl);
-  await fillField(page, 'Email', email);
-  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
-  await pressButton(page, 'Connect');
+  await submitSignIn(page, serverUrl, email);
   await page.getByRole('tab', { name: 'Facility' }).waitFor({ timeout: 60_000 });
 }
 
@@ -31,17 +37,24 @@ export const test = appTest.extend<DemoLabFixtures>({
     await provide(createDemoLab());
   },
 
-  openLab: async ({ page, openApp, demoLab }, provide) => {
+  startServer: async ({ page }, provide) => {
     const servers: TestServer[] = [];
-    await provide(async (userName = 'manager', lab = demoLab) => {
-      const [server] = await Promise.all([startTestServer(lab), openApp()]);
+    await provide(async (lab, options) => {
+      const server = await startTestServer(lab, options);
       servers.push(server);
-      await signIn(page, server.url, lab[userName].email);
       return server;
     });
     // Leaving the page first keeps its sync loop from reporting the stopped server.
     await page.goto('about:blank');
     await Promise.all(servers.map((server) => server.stop()));
+  },
+
+  openLab: async ({ page, openApp, startServer, demoLab }, provide) => {
+    await provide(async (userName = 'manager', lab = demoLab) => {
+      const [server] = await Promise.all([startServer(lab), openApp()]);
+      await signIn(page, server.url, lab[userName].email);
+      return server;
+    });
   },
 });
 

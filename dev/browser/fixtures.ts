@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import type { CameraPermission } from '@/device';
 
@@ -15,6 +15,8 @@ import { waitForStablePage } from './waitForStablePage';
 interface AppFixtures {
   /** Starts the app. Each test begins as a fresh install; a second call is a restart. */
   openApp: () => Promise<void>;
+  /** Another fresh install of the app, with its own storage and network. */
+  secondDevice: Page;
   /** Sets the permission that the app reads from now on. Call it after `openApp`. */
   setCameraPermission: (permission: CameraPermission) => Promise<void>;
   /** Waits for the camera, then holds a label in front of it. */
@@ -27,14 +29,27 @@ interface AppFixtures {
   checkAccessibility: () => Promise<void>;
 }
 
+/** Prepares `context` for the app, calls `runTest`, then checks that the console stayed clean. */
+async function runAppContext(context: BrowserContext, runTest: () => Promise<void>): Promise<void> {
+  const consoleMessages = collectConsoleMessages(context);
+  // A development bundle opens these sockets to Metro, which does not serve a built preview.
+  await context.routeWebSocket(/\/(hot|message)$/, () => {});
+  await runTest();
+  expect(consoleMessages, 'console errors and warnings').toEqual([]);
+}
+
 /** Playwright's `test`, which also fails on any console error or warning of the app. */
 export const test = baseTest.extend<AppFixtures>({
-  context: async ({ context }, provide) => {
-    const consoleMessages = collectConsoleMessages(context);
-    // A development bundle opens these sockets to Metro, which does not serve a built preview.
-    await context.routeWebSocket(/\/(hot|message)$/, () => {});
-    await provide(context);
-    expect(consoleMessages, 'console errors and warnings').toEqual([]);
+  context: ({ context }, provide) => runAppContext(context, () => provide(context)),
+
+  secondDevice: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await runAppContext(context, async () => {
+      const page = await context.newPage();
+      await page.goto('/');
+      await provide(page);
+      await context.close();
+    });
   },
 
   openApp: async ({ page }, provide) => {

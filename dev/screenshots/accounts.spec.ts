@@ -1,0 +1,138 @@
+import type { Page } from '@playwright/test';
+import { editMember } from '@tankside/domain/members';
+import { TestLab } from '@tankside/domain/testing';
+
+import { signIn, submitSignIn } from '../browser/demoLabFixtures';
+import { startSoloRack } from '../browser/soloActions';
+import { fillField, fillSearch, getButton, openSection, pressButton } from '../browser/userActions';
+import { test } from './fixtures';
+
+function createEmptyLab(): TestLab {
+  return new TestLab({ now: new Date().toISOString(), name: 'Fin Regeneration Lab' });
+}
+
+async function saveName(page: Page, row: RegExp, name: string): Promise<void> {
+  await pressButton(page, row);
+  await fillField(page, 'Name', name);
+  await pressButton(page, 'Save');
+}
+
+test('signing in and uploading a rack', async ({ page, openApp, startServer, captureScreen }) => {
+  const lab = createEmptyLab();
+  const [server] = await Promise.all([startServer(lab), openApp()]);
+  await page.getByRole('radio', { name: 'Connect to lab server' }).click();
+  await captureScreen('account-sign-in');
+  await submitSignIn(page, server.url, 'nobody@example.org');
+  await page.getByText('Wrong email or password').waitFor();
+  await captureScreen('account-sign-in-error');
+  await pressButton(page, 'I have an invite code');
+  await captureScreen('account-invite-code');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Forgot password?');
+  await captureScreen('account-forgot-password');
+  await pressButton(page, 'Email me a code');
+  await getButton(page, 'Save and sign in').waitFor();
+  await captureScreen('account-reset-password');
+  await pressButton(page, 'Back');
+
+  await startSoloRack(page, 3, 5);
+  await openSection(page, 'Settings');
+  await captureScreen('settings-solo');
+  await pressButton(page, /^Connect to lab server/);
+  await captureScreen('account-connect');
+  await page.route('**/sync/pull*', (route) => route.abort());
+  await submitSignIn(page, server.url, lab.member.email);
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen('account-first-sync-error');
+  await page.unrouteAll();
+  await getButton(page, 'Open the lab').waitFor({ timeout: 60_000 });
+  await captureScreen('account-upload-refused');
+  await pressButton(page, 'Open the lab');
+  await openSection(page, 'Settings');
+  await captureScreen('settings-member');
+  await pressButton(page, 'Sign out');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await submitSignIn(page, server.url, lab.manager.email);
+  await getButton(page, 'Open the lab').waitFor();
+  await captureScreen('account-upload-done');
+});
+
+test('settings and members', async ({ page, openApp, startServer, captureScreen }) => {
+  const lab = createEmptyLab();
+  lab.runCommand(editMember, { userId: lab.otherMember.id, active: false });
+  const mailer = { sendMail: () => Promise.reject(new Error('The test mailer is unavailable')) };
+  const [server] = await Promise.all([startServer(lab, { mailer, logLevel: 'silent' }), openApp()]);
+  await signIn(page, server.url, lab.admin.email);
+  await openSection(page, 'Settings');
+  await captureScreen('settings-admin');
+  await pressButton(page, 'Change password');
+  await captureScreen('settings-password');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Time zone/);
+  await fillSearch(page, 'united st');
+  await captureScreen('settings-time-zone');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, /^Members and roles/);
+  await pressButton(page, 'Invite a member');
+  await fillField(page, 'Email', 'new.student@example.org');
+  await captureScreen('members-invite');
+  await pressButton(page, 'Send invitation');
+  await getButton(page, 'Done').waitFor();
+  await captureScreen('members-invite-code');
+  await pressButton(page, 'Done');
+  await captureScreen('members');
+  await pressButton(page, /^Researcher One/);
+  await captureScreen('members-role');
+});
+
+test('sync status', async ({
+  page,
+  context,
+  openApp,
+  startServer,
+  secondDevice,
+  captureScreen,
+}) => {
+  const lab = createEmptyLab();
+  lab.addStockedTank({ tank: { labelCode: 'T-0001' } });
+  const [server] = await Promise.all([startServer(lab), openApp()]);
+  await signIn(page, server.url, lab.manager.email);
+  await openSection(page, 'Settings');
+  await pressButton(page, /^Sync status/);
+  await captureScreen('sync-up-to-date');
+  await pressButton(page, 'Back');
+
+  await context.setOffline(true);
+  await saveName(page, /^Lab name/, 'Fin Lab');
+  await signIn(secondDevice, server.url, lab.admin.email);
+  await openSection(secondDevice, 'Settings');
+  await Promise.all([
+    secondDevice.waitForResponse('**/sync/push'),
+    saveName(secondDevice, /^Lab name/, 'Regeneration Lab'),
+  ]);
+  await context.setOffline(false);
+  await pressButton(page, '1 change not accepted by the server');
+  await pressButton(page, /^Renamed/);
+  await captureScreen('sync-replaced');
+  await pressButton(page, 'Discard');
+  await captureScreen('sync-discard');
+
+  await openApp();
+  await getButton(page, /^Sync status: Synced/).waitFor();
+  await context.setOffline(true);
+  await openSection(page, 'Settings');
+  await saveName(page, /^Your name/, 'Facility Lead');
+  await pressButton(page, 'Sign out');
+  await captureScreen('settings-sign-out-offline');
+  await pressButton(page, 'Stay signed in');
+  await openSection(page, 'Scan');
+  await fillField(page, 'Tank ID', 'T-0001');
+  await pressButton(page, 'Open tank');
+  for (const action of ['Log death', 'Log sickness']) {
+    await pressButton(page, action);
+    await pressButton(page, 'Save');
+  }
+  await pressButton(page, 'Offline – 3 changes pending');
+  await captureScreen('sync-offline');
+});
