@@ -18,6 +18,8 @@ export interface TransferLineDetail {
 }
 
 export interface TransferDetail {
+  /** The transfer's ID. */
+  id: string;
   transfer: Transfer;
   lines: TransferLineDetail[];
   /** The sum of `lines`. */
@@ -32,6 +34,7 @@ export function getTransferDetail(state: LabState, transfer: Transfer): Transfer
     return { line, stock, strain, count: isReceived ? (stock?.initialCount ?? 0) : line.count };
   });
   return {
+    id: transfer.id,
     transfer,
     lines,
     fishCount: lines.length > 0 ? sumFishCounts(lines) : transfer.fishCount,

@@ -1,6 +1,6 @@
 import type { RecordType, RowByType } from '@tankside/domain/model';
 
-import { ROLE_LABELS } from './labText';
+import { PROTOCOL_KIND_LABELS, ROLE_LABELS } from './labText';
 
 export interface FieldDescription {
   label: string;
@@ -71,7 +71,7 @@ export const FIELD_DESCRIPTIONS: {
     title,
     kind: {
       label: 'Kind',
-      valueLabels: { animalProtocol: 'Animal protocol', procedure: 'Procedure', SOP: 'SOP' },
+      valueLabels: PROTOCOL_KIND_LABELS,
     },
     approvedFishLimit: { label: 'Approved fish limit' },
     validUntil: { label: 'Valid until', format: 'date' },

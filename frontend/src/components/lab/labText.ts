@@ -1,7 +1,7 @@
 import { doSexCountsExceedCount, type FishGroup } from '@tankside/domain/counts';
 import { formatPosition } from '@tankside/domain/facility';
 import { isTankPositioned, type SlotPosition } from '@tankside/domain/integrity';
-import type { DeathCause, Role, Tank } from '@tankside/domain/model';
+import type { DeathCause, Protocol, Role, Tank } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
 import type { LifeStage } from '@tankside/domain/stocks';
 import type { TankTarget } from '@tankside/domain/tanks';
@@ -19,6 +19,12 @@ export const DEATH_CAUSE_LABELS: Record<DeathCause, string> = {
   foundDead: 'Found dead',
   euthanized: 'Euthanized',
   missing: 'Missing',
+};
+
+export const PROTOCOL_KIND_LABELS: Record<Protocol['kind'], string> = {
+  animalProtocol: 'Animal protocol',
+  procedure: 'Procedure',
+  SOP: 'SOP',
 };
 
 export const ROLE_LABELS: Record<Role, string> = {

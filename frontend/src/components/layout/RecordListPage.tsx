@@ -5,6 +5,7 @@ import {
   Column,
   NoMatchesView,
   RecordList,
+  Row,
   SearchBox,
   SectionLabel,
   type Action,
@@ -22,7 +23,8 @@ export type RecordRowProps = Pick<ListRowProps, 'variant' | 'query' | 'isSelecte
 interface RecordListPageProps<Item> {
   title: string;
   subtitle: string;
-  addAction: Action;
+  /** A list offers several kinds of record; it is empty for a role that cannot add any. */
+  addAction: Action | readonly Action[];
   searchLabel: string;
   searchPlaceholder: string;
   /** Shown below the search box. */
@@ -33,6 +35,7 @@ interface RecordListPageProps<Item> {
   renderRow: (item: Item, rowProps: RecordRowProps) => ReactElement;
   /** Renders the selected item beside the list, on a landscape tablet. */
   renderPane: (item: Item) => ReactNode;
+  paneWidth?: number;
   /** Opens an item where there is no pane. */
   onOpen: (item: Item) => void;
   /** Replaces the list and its controls, unless it is false. */
@@ -51,6 +54,7 @@ export function RecordListPage<Item extends { id: string }>({
   getSectionLabel,
   renderRow,
   renderPane,
+  paneWidth = PANE_WIDTH,
   onOpen,
   emptyView,
 }: RecordListPageProps<Item>) {
@@ -64,6 +68,9 @@ export function RecordListPage<Item extends { id: string }>({
       </Page>
     );
 
+  const addActions = [addAction]
+    .flat()
+    .map((action) => ({ ...action, icon: action.icon ?? 'add' }));
   const items = listItems(query);
   const selectedItem = isWide ? (items.find(({ id }) => id === selectedId) ?? items[0]) : undefined;
   // The pane keeps its item when an edit reorders the list.
@@ -91,11 +98,20 @@ export function RecordListPage<Item extends { id: string }>({
       title={title}
       subtitle={subtitle}
       layout="fixed"
-      actions={[!isPhone && { ...addAction, icon: 'add' }]}
-      footer={isPhone && <ActionButton {...addAction} icon="add" />}
+      actions={isPhone ? [] : addActions}
+      footer={
+        isPhone &&
+        addActions.length > 0 && (
+          <Row>
+            {addActions.map((action) => (
+              <ActionButton key={action.label} fill {...action} />
+            ))}
+          </Row>
+        )
+      }
     >
       <SplitView
-        paneWidth={PANE_WIDTH}
+        paneWidth={paneWidth}
         pane={
           selectedItem && (
             <Column key={selectedItem.id} fill gap="none">

@@ -1,4 +1,5 @@
 import type { ProtocolStats } from '@tankside/domain/api';
+import { memo } from 'react';
 
 import { Grid, Notice } from '@/components/ui';
 import { FigureLink, UsageCard } from '@/features/protocols';
@@ -11,10 +12,13 @@ import { formatFigure, listProtocolTotals } from '../services/periodFigures';
 import { DeathChart } from './DeathChart';
 import { DeathTable } from './DeathTable';
 
-export function StatsOverview({ stats }: { stats: ProtocolStats }) {
+/** Memoized: the screen stays mounted behind others, and renders as each save there syncs. */
+export const StatsOverview = memo(function StatsOverview({ stats }: { stats: ProtocolStats }) {
   const navigation = useLabNavigation();
   const { isWide } = useLayout();
-  const cards = listProtocolTotals(useLabState(), stats);
+  const cards = listProtocolTotals(useLabState(), stats).sort(
+    (first, second) => (second.totals.usedPercentage ?? 0) - (first.totals.usedPercentage ?? 0),
+  );
   const { from, to, withoutProtocol } = stats;
 
   return (
@@ -59,4 +63,4 @@ export function StatsOverview({ stats }: { stats: ProtocolStats }) {
       <DeathTable stats={stats} />
     </>
   );
-}
+});

@@ -142,6 +142,6 @@ describe('Move to protocol', () => {
   it('states the excess over the limit of the new protocol', async () => {
     await chooseRenewal(20);
 
-    expect(await screen.findByText(/Renewal 5 fish above its approved number/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Renewal would be 5 fish above/)).toBeOnTheScreen();
   });
 });

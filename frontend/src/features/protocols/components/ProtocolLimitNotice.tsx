@@ -31,7 +31,7 @@ export function ProtocolLimitNotice({ protocolId, addedCount }: ProtocolLimitNot
     <Notice
       tone="warning"
       title="Over the limit."
-      message={`This puts ${protocol.title} ${formatFishCount(excessCount)} above its approved number.`}
+      message={`${protocol.title} would be ${formatFishCount(excessCount)} above its approved number.`}
     />
   );
 }

@@ -17,7 +17,7 @@ interface UsageCardProps {
   usage: ProtocolUsage & { liveCount: number };
   /** Shows the title, as a link to the protocol. */
   hasTitle?: boolean;
-  /** More `FigureLink`s. */
+  /** More `FigureLink`s, which stay on one line where they fit. */
   children?: ReactNode;
 }
 
@@ -46,6 +46,7 @@ export function UsageCard({ protocol, usage, hasTitle, children }: UsageCardProp
         <Touchable
           role="link"
           onPress={() => navigation.navigate('ProtocolDetail', { protocolId })}
+          style={styles.title}
         >
           <Typography variant="heading" numberOfLines={2}>
             {protocol.title}
@@ -92,7 +93,11 @@ export function UsageCard({ protocol, usage, hasTitle, children }: UsageCardProp
             label="alive"
             onPress={() => openStocks('live')}
           />
-          {children}
+          {children && (
+            <Row wrap style={styles.figures}>
+              {children}
+            </Row>
+          )}
         </Row>
       </Column>
     </Panel>
@@ -101,11 +106,12 @@ export function UsageCard({ protocol, usage, hasTitle, children }: UsageCardProp
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: spacing.xs },
+  title: { gap: spacing.xs },
   usage: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
     marginVertical: spacing.xs,
   },
-  figures: { columnGap: spacing.md, rowGap: 0 },
+  figures: { columnGap: spacing.lg, rowGap: 0 },
 });

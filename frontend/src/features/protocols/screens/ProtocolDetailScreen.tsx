@@ -1,12 +1,12 @@
 import type { Protocol } from '@tankside/domain/model';
 
+import { PROTOCOL_KIND_LABELS } from '@/components/lab';
 import { MissingRecordPage, Page } from '@/components/layout';
 import { useLabState } from '@/hooks';
 import { useLabNavigation, type ScreenProps } from '@/navigation/routes';
 
 import { ProtocolView } from '../components/ProtocolView';
 import { useProtocolActions } from '../components/useProtocolActions';
-import { KIND_LABELS } from '../services/protocolText';
 
 export function ProtocolDetailScreen({ route }: ScreenProps<'ProtocolDetail'>) {
   const protocol = useLabState().protocol.getUndeleted(route.params.protocolId);
@@ -23,7 +23,7 @@ function ProtocolPage({ protocol }: { protocol: Protocol }) {
   return (
     <Page
       title={protocol.title}
-      subtitle={KIND_LABELS[protocol.kind]}
+      subtitle={PROTOCOL_KIND_LABELS[protocol.kind]}
       layout="fixed"
       isNarrow
       {...actionProps}

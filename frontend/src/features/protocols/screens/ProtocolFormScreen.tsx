@@ -21,6 +21,7 @@ import {
   TextEntry,
   useSaveForm,
 } from '@/components/form';
+import { PROTOCOL_KIND_LABELS } from '@/components/lab';
 import { Grid, Panel, useFeedback } from '@/components/ui';
 import { useAppDispatch, useLabState } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
@@ -30,7 +31,7 @@ import { useLayout } from '@/theme';
 import { MarkdownEditor } from '../components/MarkdownEditor';
 import { PdfInput, type AttachedPdf } from '../components/PdfInput';
 import { TemplateRow } from '../components/TemplateRow';
-import { KIND_LABELS, PROTOCOL_ERROR_MESSAGES } from '../services/protocolText';
+import { PROTOCOL_ERROR_MESSAGES } from '../services/protocolText';
 
 const schema = z.object({
   title: nameSchema,
@@ -110,7 +111,9 @@ export function ProtocolFormScreen({ route, navigation }: ScreenProps<'ProtocolF
           {(field) => <TextEntry {...field} label="Title" />}
         </Field>
         <Field control={control} name="kind">
-          {(field) => <ChipInput {...field} label="Kind" choices={listChoices(KIND_LABELS)} />}
+          {(field) => (
+            <ChipInput {...field} label="Kind" choices={listChoices(PROTOCOL_KIND_LABELS)} />
+          )}
         </Field>
         {(kind === 'animalProtocol' || form.formState.errors.approvedFishLimit) && (
           <Grid columnCount={isPhone ? 1 : 2}>

@@ -11,12 +11,6 @@ import type { IconName, PillProps } from '@/components/ui';
 import type { ToneName } from '@/theme';
 import { formatDate } from '@/utils';
 
-export const KIND_LABELS: Record<Protocol['kind'], string> = {
-  animalProtocol: 'Animal protocol',
-  procedure: 'Procedure',
-  SOP: 'SOP',
-};
-
 export const KIND_APPEARANCES: Record<Protocol['kind'], { icon: IconName; tone: ToneName }> = {
   animalProtocol: { icon: 'shield-checkmark-outline', tone: 'success' },
   procedure: { icon: 'flask-outline', tone: 'neutral' },

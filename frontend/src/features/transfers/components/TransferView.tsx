@@ -24,17 +24,14 @@ import { TransferLineRow } from './TransferLineRow';
 /** A transfer, on its own screen or in a detail pane. It fills its parent. */
 export function TransferView({ transfer }: { transfer: Transfer }) {
   const state = useLabState();
-  const calendar = useLabCalendar();
   const { lines, fishCount } = getTransferDetail(state, transfer);
-  const { icon, tone, dateLabel, completedLabel } = DIRECTIONS[transfer.direction];
-  const closedLabel = transfer.state === 'cancelled' ? 'Cancelled' : completedLabel;
-  const closingUser = state.user.get(transfer.closedBy);
+  const { icon, tone } = DIRECTIONS[transfer.direction];
 
   return (
     <ScrollView>
       <Column>
         {transfer.state === 'pending' && <ImportLimitNotices lines={transfer.lines} />}
-        <Panel gap="xs">
+        <Panel>
           <Row gap="md">
             <IconDisc icon={icon} tone={tone} size={48} />
             <Column gap="none" fill>
@@ -51,25 +48,7 @@ export function TransferView({ transfer }: { transfer: Transfer }) {
             ))}
           </DividedRows>
         </Panel>
-        <Panel padding="rows">
-          <DividedRows>
-            <PropertyRow
-              label={transfer.direction === 'import' ? 'From' : 'To'}
-              value={transfer.institution}
-            />
-            <PropertyRow label={dateLabel} value={formatDate(transfer.date)} />
-            <PropertyRow label="Permit number" value={transfer.permitNo || 'Not recorded'} />
-            {transfer.closedAt !== null && (
-              <PropertyRow
-                label={closedLabel}
-                value={formatTimestamp(transfer.closedAt, calendar)}
-              />
-            )}
-            {closingUser && (
-              <PropertyRow label={`${closedLabel} by`} value={closingUser.displayName} />
-            )}
-          </DividedRows>
-        </Panel>
+        <TransferProperties transfer={transfer} />
         {transfer.notes !== '' && (
           <Panel title="Notes" gap="xs">
             <Typography color="secondary">{transfer.notes}</Typography>
@@ -77,6 +56,29 @@ export function TransferView({ transfer }: { transfer: Transfer }) {
         )}
       </Column>
     </ScrollView>
+  );
+}
+
+export function TransferProperties({ transfer }: { transfer: Transfer }) {
+  const calendar = useLabCalendar();
+  const { dateLabel, completedLabel } = DIRECTIONS[transfer.direction];
+  const closedLabel = transfer.state === 'cancelled' ? 'Cancelled' : completedLabel;
+  const closingUser = useLabState().user.get(transfer.closedBy);
+  return (
+    <Panel padding="rows">
+      <DividedRows>
+        <PropertyRow
+          label={transfer.direction === 'import' ? 'From' : 'To'}
+          value={transfer.institution}
+        />
+        <PropertyRow label={dateLabel} value={formatDate(transfer.date)} />
+        <PropertyRow label="Permit number" value={transfer.permitNo || 'Not recorded'} />
+        {transfer.closedAt !== null && (
+          <PropertyRow label={closedLabel} value={formatTimestamp(transfer.closedAt, calendar)} />
+        )}
+        {closingUser && <PropertyRow label={`${closedLabel} by`} value={closingUser.displayName} />}
+      </DividedRows>
+    </Panel>
   );
 }
 

@@ -24,6 +24,7 @@ import { useLabState, useRunCommand } from '@/hooks';
 import { useLabNavigation, type ScreenProps } from '@/navigation/routes';
 import { formatFishCount } from '@/utils';
 
+import { TransferProperties } from '../components/TransferView';
 import { LINE_ERROR_MESSAGES } from '../services/transferText';
 
 const schema = z.object({
@@ -79,7 +80,7 @@ function ShipForm({ transfer }: { transfer: Transfer }) {
     >
       <Notice
         tone="info"
-        message="Check how many fish leave each tank. Completing lowers the counts, and cannot be undone."
+        message="Check how many fish leave each tank. Completing cannot be undone."
       />
       {transfer.lines.map((line) => (
         <ShipmentPanel key={line.stockId} line={line}>
@@ -100,6 +101,7 @@ function ShipForm({ transfer }: { transfer: Transfer }) {
           )}
         </ShipmentPanel>
       ))}
+      <TransferProperties transfer={transfer} />
     </FormPage>
   );
 }

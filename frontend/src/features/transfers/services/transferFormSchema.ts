@@ -77,7 +77,8 @@ export function getTransferFormValues(
     return { institution: '', date: today, permitNo: '', notes: '', lines: [EMPTY_LINE] };
 
   const { institution, date, permitNo, notes } = transfer;
-  const lines = transfer.state === 'pending' ? transfer.lines : [];
+  const storedLines = transfer.lines.length > 0 ? transfer.lines : [EMPTY_LINE];
+  const lines = transfer.state === 'pending' ? storedLines : [];
   return {
     institution,
     date,
