@@ -1,4 +1,5 @@
 export * from './computeProtocolStats';
 export * from './moveToProtocol';
-export { listProtocolEvents, sumPeriodEvents } from './periodEvents';
+export { listProtocolEvents } from './periodEvents';
+export { sumPeriodEvents } from './periodTotals';
 export * from './resolveStatsRange';

@@ -1,53 +1,29 @@
-import type { PeriodTotals } from '../api';
 import { compareStockEvents } from '../counts';
-import { getTimeRange, isInTimeRange, type DateRange } from '../dates';
+import { getTimeRange, isInTimeRange, type DateRange, type TimeRange } from '../dates';
 import type { StockEvent } from '../model';
 import { getLab, type LabState } from '../state';
 
-/** Returns the unvoided deaths and recounts of `range`, whose events must be loaded. */
-export function listPeriodEvents(state: LabState, range: DateRange): StockEvent[] {
-  const timeRange = getTimeRange(range, getLab(state).timeZone);
-  const isCounted = ({ kind, voidedAt, at }: StockEvent) =>
-    (kind === 'death' || kind === 'recount') && voidedAt === null && isInTimeRange(at, timeRange);
-  const deaths: StockEvent[] = state.healthEvent.getAll().filter(isCounted);
-  return deaths.concat(state.countEvent.getAll().filter(isCounted));
-}
-
-export function getEventProtocolId(state: LabState, event: StockEvent): string | null {
-  return state.stock.get(event.stockId)?.protocolId ?? null;
+/** Whether `event` is an unvoided death or recount in `timeRange`. */
+export function isEventCounted({ kind, voidedAt, at }: StockEvent, timeRange: TimeRange): boolean {
+  return (
+    (kind === 'death' || kind === 'recount') && voidedAt === null && isInTimeRange(at, timeRange)
+  );
 }
 
 /**
- * Returns the events behind a protocol's totals, newest first. A null `protocolId` selects the stocks
- * without a protocol, and an undefined one every stock.
+ * Returns the loaded events behind a protocol's totals, newest first. A null `protocolId` selects the
+ * stocks without a protocol, and an undefined one every stock.
  */
 export function listProtocolEvents(
   state: LabState,
   { protocolId, ...range }: DateRange & { protocolId?: string | null },
 ): StockEvent[] {
-  return listPeriodEvents(state, range)
-    .filter((event) => protocolId === undefined || getEventProtocolId(state, event) === protocolId)
+  const timeRange = getTimeRange(range, getLab(state).timeZone);
+  return [...state.healthEvent.getAll(), ...state.countEvent.getAll()]
+    .filter((event) => isEventCounted(event, timeRange))
+    .filter(
+      ({ stockId }) =>
+        protocolId === undefined || state.stock.get(stockId)?.protocolId === protocolId,
+    )
     .sort((first, second) => compareStockEvents(second, first));
-}
-
-export function createPeriodTotals(): PeriodTotals {
-  return {
-    deathCount: 0,
-    deathCountsByCause: { foundDead: 0, euthanized: 0, missing: 0 },
-    recountDifference: 0,
-  };
-}
-
-export function addEventToTotals(totals: PeriodTotals, event: StockEvent): void {
-  if (event.kind === 'recount') totals.recountDifference += event.recountDifference;
-  if (event.kind === 'death') {
-    totals.deathCount += event.count;
-    totals.deathCountsByCause[event.cause ?? 'foundDead'] += event.count;
-  }
-}
-
-export function sumPeriodEvents(events: readonly StockEvent[]): PeriodTotals {
-  const totals = createPeriodTotals();
-  events.forEach((event) => addEventToTotals(totals, event));
-  return totals;
 }

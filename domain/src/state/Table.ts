@@ -148,6 +148,17 @@ export class Table<Row extends TableRow> {
     return [...keys].map((key) => this.findBy(index, key)).filter((rows) => rows.length > 1);
   }
 
+  /**
+   * Returns the table as `baseRows` minus `replacedRows` plus `recentRows`, soft-deleted rows included.
+   * `baseRows` keeps its identity over many writes, so a sum over it can be cached and corrected.
+   */
+  getDelta() {
+    const baseRows = this.base.rowsById;
+    const recentRows = [...this.overlay.rowsById.values()];
+    const replacedRows = recentRows.flatMap((row) => baseRows.get(row.id) ?? []);
+    return { baseRows, replacedRows, recentRows };
+  }
+
   /** Returns a table in which `rows` are added, or replace the rows with their IDs. */
   put(rows: readonly Row[]): Table<Row> {
     if (rows.length === 0) return this;

@@ -1,5 +1,6 @@
 import { voidEvents } from '../../commands';
 import { logDeath, logSickness } from '../../health';
+import { editStock } from '../../stocks';
 import { recountFish } from '../../tanks';
 import { TestLab } from '../../testing';
 import { computeProtocolStats, listProtocolEvents } from '..';
@@ -98,4 +99,35 @@ it('lists only the events of the protocol, newest first', () => {
     { count: 2 },
     { count: 1 },
   ]);
+});
+
+describe('with cached sums of 40 deaths', () => {
+  let eventId;
+
+  beforeEach(() => {
+    [{ eventId }] = Array.from({ length: 40 }, () =>
+      lab.runCommand(logDeath, { tankId, count: 1 }),
+    );
+    expect(lab.state.healthEvent.getDelta().baseRows.has(eventId)).toBe(true);
+    getTotals();
+  });
+
+  it('subtracts a death that is voided', () => {
+    lab.runCommand(voidEvents, { eventType: 'healthEvent', eventIds: [eventId] });
+
+    expect(computeProtocolStats(lab.state, JANUARY)).toMatchObject({
+      protocols: [{ deathCount: 39 }],
+      total: { deathCount: 39 },
+    });
+  });
+
+  it('follows a corrected protocol', () => {
+    lab.runCommand(editStock, { stockId: lab.getRow('tank', tankId).stockId, protocolId: null });
+
+    expect(getTotals().deathCount).toBe(0);
+  });
+
+  it('does not reuse them for another period', () => {
+    expect(getTotals({ from: '2027-01-01', to: '2027-01-07' }).deathCount).toBe(0);
+  });
 });

@@ -1,0 +1,37 @@
+import type { PeriodTotals } from '../api';
+import { DEATH_CAUSES, type StockEvent } from '../model';
+
+export function createPeriodTotals(): PeriodTotals {
+  return {
+    deathCount: 0,
+    deathCountsByCause: { foundDead: 0, euthanized: 0, missing: 0 },
+    recountDifference: 0,
+  };
+}
+
+export function addEventToTotals(totals: PeriodTotals, event: StockEvent, sign: 1 | -1 = 1): void {
+  if (event.kind === 'recount') totals.recountDifference += sign * event.recountDifference;
+  if (event.kind === 'death') {
+    totals.deathCount += sign * event.count;
+    totals.deathCountsByCause[event.cause ?? 'foundDead'] += sign * event.count;
+  }
+}
+
+export function addTotals(target: PeriodTotals, added: PeriodTotals): void {
+  target.deathCount += added.deathCount;
+  target.recountDifference += added.recountDifference;
+  for (const cause of DEATH_CAUSES)
+    target.deathCountsByCause[cause] += added.deathCountsByCause[cause];
+}
+
+export function sumPeriodEvents(events: readonly StockEvent[]): PeriodTotals {
+  const totals = createPeriodTotals();
+  events.forEach((event) => addEventToTotals(totals, event));
+  return totals;
+}
+
+export function sumTotals(parts: readonly PeriodTotals[]): PeriodTotals {
+  const totals = createPeriodTotals();
+  parts.forEach((part) => addTotals(totals, part));
+  return totals;
+}
