@@ -5,6 +5,7 @@ import {
   CELL_PADDING,
   FONT_SIZE,
   LINE_HEIGHT,
+  NUMBER_PADDING_RIGHT,
   RULE_WIDTH,
   type RowLayout,
   type TableLayout,
@@ -40,7 +41,7 @@ th, td { padding: ${CELL_PADDING}pt; border-bottom: ${RULE_WIDTH}pt solid ${colo
 th { color: ${colors.primary}; background: ${colors.tint}; border-color: ${colors.primary}; vertical-align: bottom; }
 .totals td { background: ${colors.tint}; border-color: ${colors.primary}; }
 .totals, .name { font-weight: bold; }
-.number { text-align: right; }
+.number { text-align: right; padding-right: ${NUMBER_PADDING_RIGHT}pt; }
 .mark { text-align: center; }
 footer { display: flex; justify-content: space-between; gap: 24pt; padding-top: 9pt; white-space: nowrap; }
 footer :first-child { overflow: hidden; text-overflow: ellipsis; }`;

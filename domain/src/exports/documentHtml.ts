@@ -29,30 +29,27 @@ function writeTable(
   const layout = layoutTable(table, width, context);
   const tableStart = createTableStartBlock(layout);
   const rows = layout.rows.map((row) => createRowBlock(layout, row, 'body'));
-  if (layout.totals) {
-    // Joined with the last row, so that the totals are never alone on a page.
-    rows.push(joinBlocks([...rows.splice(-1), createRowBlock(layout, layout.totals, 'totals')]));
-  }
+  // One block, so that the totals and the note are never alone on a page.
+  const ending = joinBlocks([
+    ...rows.slice(-1),
+    ...(layout.totals ? [createRowBlock(layout, layout.totals, 'totals')] : []),
+    TABLE_END,
+    createTextBlock('p', rows.length === 0 ? 'Nothing to report.' : '', width),
+    createTextBlock('p', table.note ?? '', width),
+  ]);
+  const blocks = [...rows.slice(0, -1), ending];
 
   const opening = joinBlocks([SPACER, createTextBlock('h2', table.title ?? '', width), tableStart]);
-  if (!writer.canFit(opening, ...rows.slice(0, 1))) writer.startPage();
+  if (!writer.canFit(opening, ...blocks.slice(0, 1))) writer.startPage();
   writer.writeBlock(opening);
-  for (const row of rows) {
-    if (!writer.canFit(row)) {
+  for (const block of blocks) {
+    if (!writer.canFit(block)) {
       writer.writeBlock(TABLE_END);
       writer.startPage();
       writer.writeBlock(tableStart);
     }
-    writer.writeBlock(row);
+    writer.writeBlock(block);
   }
-  writer.writeBlock(TABLE_END);
-
-  const notes = joinBlocks([
-    createTextBlock('p', table.rows.length === 0 ? 'Nothing to report.' : '', width),
-    createTextBlock('p', table.note ?? '', width),
-  ]);
-  if (!writer.canFit(notes)) writer.startPage();
-  writer.writeBlock(notes);
 }
 
 /**

@@ -7,6 +7,9 @@ export const LINE_HEIGHT = 10.5;
 export const CELL_PADDING = 3;
 export const RULE_WIDTH = 0.75;
 
+/** Separates right-aligned numbers from the text of the next column. */
+export const NUMBER_PADDING_RIGHT = 9;
+
 /** A taller row is continued in the next row, so that every row fits on a page. */
 const MAX_ROW_LINE_COUNT = 24;
 
@@ -30,10 +33,14 @@ function formatCell(cell: ExportCell, column: ExportColumn, context: ExportConte
   return isDate ? context.formatDate(cell) : cell;
 }
 
+function getPaddingWidth(column: ExportColumn): number {
+  return CELL_PADDING + (column.type === 'number' ? NUMBER_PADDING_RIGHT : CELL_PADDING);
+}
+
 /** Returns the width at which none of `texts` wraps. */
-function getContentWidth(texts: readonly string[]): number {
+function getContentWidth(column: ExportColumn, texts: readonly string[]): number {
   const textWidths = [...new Set(texts)].map(estimateTextWidth);
-  return Math.ceil(Math.max(...textWidths) * FONT_SIZE + RULE_WIDTH) + 2 * CELL_PADDING;
+  return Math.floor(Math.max(...textWidths) * FONT_SIZE + 1) + getPaddingWidth(column);
 }
 
 /** Narrow columns get their content width, wide ones share the rest, and all share any surplus. */
@@ -76,7 +83,7 @@ export function layoutTable(
   const totals = formatRow(table.totals ?? []);
 
   const contentWidths = printedColumns.map((column, index) =>
-    getContentWidth([
+    getContentWidth(column, [
       ...column.header.split(' '),
       ...[...rows, totals].map((row) => row[index] ?? ''),
     ]),
@@ -84,8 +91,8 @@ export function layoutTable(
   const widths = distributeWidth(contentWidths, tableWidth);
   const columns = printedColumns.map((column, index) => ({ ...column, width: widths[index] ?? 0 }));
   const wrapRow = (texts: readonly string[]) =>
-    columns.map(({ width }, index) =>
-      wrapText(texts[index] ?? '', (width - 2 * CELL_PADDING) / FONT_SIZE),
+    columns.map((column, index) =>
+      wrapText(texts[index] ?? '', (column.width - getPaddingWidth(column)) / FONT_SIZE),
     );
 
   return {

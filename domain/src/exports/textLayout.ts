@@ -20,7 +20,7 @@ const CHARACTER_WIDTHS = new Map(
 );
 
 /** Text up to and including the next characters after which a line may break. */
-const SEGMENT_PATTERN = /[^ ;:/-]*[ ;:/-]*/g;
+const SEGMENT_PATTERN = /[^ ,;:-]*[ ,;:-]+|[^ ,;:-]+/g;
 
 /** Returns an estimate in em, on the high side: text cannot be measured before it is printed. */
 export function estimateTextWidth(text: string): number {
@@ -33,17 +33,22 @@ export function estimateTextWidth(text: string): number {
   return width;
 }
 
+/** Splits `text` at each point where a line may break. */
+export function listTextSegments(text: string): string[] {
+  return text.match(SEGMENT_PATTERN) ?? [];
+}
+
 function wrapParagraph(paragraph: string, maxWidth: number): string[] {
   const doesFit = (text: string) => estimateTextWidth(text.trimEnd()) <= maxWidth;
   if (doesFit(paragraph)) return [paragraph];
 
-  const segments = (paragraph.match(SEGMENT_PATTERN) ?? []).flatMap((segment) =>
+  const segments = listTextSegments(paragraph).flatMap((segment) =>
     doesFit(segment) ? segment : [...segment],
   );
   const lines: string[] = [];
   let line = '';
   for (const segment of segments) {
-    if (line !== '' && segment !== '' && !doesFit(line + segment)) {
+    if (line !== '' && !doesFit(line + segment)) {
       lines.push(line.trimEnd());
       line = '';
     }

@@ -1,4 +1,4 @@
-import { estimateTextWidth, wrapText } from '../exports';
+import { estimateTextWidth, listTextSegments, wrapText } from '../exports';
 import type { Box, Point } from './labelFormats';
 
 /** In millimetres: about 5 points, the smallest that a 300 dpi printer keeps legible. */
@@ -36,7 +36,11 @@ function fitLines({ text, width, height, maxFontSize }: TextSlot): {
   lines: string[];
   fontSize: number;
 } {
-  for (let fontSize = maxFontSize; fontSize > MIN_FONT_SIZE; fontSize -= FONT_SIZE_STEP) {
+  // A smaller font reads better than a line break inside a word.
+  const widestSegmentWidth = Math.max(0, ...listTextSegments(text).map(estimateTextWidth));
+  const unbrokenFontSize = Math.floor(width / widestSegmentWidth / FONT_SIZE_STEP) * FONT_SIZE_STEP;
+  const startFontSize = Math.min(maxFontSize, unbrokenFontSize);
+  for (let fontSize = startFontSize; fontSize > MIN_FONT_SIZE; fontSize -= FONT_SIZE_STEP) {
     const lines = wrapText(text, width / fontSize);
     if (lines.length * fontSize * LINE_HEIGHT <= height) return { lines, fontSize };
   }

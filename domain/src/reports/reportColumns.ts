@@ -2,7 +2,6 @@ import type { ExportCell, ExportColumn } from '../exports';
 import { formatPosition } from '../facility';
 import { isTankPositioned } from '../integrity';
 import type { Rack, Tank } from '../model';
-import { sortByText } from '../search';
 import type { LabState } from '../state';
 import { formatLocations, getLocationOrder, NO_TANK_TEXT } from './reportLocations';
 import type { ReportRow } from './reportRows';
@@ -36,7 +35,7 @@ function formatTankState(row: ReportRow, state: LabState): string {
 function formatOwners(row: ReportRow, state: LabState): string {
   const ownerIds = [...new Set(row.stocks.map((stock) => stock.ownerId))];
   const names = ownerIds.flatMap((ownerId) => state.user.get(ownerId)?.displayName ?? []);
-  return sortByText(names, (name) => name).join(', ');
+  return names.sort().join(', ');
 }
 
 const COLUMNS = {

@@ -61,6 +61,14 @@ it('ends a strain name that cannot fit with an ellipsis', () => {
   expect(texts.filter(({ text }) => text.startsWith('W')).at(-1).text).toMatch(/W…$/);
 });
 
+it('shrinks a one-word strain name instead of breaking it', () => {
+  const design = { format: LABEL_FORMATS.averyL7160, barcodeKind: 'qr' };
+
+  const { texts } = layoutLabel({ ...CONTENT, strain: 'gSAGFFABC123D' }, design);
+
+  expect(texts.map(({ text }) => text)).toContain('gSAGFFABC123D');
+});
+
 describe('planLabels', () => {
   it('describes the fish in the tank', () => {
     const lab = new TestLab();
