@@ -16,8 +16,14 @@ export function PrintButtons({ labelCount, createDocument }: PrintButtonsProps) 
   const today = useToday();
   const { runningTaskName, runTask } = useFileTask<'share' | 'print'>();
 
-  const shareLabels = () => sharePdf(adapters, `Tank labels ${today}`, createDocument());
-  const printLabels = () => adapters.printer.printDocument(createDocument());
+  /** Encoding a large rack blocks the thread, so the button's spinner is drawn first. */
+  async function prepareDocument(): Promise<PrintDocument> {
+    await new Promise((resolve) => requestAnimationFrame(resolve));
+    return createDocument();
+  }
+  const shareLabels = async () =>
+    sharePdf(adapters, `Tank labels ${today}`, await prepareDocument());
+  const printLabels = async () => adapters.printer.printDocument(await prepareDocument());
 
   return (
     <Row gap="md" wrap>
