@@ -1,0 +1,3 @@
+export * from './findMaximum';
+export * from './groupBy';
+export * from './memoizeByText';

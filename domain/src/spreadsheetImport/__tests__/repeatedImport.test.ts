@@ -1,0 +1,160 @@
+import { importBatch, listImportBatches } from '..';
+import { renderCsv } from '../../exports';
+import { createReportTable, listReportRows } from '../../reports';
+import { deleteStock } from '../../stocks';
+import { editStrain } from '../../strains';
+import { moveFish, relabelTank, setQuarantine } from '../../tanks';
+import { TestLab } from '../../testing';
+import { getLabelledTank, importLines, listMessages, planLines, TODAY } from './importFixtures';
+
+const HEADER = 'Tank,Strain,Born,Fish,Status,Position,Protocol,Stock';
+
+describe('importing again', () => {
+  const LINES = [
+    HEADER,
+    'K1,AB,2026-03-14,5,Active,A1,P-1',
+    'K2,AB,2025-03-14,5,Dead',
+    ',AB,2026-03-14,5,Active',
+    ',AB,2026-03-14,5,Active',
+    ',AB,2025-03-14,5,Dead',
+    'K3,,,,Empty',
+  ];
+
+  it('keeps two identical rows as two stocks', () => {
+    const lab = new TestLab();
+
+    importLines(lab, LINES);
+
+    expect(lab.state.stock.getAll()).toHaveLength(5);
+  });
+
+  it('finds nothing to add, in whatever order the rows are', () => {
+    const lab = new TestLab();
+    importLines(lab, LINES);
+
+    const plan = planLines(lab, [HEADER, ...LINES.slice(1).reverse()]);
+
+    expect(listImportBatches(plan)).toEqual([]);
+    expect(plan.existingRows).toHaveLength(6);
+  });
+
+  it('recognizes its records after they were renamed', () => {
+    const lab = new TestLab();
+    importLines(lab, LINES);
+    const { tank, contents } = getLabelledTank(lab, 'K1');
+    lab.runCommand(relabelTank, { tankId: tank.id, labelCode: 'NEW' });
+    lab.runCommand(editStrain, { strainId: contents.strain.id, name: 'AB wild type' });
+
+    expect(listImportBatches(planLines(lab, LINES))).toEqual([]);
+  });
+
+  it('adds only the rest after an interruption', () => {
+    const lab = new TestLab();
+    const lines = [HEADER, ...Array(80).fill(LINES[3]), ...Array(130).fill(LINES[5])];
+    const [strainBatch, stockBatch] = listImportBatches(planLines(lab, lines));
+    [strainBatch, stockBatch].forEach((batch) => lab.runCommand(importBatch, batch));
+
+    const plan = importLines(lab, lines);
+
+    expect(plan.existingRows).toHaveLength(100);
+    expect(lab.state.stock.getAll()).toHaveLength(210);
+  });
+
+  it('saves nothing for a batch that another device imported after the review', () => {
+    const lab = new TestLab();
+    const batches = listImportBatches(importLines(lab, LINES));
+
+    expect(batches.flatMap((batch) => lab.prepareCommand(importBatch, batch).changeSets)).toEqual(
+      [],
+    );
+  });
+
+  it('adds only the row that was corrected', () => {
+    const lab = new TestLab();
+    importLines(lab, [HEADER, ',AB,2026-03-14,many', ',AB,2026-03-14,5']);
+
+    importLines(lab, [HEADER, ',AB,2026-03-14,20', ',AB,2026-03-14,5']);
+
+    expect(lab.state.stock.getAll().map((stock) => stock.currentCount)).toEqual([5, 20]);
+  });
+
+  it('reports a new row of a stock that is already imported', () => {
+    const lab = new TestLab();
+    const lines = [HEADER, 'K1,AB,2026-03-14,5,,,,S1'];
+    importLines(lab, lines);
+
+    const plan = planLines(lab, [...lines, 'K2,AB,2026-03-14,7,,,,S1']);
+
+    expect(listMessages(plan)[1]).toContain(
+      '3: Stock S1 is already in the lab with 5 fish, and the file says 12.',
+    );
+  });
+
+  it('imports a row again after its stock was deleted', () => {
+    const lab = new TestLab();
+    importLines(lab, LINES);
+    lab.runCommand(deleteStock, { stockId: getLabelledTank(lab, 'K1').tank.stockId });
+
+    importLines(lab, LINES);
+
+    expect(getLabelledTank(lab, 'K1').contents.assignment.count).toBe(5);
+  });
+});
+
+describe('the Tank report', () => {
+  function exportTankReport({ state }) {
+    const rows = listReportRows(
+      state,
+      'tank',
+      { minAgeDays: null, maxAgeDays: null, ownerId: null },
+      TODAY,
+    );
+    return renderCsv([createReportTable(state, 'tank', rows)]);
+  }
+
+  function createSourceLab() {
+    const lab = new TestLab();
+    const protocol = lab.insertRecord('protocol', { title: 'AUP 25-14', kind: 'animalProtocol' });
+    const nursery = lab.addRack({ name: 'Rack 1', room: { name: 'Nursery' } });
+    lab.addStockedTank({
+      strainName: '-3.5ubb:EGFP',
+      genotype: '+/-',
+      notes: 'Said "shy",\nnot bleached',
+    });
+    const { tank } = lab.addStockedTank({
+      strainName: 'Tg(β-actin:GFP); nacre',
+      protocolId: protocol.id,
+      femaleCount: 6,
+      maleCount: 4,
+      tank: { labelCode: '007', volumeL: 8 },
+    });
+    const annex = lab.addRack({ name: nursery.name, room: { name: 'Annex' } });
+    lab.runCommand(moveFish, {
+      tankId: tank.id,
+      count: 3,
+      femaleCount: 3,
+      target: { position: { rackId: annex.id, row: 3, col: 4 } },
+    });
+    lab.runCommand(setQuarantine, { tankId: tank.id, isQuarantined: true });
+    return lab;
+  }
+
+  it('imports into an empty lab, whose report is then the same', () => {
+    const report = exportTankReport(createSourceLab());
+    const lab = new TestLab();
+
+    const plan = importLines(lab, [report]);
+
+    expect(plan.problems).toEqual([]);
+    expect(exportTankReport(lab).split('\r\n').sort()).toEqual(report.split('\r\n').sort());
+  });
+
+  it('adds nothing to the lab that exported it', () => {
+    const lab = createSourceLab();
+
+    const plan = planLines(lab, [exportTankReport(lab)]);
+
+    expect(listImportBatches(plan)).toEqual([]);
+    expect(plan.existingRows).toHaveLength(3);
+  });
+});
