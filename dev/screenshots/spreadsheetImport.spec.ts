@@ -1,0 +1,109 @@
+import type { Page } from '@playwright/test';
+import { TestLab } from '@tankside/domain/testing';
+
+import { fillField, openSection, pressButton } from '../browser/userActions';
+import { test } from './fixtures';
+
+const HEADER = 'Tank ID,Line,DOB,No. fish,Status,Owner,Protocol,Tank size,Diet';
+const STRAIN_NAMES = ['AB', 'casper', 'Tg(fli1:EGFP)y1', 'nacre', 'Tg(mpx:GFP)i114'];
+const STATUSES = ['Adult', 'Adult', 'Juvenile', 'Euthanized'];
+const PROBLEM_LINES = [
+  'F-101,TU,02/03/2025,14,Adult',
+  'X-2,AB,spring,20,Adult',
+  'X-3,AB,02/03/2025,about 30,Adult',
+  'X-4,WIK,02/03/2025,8,On loan',
+  'X-5,WIK,02/03/2025,8,Adult,,,large',
+];
+
+function createLines(rowCount: number): string[] {
+  return Array.from({ length: rowCount }, (_, index) =>
+    [
+      `F-${101 + index}`,
+      STRAIN_NAMES[index % STRAIN_NAMES.length],
+      `${6 + (index % 7)}/${1 + (index % 9)}/2025`,
+      8 + ((index * 7) % 19),
+      STATUSES[index % STATUSES.length],
+      index % 3 === 0 ? 'Visiting student' : 'R. One',
+      index % 5 === 0 ? 'AUP 26-02' : 'AUP-25/14 rev 2',
+      '3.5 L',
+      'Artemia',
+    ].join(','),
+  );
+}
+
+function createLab(): TestLab {
+  const lab = new TestLab({ now: new Date().toISOString() });
+  lab.addRack({ rows: 5, cols: 8 });
+  lab.addRack({ rows: 5, cols: 8 });
+  lab.insertRecord('protocol', {
+    title: 'AUP 25-14',
+    kind: 'animalProtocol',
+    approvedFishLimit: 900,
+  });
+  return lab;
+}
+
+async function openImport(page: Page): Promise<void> {
+  await openSection(page, 'Settings');
+  await pressButton(page, /Import a spreadsheet/);
+}
+
+async function chooseFile(page: Page, lines: string[]): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose a file'),
+  ]);
+  const buffer = Buffer.from([HEADER, ...lines].join('\n'));
+  await fileChooser.setFiles({ name: 'Fish room.csv', mimeType: 'text/csv', buffer });
+}
+
+async function openReview(page: Page): Promise<void> {
+  await page.getByRole('radio', { name: '6 Jan 2025' }).click();
+  await pressButton(page, 'Review');
+  await page.getByText('This import adds').waitFor();
+}
+
+test('import and placement', async ({ page, openLab, captureScreen }) => {
+  await openLab('manager', createLab());
+  await openImport(page);
+  await captureScreen('import-file');
+  await chooseFile(page, []);
+  await captureScreen('import-file-refused');
+  await chooseFile(page, [...createLines(60), ...PROBLEM_LINES]);
+  await captureScreen('import-columns');
+  await openReview(page);
+  await captureScreen('import-review');
+  await page.getByText('Archived fish count towards').scrollIntoViewIfNeeded();
+  await captureScreen('import-review-protocols');
+  await pressButton(page, /^Live fish/);
+  await captureScreen('import-review-rows');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Import \d+ rows/);
+  await page.getByText('Import finished').waitFor();
+  await captureScreen('import-finished');
+  await pressButton(page, 'Show problems');
+  await captureScreen('import-problems');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, /Place \d+ tanks/);
+  await pressButton(page, /^Slot A3/);
+  await captureScreen('place-tanks-fill');
+  await page.getByRole('radio', { name: 'Scan and tap' }).click();
+  await pressButton(page, 'Scan a tank');
+  await fillField(page, 'Tank ID', 'F-103');
+  await captureScreen('place-tanks-scanner');
+  await pressButton(page, 'Use tank');
+  await captureScreen('place-tanks-tap');
+});
+
+test('stopped import', async ({ page, openLab, captureScreen }) => {
+  await openLab('manager', createLab());
+  await openImport(page);
+  await chooseFile(page, createLines(8_000));
+  await openReview(page);
+  await pressButton(page, 'Import 8,000 rows');
+  await page.getByText(/00 of 8,000 rows saved/).waitFor();
+  await pressButton(page, 'Stop');
+  await page.getByText('Import stopped').waitFor();
+  await captureScreen('import-stopped');
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { Column, IconDisc, Panel, Typography, type IconName } from '@/components/ui';
+import type { ToneName } from '@/theme';
+
+interface HeroPanelProps {
+  icon: IconName;
+  tone?: ToneName;
+  title: string;
+  message: string;
+  children: ReactNode;
+}
+
+/** Opens a step with an icon, a title and one sentence. */
+export function HeroPanel({ icon, tone, title, message, children }: HeroPanelProps) {
+  return (
+    <Panel gap="lg">
+      <Column align="center" gap="sm">
+        <IconDisc icon={icon} tone={tone} size={64} />
+        <Typography variant="title" role="heading" aria-live="polite" align="center">
+          {title}
+        </Typography>
+        <Typography color="muted" align="center">
+          {message}
+        </Typography>
+      </Column>
+      {children}
+    </Panel>
+  );
+}
