@@ -55,3 +55,9 @@ export async function openTank(labelCode: string | null): Promise<void> {
   await fillField('Tank ID', labelCode ?? '');
   await pressButton('Open tank');
 }
+
+/** Presses a sign button of the daily round, after the clock has passed its double-tap interval. */
+export async function signCurrentRack(buttonName: Name = 'Nothing found'): Promise<void> {
+  jest.setSystemTime(Date.now() + 1_000);
+  await pressButton(buttonName);
+}

@@ -1,3 +1,5 @@
+import { subHours } from 'date-fns';
+
 import {
   createChangeSet,
   createRecord,
@@ -22,6 +24,7 @@ import {
   type Strain,
   type Tank,
   type User,
+  type WaterParam,
 } from '../model';
 import {
   createInitialEntries,
@@ -34,6 +37,7 @@ import { addStock, type AddStockInput } from '../stocks';
 import { createStrain, findSimilarStrain } from '../strains';
 import { applyChangeSet, type Acceptance, type ChangeSet, type Rejection } from '../sync';
 import { createTank, listRackShelves, type CreateTankInput } from '../tanks';
+import { recordWaterReadings } from '../water';
 import { generateTestId } from './generateTestId';
 
 export interface TestLabOptions {
@@ -230,6 +234,14 @@ export class TestLab {
       ...overrides,
     });
     return { tank: this.getRow('tank', tankId), stock: this.getRow('stock', stockId) };
+  }
+
+  /** Adds a reading of a rack or a water system, taken `daysAgo` days ago, and returns its ID. */
+  addReading(source: { id: string }, param: WaterParam, value: number, daysAgo = 0): string {
+    const at = daysAgo === 0 ? null : subHours(this.now, 24 * daysAgo).toISOString();
+    const input = { sourceId: source.id, measurements: [{ param, value }], at };
+    const [eventId = ''] = this.runCommand(recordWaterReadings, input).eventIds;
+    return eventId;
   }
 
   private addUser(role: Role, displayName: string, email: string): User {

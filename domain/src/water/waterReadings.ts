@@ -38,11 +38,15 @@ function getSeriesKey(sourceId: string, param: WaterParam): string {
 }
 
 /** A series is the readings of one parameter from one source. */
-const readingsBySeries: TableIndex<WaterReading> = (reading) =>
-  getSeriesKey(getReadingSourceId(reading), reading.param);
+export function getReadingSeriesKey(reading: WaterReading): string {
+  return getSeriesKey(getReadingSourceId(reading), reading.param);
+}
+
+const voidedReadings: TableIndex<WaterReading> = (reading) =>
+  reading.voidedAt === null ? null : 'voided';
 
 const unvoidedReadingsBySeries: OrderedIndex<WaterReading> = {
-  getKeys: (reading) => (reading.voidedAt === null ? readingsBySeries(reading) : null),
+  getKeys: (reading) => (reading.voidedAt === null ? getReadingSeriesKey(reading) : null),
   compare: compareReadings,
 };
 
@@ -70,6 +74,18 @@ export function listLatestReadings(state: LabState, sourceId: string): WaterRead
   return WATER_PARAMS.flatMap((param) => findLatestReading(state, sourceId, param) ?? []);
 }
 
+/** Returns the keys of the series whose newest `readingCount` loaded readings are all voided. */
+export function listVoidedSeriesKeys(state: LabState, readingCount: number): string[] {
+  const countsByKey = new Map<string, number>();
+  for (const reading of state.waterReading.findBy(voidedReadings, 'voided')) {
+    const key = getReadingSeriesKey(reading);
+    const latestReading = state.waterReading.findLastBy(unvoidedReadingsBySeries, key);
+    if (!latestReading || compareReadings(reading, latestReading) > 0)
+      countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
+  }
+  return [...countsByKey].filter(([, count]) => count >= readingCount).map(([key]) => key);
+}
+
 export interface ReadingFilter {
   timeRange: TimeRange;
   /** Null is every source. */
@@ -89,7 +105,7 @@ export function listReadings(
       ? state.waterReading.getAll().filter((reading) => params.includes(reading.param))
       : params
           .flatMap((seriesParam) => listSeriesKeys(state, sourceId, seriesParam))
-          .flatMap((key) => state.waterReading.findBy(readingsBySeries, key));
+          .flatMap((key) => state.waterReading.findBy(getReadingSeriesKey, key));
   return readings
     .filter((reading) => isInTimeRange(reading.at, timeRange))
     .sort((first, second) => compareReadings(second, first));

@@ -73,3 +73,15 @@ it('finds the rows that share an index key', () => {
     expect(table.findDuplicates(byTag).map(joinIds).sort()).toEqual(expected.map(joinIds).sort());
   });
 });
+
+it('finds the last row of each key of an ordered index', () => {
+  const orderedByTag = {
+    getKeys: byTag,
+    compare: (first, second) => (first.id < second.id ? -1 : 1),
+  };
+
+  assertEachVersion(({ table }) => {
+    const expectedRows = TAGS.map((tag) => sortById(table.findBy(byTag, tag)).at(-1));
+    expect(TAGS.map((tag) => table.findLastBy(orderedByTag, tag))).toEqual(expectedRows);
+  });
+});

@@ -10,6 +10,8 @@ import { RangeLinePlot, Y_TICK_COUNT, type LinePoint, type RangeLineData } from 
 const MARGINS = { top: 16, right: 10, bottom: 26, left: 42 };
 const Y_PADDING_RATIO = 0.06;
 const RING_SIZE = 18;
+/** Raises the read-out above the line and the finger. */
+const READOUT_OFFSET = 40;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface RangeLineChartProps<Point> {
@@ -66,7 +68,7 @@ export function RangeLineChart<Point extends LinePoint>({
     return (
       <>
         <View style={[styles.ring, { left: x, top: y, borderColor }]} />
-        <View style={[styles.readout, side, { top: y }]}>
+        <View style={[styles.readout, side, { top: Math.max(0, y - READOUT_OFFSET) }]}>
           <Typography variant="tag" color="onPrimary">
             {describePoint(point)}
           </Typography>
@@ -112,8 +114,7 @@ const styles = StyleSheet.create({
   },
   readout: {
     position: 'absolute',
-    marginTop: -spacing.lg,
-    marginHorizontal: spacing.lg,
+    marginHorizontal: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.input,

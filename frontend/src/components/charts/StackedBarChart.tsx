@@ -4,6 +4,7 @@ import { Touchable, Typography, useElementSize, type LegendItem } from '@/compon
 import { colors, radii, sizes } from '@/theme';
 import { formatNumber } from '@/utils';
 
+/** Among narrower bars, only the tallest shows its total. */
 const MIN_TOTAL_WIDTH = 22;
 const LABEL_CHARACTER_WIDTH = 9;
 /** A label can be wider than its bar, since the neighbouring bars then have none. */
@@ -44,6 +45,8 @@ export function StackedBarChart<Bar extends StackedBar>({
   const maxTotal = Math.max(1, ...bars.map(getTotal));
   const maxLabelLength = Math.max(1, ...bars.map((bar) => bar.label.length));
   const labelInterval = Math.ceil((maxLabelLength * LABEL_CHARACTER_WIDTH) / barPitch);
+  const labelOffset = Math.floor(labelInterval / 2);
+  const tallestBar = bars.find((bar) => getTotal(bar) === maxTotal);
 
   function renderBar(bar: Bar, barIndex: number) {
     const segments = series
@@ -51,10 +54,11 @@ export function StackedBarChart<Bar extends StackedBar>({
       .filter((segment) => segment.value > 0);
     const summary = segments.map((segment) => `${segment.label} ${segment.value}`).join(', ');
     const slotProps = { 'aria-label': `${bar.label}: ${summary || 'none'}`, style: styles.slot };
-    const hasLabel = barIndex % labelInterval === Math.floor(labelInterval / 2);
+    const hasLabel =
+      barIndex % labelInterval === labelOffset && barIndex + labelOffset < bars.length;
     const content = (
       <>
-        {barPitch >= MIN_TOTAL_WIDTH && (
+        {(barPitch >= MIN_TOTAL_WIDTH || bar === tallestBar) && (
           <Typography variant="tag" color="muted" align="center" style={styles.text}>
             {formatNumber(getTotal(bar))}
           </Typography>
@@ -94,7 +98,7 @@ export function StackedBarChart<Bar extends StackedBar>({
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', overflow: 'hidden' },
+  chart: { flexDirection: 'row' },
   slot: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'flex-end', gap: 3 },
   text: { width: LABEL_WIDTH, flexShrink: 0, pointerEvents: 'none' },
   bar: {

@@ -9,16 +9,20 @@ import {
   type ChangeSet,
   type RequiredEvents,
 } from '@tankside/domain/sync';
+import { listVoidedSeriesKeys } from '@tankside/domain/water';
 import { Mutex } from 'async-mutex';
 
 import type { SaveResult } from '../result';
 import { isPeriodInTimeRange } from '../storage/chunks';
+import { ignoreStorageError } from '../storage/errors';
 import type { JournalItem, LoggedChange, SyncData } from '../storage/journal';
 import { LabStorage, type Chunk, type LabStorageOptions } from '../storage/LabStorage';
+import { RETAINED_EVENT_COUNT } from '../storage/retainedEvents';
 import { getPushByteCount } from '../sync/pushBatches';
 import {
   putMissingRows,
   readPeriods,
+  readReadingSeries,
   readRecentData,
   readRequiredEvents,
   type ConfirmedData,
@@ -94,6 +98,8 @@ export class LabReplica {
       });
       this.visibleState = state;
       if (isSolo) this.confirmed = { ...this.confirmed, state };
+      // The save has succeeded, and the next one repeats a failed read.
+      await this.loadVoidedSeries().catch(ignoreStorageError);
       return { ok: true, value };
     });
   }
@@ -198,6 +204,18 @@ export class LabReplica {
     const changes = this.syncData.outbox.filter((change) => change.status !== 'rejected');
     await this.loadEventsFor(changes);
     this.visibleState = this.replayChanges(this.confirmed.state, changes).state;
+    await this.loadVoidedSeries();
+  }
+
+  /** Once all the retained readings of a series are voided, an older one decides its alert. */
+  private async loadVoidedSeries(): Promise<void> {
+    const { unloadedPeriods, loadedSeriesKeys } = this.confirmed;
+    const seriesKeys = listVoidedSeriesKeys(this.visibleState, RETAINED_EVENT_COUNT).filter(
+      (key) => !loadedSeriesKeys.includes(key),
+    );
+    if (seriesKeys.length === 0) return;
+    this.addLoadedRows(await readReadingSeries(this.storage, unloadedPeriods, seriesKeys));
+    this.confirmed = { ...this.confirmed, loadedSeriesKeys: [...loadedSeriesKeys, ...seriesKeys] };
   }
 
   /** Skips a change that no longer applies: only the server can reject it. */

@@ -1,11 +1,13 @@
-import type { Entry, EntryType } from '@tankside/domain/model';
+import type { Entry, EntryType, WaterReading } from '@tankside/domain/model';
 import { createLabState, putEntries, putRows, type LabState } from '@tankside/domain/state';
 import type { RequiredEvents } from '@tankside/domain/sync';
+import { getReadingSeriesKey } from '@tankside/domain/water';
 import { subDays } from 'date-fns/subDays';
 
 import { groupBy } from '../groupBy';
 import {
   getChunkPeriod,
+  getChunkType,
   getMonthlyChunkName,
   getPeriod,
   getStockEventChunkName,
@@ -22,6 +24,8 @@ export interface ConfirmedData {
   state: LabState;
   /** The quarters of which `state` may lack events. */
   unloadedPeriods: readonly string[];
+  /** The series of water readings that `state` has in full. */
+  loadedSeriesKeys: readonly string[];
 }
 
 /** Reads every record and the recent events. */
@@ -33,13 +37,30 @@ export async function readRecentData(storage: LabStorage, now: string): Promise<
     chunkNames.filter((name) => !unloadedPeriods.includes(getChunkPeriod(name))),
   );
   const state = putEntries(putChunks(createLabState(), chunks), storage.listJournalEntries());
-  return { state, unloadedPeriods };
+  return { state, unloadedPeriods, loadedSeriesKeys: [] };
 }
 
 export function readPeriods(storage: LabStorage, periods: readonly string[]): Promise<Chunk[]> {
   return storage.readChunks(
     storage.listChunkNames().filter((name) => periods.includes(getChunkPeriod(name))),
   );
+}
+
+/** Returns the water readings of `seriesKeys` in `periods`. */
+export async function readReadingSeries(
+  storage: LabStorage,
+  periods: readonly string[],
+  seriesKeys: readonly string[],
+): Promise<Chunk[]> {
+  const chunkNames = storage
+    .listChunkNames()
+    .filter(
+      (name) => getChunkType(name) === 'waterReading' && periods.includes(getChunkPeriod(name)),
+    );
+  const isInSeries = (row: Entry['data']) =>
+    seriesKeys.includes(getReadingSeriesKey(row as WaterReading));
+  const chunks = await storage.readChunks(chunkNames);
+  return chunks.map(({ type, rows }) => ({ type, rows: rows.filter(isInSeries) }));
 }
 
 /** Returns only the required events, although their chunks also hold others. */

@@ -11,7 +11,10 @@ const CURRENT_PERIOD = 'current';
 const BUCKET_COUNT = 64;
 const BUCKETED_RECORD_TYPES = new Set<EntryType>(['stock', 'tank', 'tankAssignment', 'cross']);
 
-export const LATEST_READINGS_CHUNK_NAME = `waterReading/${CURRENT_PERIOD}/0`;
+/** The chunk with a copy of `listRetainedEvents`. */
+export function getRetainedEventChunkName(type: EntryType): string {
+  return `${type}/${CURRENT_PERIOD}/0`;
+}
 
 /** Returns the UTC quarter of `timestamp`, such as `2026Q4`. Periods compare as strings. */
 export function getPeriod(timestamp: string): string {

@@ -1,14 +1,14 @@
-import type { Entry, WaterReading } from '@tankside/domain/model';
+import type { Entry } from '@tankside/domain/model';
 
 import { groupBy } from '../groupBy';
-import { getChunkName, LATEST_READINGS_CHUNK_NAME } from './chunks';
+import { getChunkName, getChunkType, getRetainedEventChunkName } from './chunks';
 import type { JsonStorage } from './JsonStorage';
+import { listRetainedEvents, RETAINED_EVENT_TYPES } from './retainedEvents';
 
 /** The generation in which each chunk was last written, by chunk name. */
 export type ChunkGenerations = Record<string, number>;
 
-/** More than one, so that voiding the newest reading reveals the previous one. */
-const LATEST_READING_COUNT = 3;
+const RETAINED_CHUNK_NAMES = RETAINED_EVENT_TYPES.map(getRetainedEventChunkName);
 
 /** Returns the stored names of those `chunkNames` that exist. */
 export function listChunkValueNames(
@@ -29,8 +29,11 @@ export async function writeChunks(
   generation: number,
 ): Promise<ChunkGenerations> {
   const entriesByChunkName: Map<string, Entry[]> = groupBy(entries, getChunkName);
-  const readings = entries.filter((entry) => entry.type === 'waterReading');
-  if (readings.length > 0) entriesByChunkName.set(LATEST_READINGS_CHUNK_NAME, readings);
+  for (const chunkName of RETAINED_CHUNK_NAMES) {
+    const type = getChunkType(chunkName);
+    const events = entries.filter((entry) => entry.type === type);
+    if (events.length > 0) entriesByChunkName.set(chunkName, events);
+  }
 
   const generations = { ...storedGenerations };
   for (const [chunkName, chunkEntries] of entriesByChunkName) {
@@ -43,7 +46,9 @@ export async function writeChunks(
 
     await storage.writeValue(
       getChunkValueName(chunkName, generation),
-      chunkName === LATEST_READINGS_CHUNK_NAME ? listLatestReadings(rows as WaterReading[]) : rows,
+      RETAINED_CHUNK_NAMES.includes(chunkName)
+        ? listRetainedEvents(getChunkType(chunkName), rows)
+        : rows,
     );
     generations[chunkName] = generation;
   }
@@ -52,17 +57,4 @@ export async function writeChunks(
 
 function getChunkValueName(chunkName: string, generation: number): string {
   return `chunk:${chunkName}:${generation}`;
-}
-
-/** A rack's alert follows its newest reading of each parameter, however old that reading is. */
-function listLatestReadings(readings: readonly WaterReading[]): WaterReading[] {
-  const getSortKey = (reading: WaterReading) => reading.at + reading.enteredAt + reading.id;
-  const newestFirst = readings
-    .filter((reading) => reading.voidedAt === null)
-    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1));
-  const series = groupBy(
-    newestFirst,
-    ({ rackId, waterSystemId, param }) => `${rackId ?? waterSystemId}/${param}`,
-  );
-  return [...series.values()].flatMap((group) => group.slice(0, LATEST_READING_COUNT));
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { FilterChip, listChoices } from '@/components/form';
 import { StockSheet, TankPickerSheet } from '@/components/lab';
-import { ActionButton, ChoiceChip, Row } from '@/components/ui';
+import { ChoiceChip, IconAction, Row } from '@/components/ui';
 import { useLabState } from '@/hooks';
 
 import {
@@ -45,7 +45,12 @@ export function HealthFilterChips({ filters, onChange }: HealthFilterChipsProps)
         onPress={() => setOpenSheet('tank')}
       />
       {hasHealthFilters(filters) && (
-        <ActionButton variant="text" label="Clear filters" onPress={() => onChange(NO_FILTERS)} />
+        <IconAction
+          icon="close-circle"
+          color="muted"
+          label="Clear filters"
+          onPress={() => onChange(NO_FILTERS)}
+        />
       )}
       {openSheet === 'stock' && (
         <StockSheet

@@ -89,7 +89,7 @@ export function WeeklyHealthPanel({ events, period }: SummaryProps & { period: P
         label="Dead and sick fish by week"
         series={SERIES}
         bars={bars}
-        height={isPhone ? 72 : 172}
+        height={isPhone ? 72 : 160}
         onPressBar={(bar) => setSelection(bar.week)}
       />
     </Panel>

@@ -25,6 +25,8 @@ import {
   PARAM_UNITS,
 } from '../services/waterText';
 
+const TILE_LABELS: Record<WaterParam, string> = { ...PARAM_LABELS, DO: 'Oxygen' };
+
 type TileRows = readonly (readonly WaterParam[])[];
 
 const WIDE_ROWS: TileRows = [WATER_PARAMS];
@@ -105,7 +107,7 @@ function ParamTile({
       ]}
     >
       <Typography variant="detail" color="secondary" numberOfLines={1}>
-        {PARAM_LABELS[param]}
+        {TILE_LABELS[param]}
       </Typography>
       <Row gap="xs" align="baseline" wrap>
         <Typography variant="figure" color={reading ? 'text' : 'muted'}>

@@ -1,10 +1,5 @@
 import { WATER_PARAMS, type WaterParam } from '@tankside/domain/model';
-import {
-  getWaterLevel,
-  getWaterRange,
-  isOutOfRange,
-  wouldClearAlert,
-} from '@tankside/domain/water';
+import { getWaterLevel, getWaterRange, wouldClearAlert } from '@tankside/domain/water';
 import { StyleSheet } from 'react-native';
 
 import { Field, NumberEntry, PastTimeInput, type FieldBinding } from '@/components/form';
@@ -46,9 +41,6 @@ export function ReadingFields({ form, source, measurements, at }: ReadingForm) {
           tone="success"
           message={`This reading clears the ${clearedLabels.join(', ')} ${alertNoun}.`}
         />
-      )}
-      {measurements.some((measurement) => isOutOfRange(state, measurement)) && (
-        <Notice tone="warning" message="Out-of-range values are flagged." />
       )}
     </Column>
   );
