@@ -1,7 +1,7 @@
 import { countDaysBetween, getCalendarDate } from '../dates';
 import { listRacks } from '../facility';
-import type { WaterReading } from '../model';
-import { getLab, type LabState } from '../state';
+import type { Lab, WaterReading } from '../model';
+import { getLab, memoizeByObject, type LabState } from '../state';
 import { isOutOfRange, type WaterMeasurement } from './waterRanges';
 import { compareReadings, findLatestReading, listLatestReadings } from './waterReadings';
 
@@ -22,8 +22,13 @@ export interface WaterAlert {
   rackIds: string[];
 }
 
+/** A time zone conversion is slow, and a floor plan needs one per rack after every save. */
+const getReadingDateLookup = memoizeByObject(({ timeZone }: Lab) =>
+  memoizeByObject(({ at }: WaterReading) => getCalendarDate(at, timeZone)),
+);
+
 export function isReadingStale(state: LabState, reading: WaterReading, today: string): boolean {
-  const date = getCalendarDate(reading.at, getLab(state).timeZone);
+  const date = getReadingDateLookup(getLab(state))(reading);
   return countDaysBetween(date, today) > MAX_READING_AGE_DAYS;
 }
 
