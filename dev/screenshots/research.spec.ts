@@ -1,0 +1,79 @@
+import type { Page } from '@playwright/test';
+import { getTankRest } from '@tankside/domain/crosses';
+import { TestLab } from '@tankside/domain/testing';
+
+import { fillField, fillSearch, getButton, openSection, pressButton } from '../browser/userActions';
+import { waitForStablePage } from '../browser/waitForStablePage';
+import { test } from './fixtures';
+
+/** A detail is a screen of its own, except on a landscape tablet. */
+async function returnToList(page: Page): Promise<void> {
+  await waitForStablePage(page);
+  if (await getButton(page, 'Back').isVisible()) await pressButton(page, 'Back');
+}
+
+test('crosses', async ({ page, demoLab, openLab, scanLabel, captureScreen }) => {
+  const findLabel = (isRested: boolean) =>
+    demoLab.state.tank
+      .getAll()
+      .find(({ id }) => getTankRest(demoLab.state, id, demoLab.getDate())?.isRested === isRested)
+      ?.labelCode ?? '';
+  await openLab();
+  await openSection(page, 'Crosses');
+  await captureScreen('crosses');
+  await pressButton(page, /^Eggs:/);
+  await fillField(page, 'Number of eggs', '180');
+  await fillField(page, 'Viable embryos', '190');
+  await pressButton(page, 'Save');
+  await captureScreen('cross-outcome-error');
+  await fillField(page, 'Viable embryos', '164');
+  await pressButton(page, 'Save');
+  await pressButton(page, /Yesterday.*180 eggs/);
+  await captureScreen('cross-detail');
+  await pressButton(page, 'Delete cross');
+  await captureScreen('cross-delete');
+  await pressButton(page, 'Cancel');
+  await returnToList(page);
+  await pressButton(page, 'New cross');
+  await captureScreen('cross-new');
+  await scanLabel(findLabel(true));
+  await captureScreen('cross-new-incross');
+  await fillField(page, 'Tank ID', findLabel(false));
+  await pressButton(page, 'Use tank');
+  await captureScreen('cross-new-both-tanks');
+});
+
+test('experiments and tools', async ({ page, openLab, captureScreen }) => {
+  await openLab('member');
+  await openSection(page, 'Experiments');
+  await captureScreen('experiments');
+  await pressButton(page, /Myelination/);
+  await captureScreen('experiment-read-only');
+  await returnToList(page);
+  await pressButton(page, /Macrophages after/);
+  await pressButton(page, 'Edit experiment');
+  await captureScreen('experiment-form');
+  await pressButton(page, 'Back');
+  await returnToList(page);
+  await openSection(page, 'Biological tools');
+  await captureScreen('bio-tools');
+  await fillSearch(page, 'gfp');
+  await pressButton(page, /chicken/);
+  await captureScreen('bio-tool-detail');
+  await pressButton(page, 'Edit tool');
+  await captureScreen('bio-tool-form');
+  await pressButton(page, 'Back');
+  await returnToList(page);
+  await fillSearch(page, 'luciferase');
+  await captureScreen('bio-tools-no-matches');
+});
+
+test('empty lists', async ({ page, openLab, captureScreen }) => {
+  await openLab('manager', new TestLab({ now: new Date().toISOString() }));
+  await openSection(page, 'Crosses');
+  await captureScreen('crosses-empty');
+  await openSection(page, 'Experiments');
+  await captureScreen('experiments-empty');
+  await openSection(page, 'Biological tools');
+  await captureScreen('bio-tools-empty');
+});
