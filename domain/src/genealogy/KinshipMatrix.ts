@@ -20,14 +20,18 @@ export class KinshipMatrix {
     const femaleRow = this.getRow(femaleId);
     const maleRow = this.getRow(maleId);
     const stockIndex = this.freeIndexes.pop() ?? this.rows.length;
-    const stockRow: number[] = [];
-    this.rows.forEach((row, index) => {
+    const { rows } = this;
+    const rowCount = rows.length;
+    const stockRow = rows[stockIndex] ?? [];
+    // An indexed loop, since this runs once per pair of stocks and Hermes has no JIT.
+    for (let index = 0; index < rowCount; index++) {
       const kinship = ((femaleRow[index] ?? 0) + (maleRow[index] ?? 0)) / 2;
+      const row = rows[index];
+      if (row) row[stockIndex] = kinship;
       stockRow[index] = kinship;
-      row[stockIndex] = kinship;
-    });
+    }
     stockRow[stockIndex] = selfKinship;
-    this.rows[stockIndex] = stockRow;
+    rows[stockIndex] = stockRow;
     this.indexesById.set(stockId, stockIndex);
   }
 

@@ -1,4 +1,4 @@
-import type { LabState } from '../state';
+import { memoizeByObject, type LabState } from '../state';
 import { KinshipMatrix, type ParentIds } from './KinshipMatrix';
 import { computeDepths, type Link } from './links';
 
@@ -18,6 +18,8 @@ export interface InbreedingEstimate {
   generationCount: number;
 }
 
+const getEstimateCache = memoizeByObject(() => new Map<string, InbreedingEstimate>());
+
 /** Estimates Wright's F for the offspring of two stocks, taking each stock as full siblings. */
 export function estimateInbreeding(
   state: StockTable,
@@ -28,6 +30,14 @@ export function estimateInbreeding(
     getSiblingGroupId(state, femaleParentId),
     getSiblingGroupId(state, maleParentId),
   ];
+  const cache = getEstimateCache(state.stock);
+  const cacheKey = parentIds.join();
+  const estimate = cache.get(cacheKey) ?? computeEstimate(state, parentIds);
+  cache.set(cacheKey, estimate);
+  return estimate;
+}
+
+function computeEstimate(state: StockTable, parentIds: ParentIds): InbreedingEstimate {
   const { pedigree, links } = collectPedigree(state, parentIds);
   const depths = computeDepths(OFFSPRING_ID, links);
   const coefficient = computeCoefficient(pedigree, [...depths.keys()].reverse());

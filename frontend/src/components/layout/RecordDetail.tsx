@@ -1,49 +1,72 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { Column, Panel, Row, Typography } from '@/components/ui';
-import { spacing } from '@/theme';
+import { Column, Notice, Panel, Row, Typography } from '@/components/ui';
 
+import { DetailPane } from './DetailPane';
 import { Page } from './Page';
 
-export interface RecordDetailProps {
+interface RecordDetailProps {
   /** The title of its own screen. Without one, it fills the pane of a `RecordListPage`. */
   pageTitle?: string;
   title: string;
-  /** Shown opposite the title. */
-  accessory?: ReactNode;
-  footer: ReactNode;
+  /** Shown below the title. */
+  badge?: ReactNode;
+  /** Says who can change the record, and hides Edit and Delete. */
+  readOnlyMessage?: string | false;
+  onEdit: () => void;
+  onDelete: () => void;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-/** One record's details above its actions. */
-export function RecordDetail({ pageTitle, title, accessory, footer, children }: RecordDetailProps) {
+/** One record's scrolling details, with Edit and Delete. */
+export function RecordDetail({
+  pageTitle,
+  title,
+  badge,
+  readOnlyMessage,
+  onEdit,
+  onDelete,
+  footer,
+  children,
+}: RecordDetailProps) {
+  const frameProps = {
+    actions: [!readOnlyMessage && { label: 'Edit', icon: 'create-outline', onPress: onEdit }],
+    menuActions: [
+      !readOnlyMessage && {
+        label: 'Delete',
+        icon: 'trash-outline',
+        isDestructive: true,
+        onPress: onDelete,
+      },
+    ],
+    footer,
+  } as const;
   const content = (
-    <>
-      <Row justify="space-between">
-        <Typography variant="heading" role="heading">
-          {title}
-        </Typography>
-        {accessory}
-      </Row>
+    <Column>
+      {badge ? <Row>{badge}</Row> : null}
       {children}
-    </>
+      {readOnlyMessage ? (
+        <Notice tone="neutral" icon="lock-closed-outline" message={readOnlyMessage} />
+      ) : null}
+    </Column>
   );
-  if (pageTitle !== undefined) {
+  if (pageTitle === undefined) {
     return (
-      <Page title={pageTitle} isNarrow footer={footer}>
-        <Panel>{content}</Panel>
-      </Page>
+      <DetailPane title={title} {...frameProps}>
+        <ScrollView>{content}</ScrollView>
+      </DetailPane>
     );
   }
   return (
-    <>
-      <ScrollView contentContainerStyle={styles.section}>{content}</ScrollView>
-      <Column style={styles.section}>{footer}</Column>
-    </>
+    <Page title={pageTitle} isNarrow {...frameProps}>
+      <Panel gap="sm">
+        <Typography variant="title" role="heading">
+          {title}
+        </Typography>
+        {content}
+      </Panel>
+    </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.md, padding: spacing.lg },
-});

@@ -3,7 +3,6 @@ export * from './ChoiceCard';
 export * from './ChoiceChip';
 export * from './ConfirmDialog';
 export * from './DividedRows';
-export * from './EditDeleteButtons';
 export * from './ErrorBoundary';
 export * from './FeedbackProvider';
 export * from './Flex';

@@ -5,7 +5,6 @@ import { RecordDetail } from '@/components/layout';
 import {
   Column,
   DividedRows,
-  EditDeleteButtons,
   ListRow,
   NotesSection,
   Pill,
@@ -42,14 +41,9 @@ export function BioToolDetail({ tool, pageTitle, onDeleted }: BioToolDetailProps
     <RecordDetail
       pageTitle={pageTitle}
       title={name}
-      accessory={<Pill label={KIND_LABELS[kind]} {...KIND_MARKS[kind]} />}
-      footer={
-        <EditDeleteButtons
-          recordName="tool"
-          onEdit={() => navigation.navigate('BioToolForm', { bioToolId: id })}
-          onDelete={() => void deleteTool()}
-        />
-      }
+      badge={<Pill label={KIND_LABELS[kind]} {...KIND_MARKS[kind]} />}
+      onEdit={() => navigation.navigate('BioToolForm', { bioToolId: id })}
+      onDelete={() => void deleteTool()}
     >
       <DividedRows>
         <PropertyRow label="Storage location" value={tool.location || 'Not recorded'} />

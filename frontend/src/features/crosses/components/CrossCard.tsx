@@ -7,8 +7,9 @@ import { InitialsDisc, Panel } from '@/components/ui';
 import { useLab, useLabState, useToday } from '@/hooks';
 import { colors, spacing } from '@/theme';
 
-import { CrossActions } from './CrossActions';
+import { CrossButtons } from './CrossButtons';
 import { CrossRow } from './CrossRow';
+import { useCrossActions } from './useCrossActions';
 
 interface CrossCardProps extends RecordRowProps {
   cross: Cross;
@@ -18,7 +19,8 @@ interface CrossCardProps extends RecordRowProps {
 export function CrossCard({ cross, onRecordEggs, query, isSelected, onPress }: CrossCardProps) {
   const state = useLabState();
   const stage = getCrossStage(state, cross, useToday());
-  const hasActions = stage === 'due' || stage === 'incubating';
+  const actions = useCrossActions(cross, onRecordEggs);
+  const hasActions = actions.length > 0 && (stage === 'due' || stage === 'incubating');
   const creator = state.user.get(cross.createdBy);
   const hasMembers = useLab().mode === 'server';
   return (
@@ -30,9 +32,7 @@ export function CrossCard({ cross, onRecordEggs, query, isSelected, onPress }: C
         hasChevron={false}
         onPress={onPress}
       />
-      {hasActions && (
-        <CrossActions cross={cross} onRecordEggs={onRecordEggs} style={styles.actions} />
-      )}
+      {hasActions && <CrossButtons actions={actions} style={styles.actions} />}
     </Panel>
   );
 }

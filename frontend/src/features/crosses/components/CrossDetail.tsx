@@ -4,16 +4,17 @@ import { useState } from 'react';
 
 import { useDeleteRecord } from '@/components/form';
 import { RecordDetail } from '@/components/layout';
-import { EditDeleteButtons, NotesSection, Notice, Pill } from '@/components/ui';
+import { NotesSection, Notice, Pill } from '@/components/ui';
 import { InbreedingNotice } from '@/features/genealogy';
 import { useCurrentUser, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { formatDate } from '@/utils';
 
 import { describeOutcome, formatCrossName } from '../services/crossText';
-import { CrossActions } from './CrossActions';
+import { CrossButtons } from './CrossButtons';
 import { CrossProperties } from './CrossProperties';
 import { CrossSheet } from './CrossSheet';
+import { useCrossActions } from './useCrossActions';
 
 interface CrossDetailProps {
   cross: Cross;
@@ -27,6 +28,7 @@ export function CrossDetail({ cross, pageTitle, onDeleted }: CrossDetailProps) {
   const confirmAndDelete = useDeleteRecord();
   const canEdit = canEditCreatedRecord(useCurrentUser(), cross);
   const [sheetOutcome, setSheetOutcome] = useState<Cross['outcome']>();
+  const actions = useCrossActions(cross, () => setSheetOutcome('eggs'));
   const name = formatCrossName(state, cross);
   const parentIds = { femaleParentId: cross.femaleStockId, maleParentId: cross.maleStockId };
 
@@ -35,30 +37,17 @@ export function CrossDetail({ cross, pageTitle, onDeleted }: CrossDetailProps) {
     if (await confirmAndDelete({ type: 'cross', id: cross.id }, name, consequence)) onDeleted?.();
   }
 
-  const footer = (
-    <>
-      <CrossActions cross={cross} onRecordEggs={() => setSheetOutcome('eggs')} />
-      {canEdit ? (
-        <EditDeleteButtons
-          recordName="cross"
-          onEdit={() => setSheetOutcome(cross.outcome)}
-          onDelete={() => void deleteCross()}
-        />
-      ) : (
-        <Notice
-          tone="neutral"
-          icon="lock-closed-outline"
-          message="Only the person who set up this cross, or a manager, can change it."
-        />
-      )}
-    </>
-  );
   return (
     <RecordDetail
       pageTitle={pageTitle}
       title={name}
-      accessory={<Pill {...describeOutcome(state, cross)} />}
-      footer={footer}
+      badge={<Pill {...describeOutcome(state, cross)} />}
+      readOnlyMessage={
+        !canEdit && 'Only the person who set up this cross, or a manager, can change it.'
+      }
+      onEdit={() => setSheetOutcome(cross.outcome)}
+      onDelete={() => void deleteCross()}
+      footer={actions.length > 0 && <CrossButtons actions={actions} />}
     >
       {state.stock.get(cross.offspringStockId)?.deleted && (
         <Notice

@@ -7,10 +7,8 @@ import { RecordDetail } from '@/components/layout';
 import {
   Column,
   DividedRows,
-  EditDeleteButtons,
   ListRow,
   NotesSection,
-  Notice,
   PropertyRow,
   SectionLabel,
   Typography,
@@ -45,21 +43,14 @@ export function ExperimentDetail({ experiment, pageTitle, onDeleted }: Experimen
       onDeleted?.();
   }
 
-  const footer = canEdit ? (
-    <EditDeleteButtons
-      recordName="experiment"
+  return (
+    <RecordDetail
+      pageTitle={pageTitle}
+      title={title}
+      readOnlyMessage={!canEdit && `Only ${creatorName} or a manager can change this experiment.`}
       onEdit={() => navigation.navigate('ExperimentForm', { experimentId: id })}
       onDelete={() => void deleteExperiment()}
-    />
-  ) : (
-    <Notice
-      tone="neutral"
-      icon="lock-closed-outline"
-      message={`Only ${creatorName} or a manager can change this experiment.`}
-    />
-  );
-  return (
-    <RecordDetail pageTitle={pageTitle} title={title} footer={footer}>
+    >
       <DividedRows>
         <PropertyRow
           label="Protocol"

@@ -1,0 +1,62 @@
+import { canRaiseClutch, updateCross, type UpdateCrossInput } from '@tankside/domain/crosses';
+import type { Cross } from '@tankside/domain/model';
+import { canEditCreatedRecord } from '@tankside/domain/permissions';
+
+import { useCommandAction } from '@/components/form';
+import type { ActionButtonProps } from '@/components/ui';
+import { useCurrentUser, useLabState } from '@/hooks';
+import { useLabNavigation } from '@/navigation/routes';
+import { joinDetails } from '@/utils';
+
+import { formatCrossName } from '../services/crossText';
+import { CROSS_ERROR_MESSAGES } from '../services/errorMessages';
+import { useCrossUndo } from './useCrossUndo';
+
+type CrossChanges = Omit<UpdateCrossInput, 'crossId'>;
+
+/** Returns a button for each step that is left and permitted. Any member can raise a clutch. */
+export function useCrossActions(cross: Cross, onRecordEggs: () => void): ActionButtonProps[] {
+  const state = useLabState();
+  const navigation = useLabNavigation();
+  const runAction = useCommandAction();
+  const restoreCross = useCrossUndo();
+  const canEdit = canEditCreatedRecord(useCurrentUser(), cross);
+  const crossId = cross.id;
+  const crossName = formatCrossName(state, cross);
+
+  function createUpdateAction(label: string, changes: CrossChanges, undoChanges: CrossChanges) {
+    const options = {
+      errorMessages: CROSS_ERROR_MESSAGES,
+      successMessage: joinDetails(label, crossName),
+      onUndo: () => restoreCross({ crossId, ...undoChanges }),
+    };
+    return { label, onPress: () => void runAction(updateCross, { crossId, ...changes }, options) };
+  }
+
+  const actions: ActionButtonProps[] = [];
+  if (canEdit && cross.outcome === 'pending') {
+    actions.push(
+      { label: 'Eggs', variant: 'primary', onPress: onRecordEggs },
+      createUpdateAction('No eggs', { outcome: 'noEggs' }, { outcome: 'pending' }),
+    );
+  }
+  if (canRaiseClutch(state, cross)) {
+    actions.push({
+      label: 'Raise clutch',
+      onPress: () => navigation.navigate('SpawnStock', { crossId }),
+    });
+  }
+  if (canEdit && cross.parentsReturnedAt === null) {
+    actions.push(
+      createUpdateAction(
+        'Parents returned',
+        { areParentsReturned: true },
+        { areParentsReturned: false },
+      ),
+    );
+  }
+  return actions.map((action) => ({
+    ...action,
+    accessibilityLabel: `${action.label}: ${crossName}`,
+  }));
+}
