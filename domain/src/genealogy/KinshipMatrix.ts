@@ -20,18 +20,14 @@ export class KinshipMatrix {
     const femaleRow = this.getRow(femaleId);
     const maleRow = this.getRow(maleId);
     const stockIndex = this.freeIndexes.pop() ?? this.rows.length;
-    const { rows } = this;
-    const rowCount = rows.length;
-    const stockRow = rows[stockIndex] ?? [];
-    // An indexed loop, since this runs once per pair of stocks and Hermes has no JIT.
-    for (let index = 0; index < rowCount; index++) {
+    const stockRow: number[] = [];
+    this.rows.forEach((row, index) => {
       const kinship = ((femaleRow[index] ?? 0) + (maleRow[index] ?? 0)) / 2;
-      const row = rows[index];
-      if (row) row[stockIndex] = kinship;
       stockRow[index] = kinship;
-    }
+      row[stockIndex] = kinship;
+    });
     stockRow[stockIndex] = selfKinship;
-    rows[stockIndex] = stockRow;
+    this.rows[stockIndex] = stockRow;
     this.indexesById.set(stockId, stockIndex);
   }
 

@@ -1,5 +1,5 @@
 import { setUpCross, updateCross } from '..';
-import { createCrossFixture } from './createCrossFixture';
+import { createCrossFixture } from '../../testing';
 
 describe('setUpCross', () => {
   it('records the stocks of both tanks, dated today', () => {

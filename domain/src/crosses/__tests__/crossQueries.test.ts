@@ -12,7 +12,7 @@ import { setRecordDeleted } from '../../commands';
 import { logDeath } from '../../health';
 import { deleteStock } from '../../stocks';
 import { moveFish } from '../../tanks';
-import { createCrossFixture } from './createCrossFixture';
+import { createCrossFixture } from '../../testing';
 
 const COLLECTED = { outcome: 'eggs', areParentsReturned: true };
 

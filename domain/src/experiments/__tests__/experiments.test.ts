@@ -1,6 +1,6 @@
 import { createExperimentSearch, listExperiments, saveExperiment } from '..';
 import { setRecordDeleted } from '../../commands';
-import { createExperimentFixture } from './createExperimentFixture';
+import { createExperimentFixture } from '../../testing';
 
 it('edits an experiment in place', () => {
   const { lab, input, experimentId } = createExperimentFixture();

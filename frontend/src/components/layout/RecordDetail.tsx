@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { Column, Notice, Panel, Row, Typography } from '@/components/ui';
 
 import { DetailPane } from './DetailPane';
-import { Page } from './Page';
+import { Page, type PageProps } from './Page';
 
 interface RecordDetailProps {
   /** The title of its own screen. Without one, it fills the pane of a `RecordListPage`. */
@@ -31,7 +31,7 @@ export function RecordDetail({
   footer,
   children,
 }: RecordDetailProps) {
-  const frameProps = {
+  const frameProps: Pick<PageProps, 'actions' | 'menuActions' | 'footer'> = {
     actions: [!readOnlyMessage && { label: 'Edit', icon: 'create-outline', onPress: onEdit }],
     menuActions: [
       !readOnlyMessage && {
@@ -42,7 +42,7 @@ export function RecordDetail({
       },
     ],
     footer,
-  } as const;
+  };
   const content = (
     <Column>
       {badge ? <Row>{badge}</Row> : null}

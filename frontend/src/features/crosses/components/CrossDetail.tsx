@@ -30,7 +30,6 @@ export function CrossDetail({ cross, pageTitle, onDeleted }: CrossDetailProps) {
   const [sheetOutcome, setSheetOutcome] = useState<Cross['outcome']>();
   const actions = useCrossActions(cross, () => setSheetOutcome('eggs'));
   const name = formatCrossName(state, cross);
-  const parentIds = { femaleParentId: cross.femaleStockId, maleParentId: cross.maleStockId };
 
   async function deleteCross() {
     const consequence = `The cross of ${formatDate(cross.setupDate)} will no longer count in its parents’ spawning record. No stock is deleted.`;
@@ -54,13 +53,13 @@ export function CrossDetail({ cross, pageTitle, onDeleted }: CrossDetailProps) {
           tone="warning"
           message="The stock raised from this clutch was deleted."
           action={{
-            label: 'Spawn from these parents',
-            onPress: () => navigation.navigate('SpawnStock', parentIds),
+            label: 'Restore it',
+            onPress: () => navigation.navigate('SpawnStock', { crossId: cross.id }),
           }}
         />
       )}
       <CrossProperties cross={cross} />
-      <InbreedingNotice {...parentIds} />
+      <InbreedingNotice femaleParentId={cross.femaleStockId} maleParentId={cross.maleStockId} />
       <NotesSection notes={cross.notes} />
       {sheetOutcome && (
         <CrossSheet

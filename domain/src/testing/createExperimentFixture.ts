@@ -1,8 +1,8 @@
-import { saveExperiment } from '..';
-import { TestLab } from '../../testing';
+import { saveExperiment } from '../experiments';
+import { TestLab, type TestLabOptions } from './TestLab';
 
 /** A lab with the experiment "Fin regrowth", which `member` created for a casper stock. */
-export function createExperimentFixture(labOptions = {}) {
+export function createExperimentFixture(labOptions: TestLabOptions = {}) {
   const lab = new TestLab(labOptions);
   const protocol = lab.insertRecord('protocol', { title: 'AUP-7', kind: 'animalProtocol' });
   const { stock } = lab.addStockedTank({ strainName: 'casper', code: 'CAS-1' });

@@ -1,9 +1,9 @@
-import { setUpCross, updateCross } from '..';
-import { spawnStock } from '../../stocks';
-import { TestLab } from '../../testing';
+import { setUpCross, updateCross, type UpdateCrossInput } from '../crosses';
+import { spawnStock } from '../stocks';
+import { TestLab, type TestLabOptions } from './TestLab';
 
 /** A lab with casper females in T-0001 and AB males in T-0002. `member` sets up its crosses. */
-export function createCrossFixture(labOptions = {}) {
+export function createCrossFixture(labOptions: TestLabOptions = {}) {
   const lab = new TestLab(labOptions);
   const protocol = lab.insertRecord('protocol', {
     title: 'Colony',
@@ -18,7 +18,10 @@ export function createCrossFixture(labOptions = {}) {
   const male = lab.addStockedTank({ code: 'MAL-1' });
   const tankIds = { femaleTankId: female.tank.id, maleTankId: male.tank.id };
 
-  function addCross({ daysAgo = 1, ...changes } = {}) {
+  function addCross({
+    daysAgo = 1,
+    ...changes
+  }: Partial<UpdateCrossInput> & { daysAgo?: number } = {}) {
     const { crossId } = lab.runCommand(
       setUpCross,
       { ...tankIds, setupDate: lab.getDate(-daysAgo) },
@@ -28,7 +31,7 @@ export function createCrossFixture(labOptions = {}) {
     return crossId;
   }
 
-  function getSpawnInput(crossId) {
+  function getSpawnInput(crossId: string) {
     return {
       crossId,
       femaleParentId: female.stock.id,
@@ -40,6 +43,7 @@ export function createCrossFixture(labOptions = {}) {
     };
   }
 
-  const raiseClutch = (crossId) => lab.runCommand(spawnStock, getSpawnInput(crossId)).stockId;
+  const raiseClutch = (crossId: string) =>
+    lab.runCommand(spawnStock, getSpawnInput(crossId)).stockId;
   return { lab, protocol, female, male, tankIds, addCross, getSpawnInput, raiseClutch };
 }

@@ -1,0 +1,119 @@
+import { renderApp } from '@tankside/dev/testing';
+import { chooseRadio, fillField, openSection, pressButton } from '@tankside/dev/userActions';
+import { deleteStock } from '@tankside/domain/stocks';
+import { createCrossFixture } from '@tankside/domain/testing';
+import { screen } from '@testing-library/react-native';
+
+async function renderCross(fields = {}) {
+  const { lab, addCross } = createCrossFixture({ mode: 'solo' });
+  addCross(fields);
+  await renderApp({ lab });
+  await openSection('Crosses');
+}
+
+async function renderCrossOfOtherMember() {
+  const { lab, addCross } = createCrossFixture();
+  addCross();
+  await renderApp({ lab, user: lab.otherMember, size: 'tablet' });
+  await openSection('Crosses');
+}
+
+it('records eggs and viable embryos', async () => {
+  await renderCross();
+
+  await pressButton(/^Eggs:/);
+  await fillField('Number of eggs', '180');
+  await fillField('Viable embryos', '150');
+  await pressButton('Save');
+  await pressButton('180 eggs');
+
+  expect(await screen.findByText('150')).toBeOnTheScreen();
+});
+
+it('saves no eggs although an invalid count was typed first', async () => {
+  await renderCross();
+  await pressButton(/^Eggs:/);
+  await fillField('Number of eggs', '0');
+
+  await chooseRadio('No eggs');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Cross saved')).toBeOnTheScreen();
+});
+
+it('undoes "No eggs"', async () => {
+  await renderCross();
+  await pressButton(/^No eggs:/);
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Waiting')).toBeOnTheScreen();
+});
+
+it('finishes a cross with one tap on "Parents returned"', async () => {
+  await renderCross({ outcome: 'noEggs' });
+
+  await pressButton(/^Parents returned:/);
+
+  expect(await screen.findByRole('heading', { name: 'Finished' })).toBeOnTheScreen();
+});
+
+it('undoes "Parents returned"', async () => {
+  await renderCross({ outcome: 'noEggs' });
+  await pressButton(/^Parents returned:/);
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('1 due today')).toBeOnTheScreen();
+});
+
+it('deletes a cross that was set up by mistake', async () => {
+  await renderCross();
+  await pressButton('casper × AB');
+
+  await pressButton('More actions');
+  await pressButton('Delete');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No crosses yet')).toBeOnTheScreen();
+});
+
+it('shows the cross of another member read-only', async () => {
+  await renderCrossOfOtherMember();
+
+  expect(await screen.findByText(/^Only the person who set up/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Edit|No eggs|Parents returned)/ })).toBeNull();
+});
+
+it('hides the cross of another member under "Mine"', async () => {
+  await renderCrossOfOtherMember();
+
+  await chooseRadio('Mine');
+
+  expect(await screen.findByText('No matches')).toBeOnTheScreen();
+});
+
+it('restores the deleted stock of a raised clutch', async () => {
+  const { lab, addCross, raiseClutch } = createCrossFixture({ mode: 'solo' });
+  lab.runCommand(deleteStock, { stockId: raiseClutch(addCross({ outcome: 'eggs' })) });
+  await renderApp({ lab, size: 'tablet' });
+  await openSection('Crosses');
+
+  await pressButton('Restore it');
+  await pressButton('Restore stock');
+
+  expect(await screen.findByLabelText(/^Live fish: 50/)).toBeOnTheScreen();
+});
+
+it('shows spawning success and mean clutch size on Stock Detail', async () => {
+  const { lab, addCross } = createCrossFixture({ mode: 'solo' });
+  addCross({ outcome: 'eggs', eggCount: 120 });
+  addCross({ outcome: 'noEggs' });
+  await renderApp({ lab });
+
+  await openSection('Stocks');
+  await pressButton(/FEM-1/);
+
+  expect(await screen.findByLabelText('Spawning success: 50% 1 of 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Mean clutch size: 120 eggs')).toBeOnTheScreen();
+});

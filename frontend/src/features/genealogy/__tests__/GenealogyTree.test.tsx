@@ -1,0 +1,67 @@
+import { renderApp } from '@tankside/dev/testing';
+import { chooseRadio, fillSearch, openSection, pressButton } from '@tankside/dev/userActions';
+import { logDeath } from '@tankside/domain/health';
+import { TestLab } from '@tankside/domain/testing';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+/** MOTHER (archived) × FATHER gave GEN-1, which was incrossed to GEN-2, and that to GEN-3. */
+function createLineFixture() {
+  const lab = new TestLab({ mode: 'solo' });
+  const addStock = (code, ageDays, female?, male = female) =>
+    lab.addStockedTank({
+      code,
+      ageDays,
+      femaleParentId: female?.stock.id,
+      maleParentId: male?.stock.id,
+    });
+  const mother = addStock('MOTHER', 500);
+  const first = addStock('GEN-1', 400, mother, addStock('FATHER', 500));
+  const youngest = addStock('GEN-3', 200, addStock('GEN-2', 300, first));
+  lab.runCommand(logDeath, { tankId: mother.tank.id, count: 10 });
+  return { lab, youngest, addStock };
+}
+
+async function renderTree(lab, size) {
+  await renderApp({ lab, size });
+  await openSection('Stocks');
+  await pressButton(/GEN-3/);
+  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Genealogy' }));
+}
+
+it('shows a third generation only once it is chosen', async () => {
+  await renderTree(createLineFixture().lab, 'tablet');
+  const name = 'Female parent, 3 generations away: AB, MOTHER, Archived';
+  expect(screen.queryByRole('button', { name })).toBeNull();
+
+  await chooseRadio('3');
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('opens the tree of a stock that is tapped', async () => {
+  await renderTree(createLineFixture().lab, 'phone');
+
+  await pressButton('Both parents: AB, GEN-2, 10 fish');
+
+  expect(await screen.findByLabelText('This stock: AB, GEN-2, 10 fish')).toBeOnTheScreen();
+});
+
+it('finds an offspring that has no node in the list behind "more"', async () => {
+  const { lab, youngest, addStock } = createLineFixture();
+  for (let ageDays = 1; ageDays <= 8; ageDays++) addStock(`CHILD-${ageDays}`, ageDays, youngest);
+  await renderTree(lab, 'phone');
+
+  await pressButton('Offspring: +3 more');
+  await fillSearch('child-8');
+  await pressButton(/CHILD-8/);
+
+  expect(await screen.findByLabelText('This stock: AB, CHILD-8, 10 fish')).toBeOnTheScreen();
+});
+
+it('shows the inbreeding coefficient as an estimate', async () => {
+  await renderTree(createLineFixture().lab, 'tablet');
+
+  expect(
+    await screen.findByLabelText('Inbreeding (F): 0.375 estimate, 3 generations'),
+  ).toBeOnTheScreen();
+});
