@@ -30,7 +30,8 @@ test('crosses', async ({ page, demoLab, openLab, scanLabel, captureScreen }) => 
   await pressButton(page, 'Save');
   await pressButton(page, /Yesterday.*180 eggs/);
   await captureScreen('cross-detail');
-  await pressButton(page, 'Delete cross');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete');
   await captureScreen('cross-delete');
   await pressButton(page, 'Cancel');
   await returnToList(page);
@@ -51,7 +52,7 @@ test('experiments and tools', async ({ page, openLab, captureScreen }) => {
   await captureScreen('experiment-read-only');
   await returnToList(page);
   await pressButton(page, /Macrophages after/);
-  await pressButton(page, 'Edit experiment');
+  await pressButton(page, 'Edit');
   await captureScreen('experiment-form');
   await pressButton(page, 'Back');
   await returnToList(page);
@@ -60,7 +61,7 @@ test('experiments and tools', async ({ page, openLab, captureScreen }) => {
   await fillSearch(page, 'gfp');
   await pressButton(page, /chicken/);
   await captureScreen('bio-tool-detail');
-  await pressButton(page, 'Edit tool');
+  await pressButton(page, 'Edit');
   await captureScreen('bio-tool-form');
   await pressButton(page, 'Back');
   await returnToList(page);
