@@ -2,12 +2,11 @@ import type { Experiment } from '@tankside/domain/model';
 import { canEditCreatedRecord } from '@tankside/domain/permissions';
 
 import { useDeleteRecord } from '@/components/form';
-import { describeStock } from '@/components/lab';
+import { StockRow } from '@/components/lab';
 import { RecordDetail } from '@/components/layout';
 import {
   Column,
   DividedRows,
-  ListRow,
   NotesSection,
   PropertyRow,
   SectionLabel,
@@ -65,16 +64,9 @@ export function ExperimentDetail({ experiment, pageTitle, onDeleted }: Experimen
         <SectionLabel>Stocks</SectionLabel>
         {stocks.length === 0 && <Typography color="muted">No stocks yet.</Typography>}
         <DividedRows>
-          {stocks
-            .map((stock) => describeStock(state, stock))
-            .map(({ key, ...description }) => (
-              <ListRow
-                key={key}
-                {...description}
-                icon="fish-outline"
-                onPress={() => navigation.navigate('StockDetail', { stockId: key })}
-              />
-            ))}
+          {stocks.map((stock) => (
+            <StockRow key={stock.id} stock={stock} />
+          ))}
         </DividedRows>
       </Column>
     </RecordDetail>
