@@ -10,24 +10,24 @@ import {
 import type { BioTool } from '../model';
 import type { LabState } from '../state';
 
-export interface BioToolInput extends Pick<
-  BioTool,
-  'kind' | 'name' | 'location' | 'strainIds' | 'notes'
-> {
-  /** Undefined for a new tool. */
-  bioToolId?: string;
-}
+type BioToolFields = Pick<BioTool, 'kind' | 'name' | 'location' | 'strainIds' | 'notes'>;
+
+/** Every field of a new tool, or the changed fields of a stored one. */
+export type BioToolInput = BioToolFields | (Partial<BioToolFields> & { bioToolId: string });
 
 export function saveBioTool(
   state: LabState,
-  { bioToolId, ...fields }: BioToolInput,
+  input: BioToolInput,
   context: CommandContext,
 ): CommandResult<'bioToolNotFound', { bioToolId: string }> {
-  const stored = state.bioTool.getUndeleted(bioToolId);
-  if (bioToolId !== undefined && !stored) return createFailure('bioToolNotFound');
-  const id = bioToolId ?? context.generateId();
-  const record = stored
-    ? editRecord('bioTool', stored, fields)
-    : createRecord('bioTool', { ...fields, id });
-  return createSuccess([createChangeSet(context, { records: [record] })], { bioToolId: id });
+  if ('bioToolId' in input) {
+    const { bioToolId, ...changes } = input;
+    const stored = state.bioTool.getUndeleted(bioToolId);
+    if (!stored) return createFailure('bioToolNotFound');
+    const records = [editRecord('bioTool', stored, changes)];
+    return createSuccess([createChangeSet(context, { records })], { bioToolId });
+  }
+  const bioToolId = context.generateId();
+  const records = [createRecord('bioTool', { ...input, id: bioToolId })];
+  return createSuccess([createChangeSet(context, { records })], { bioToolId });
 }

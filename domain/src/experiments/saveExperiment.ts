@@ -10,24 +10,25 @@ import {
 import type { Experiment } from '../model';
 import type { LabState } from '../state';
 
-export interface ExperimentInput extends Pick<
-  Experiment,
-  'title' | 'protocolId' | 'start' | 'stockIds' | 'notes'
-> {
-  /** Undefined for a new experiment. */
-  experimentId?: string;
-}
+type ExperimentFields = Pick<Experiment, 'title' | 'protocolId' | 'start' | 'stockIds' | 'notes'>;
+
+/** Every field of a new experiment, or the changed fields of a stored one. */
+export type ExperimentInput =
+  ExperimentFields | (Partial<ExperimentFields> & { experimentId: string });
 
 export function saveExperiment(
   state: LabState,
-  { experimentId, ...fields }: ExperimentInput,
+  input: ExperimentInput,
   context: CommandContext,
 ): CommandResult<'experimentNotFound', { experimentId: string }> {
-  const stored = state.experiment.getUndeleted(experimentId);
-  if (experimentId !== undefined && !stored) return createFailure('experimentNotFound');
-  const id = experimentId ?? context.generateId();
-  const record = stored
-    ? editRecord('experiment', stored, fields)
-    : createRecord('experiment', { ...fields, id });
-  return createSuccess([createChangeSet(context, { records: [record] })], { experimentId: id });
+  if ('experimentId' in input) {
+    const { experimentId, ...changes } = input;
+    const stored = state.experiment.getUndeleted(experimentId);
+    if (!stored) return createFailure('experimentNotFound');
+    const records = [editRecord('experiment', stored, changes)];
+    return createSuccess([createChangeSet(context, { records })], { experimentId });
+  }
+  const experimentId = context.generateId();
+  const records = [createRecord('experiment', { ...input, id: experimentId })];
+  return createSuccess([createChangeSet(context, { records })], { experimentId });
 }

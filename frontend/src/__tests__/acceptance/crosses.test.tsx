@@ -1,8 +1,14 @@
 import { renderApp } from '@tankside/dev/testing';
-import { fillField, openPicker, openSection, pressButton } from '@tankside/dev/userActions';
+import {
+  fillField,
+  openPicker,
+  openSection,
+  pressButton,
+  pressTab,
+} from '@tankside/dev/userActions';
 import { getProtocolUsage } from '@tankside/domain/protocols';
 import { createCrossFixture } from '@tankside/domain/testing';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 /** The only fish on the protocol are the 10 females. */
 async function setUpCrossInApp() {
@@ -41,7 +47,7 @@ it('acceptance 13: a raised clutch becomes a stock with both parents', async () 
   await openPicker('Strain');
   await pressButton('casper');
   await pressButton('Create stock');
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Genealogy' }));
+  await pressTab('Genealogy');
 
   expect(await screen.findByLabelText(/^This stock: casper, .*, 150 fish$/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Female parent: casper, FEM-1, 10 fish')).toBeOnTheScreen();

@@ -6,6 +6,7 @@ import {
   notesSchema,
   shortTextSchema,
 } from '@tankside/domain/model';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import {
@@ -13,6 +14,7 @@ import {
   Field,
   FormPage,
   listChoices,
+  pickChangedValues,
   RecordListInput,
   SegmentInput,
   TextEntry,
@@ -39,6 +41,7 @@ export function BioToolFormScreen({ route, navigation }: ScreenProps<'BioToolFor
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
   const tool = state.bioTool.get(bioToolId);
+  const [initialTool] = useState(tool);
 
   const form = useSaveForm({
     schema,
@@ -49,7 +52,13 @@ export function BioToolFormScreen({ route, navigation }: ScreenProps<'BioToolFor
       strainIds: strainId ? [strainId] : [],
       notes: '',
     },
-    save: (values) => runCommand(saveBioTool, { ...values, bioToolId }),
+    save: (values) =>
+      runCommand(
+        saveBioTool,
+        initialTool
+          ? { bioToolId: initialTool.id, ...pickChangedValues(initialTool, values) }
+          : values,
+      ),
     errorMessages: { bioToolNotFound: { message: 'This tool was deleted.' } },
     onSaved: () => {
       navigation.goBack();

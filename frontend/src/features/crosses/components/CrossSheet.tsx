@@ -7,6 +7,7 @@ import {
   positiveFishCountSchema,
   type Cross,
 } from '@tankside/domain/model';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -18,6 +19,7 @@ import {
   FormSheet,
   listChoices,
   NumberEntry,
+  pickChangedValues,
   SegmentInput,
   SwitchInput,
   TextEntry,
@@ -59,42 +61,35 @@ export function CrossSheet({ cross, initialOutcome, onClose }: CrossSheetProps) 
   const runCommand = useRunCommand();
   const restoreCross = useCrossUndo();
   const { showSnackbar } = useFeedback();
-  const {
-    id: crossId,
-    outcome,
-    eggCount,
-    viableEmbryoCount,
-    setupDate,
-    fertilizationDate,
-    notes,
-  } = cross;
-  const areParentsReturned = cross.parentsReturnedAt !== null;
-  const storedValues = {
-    outcome,
-    eggCount,
-    viableEmbryoCount,
-    setupDate,
-    fertilizationDate,
-    areParentsReturned,
-    notes,
-  };
+  const crossId = cross.id;
+  const [initialValues] = useState({
+    outcome: cross.outcome,
+    eggCount: cross.eggCount,
+    viableEmbryoCount: cross.viableEmbryoCount,
+    setupDate: cross.setupDate,
+    fertilizationDate: cross.fertilizationDate,
+    areParentsReturned: cross.parentsReturnedAt !== null,
+    notes: cross.notes,
+  });
+  const { eggCount, viableEmbryoCount, fertilizationDate } = initialValues;
 
   const form = useSaveForm({
     schema,
     defaultValues: {
-      ...storedValues,
+      ...initialValues,
       outcome: initialOutcome,
       eggCount: String(eggCount ?? ''),
       viableEmbryoCount: String(viableEmbryoCount ?? ''),
       fertilizationDate: fertilizationDate ?? getDefaultFertilizationDate(cross, today),
     },
-    save: (values) => runCommand(updateCross, { crossId, ...values }),
+    save: (values) =>
+      runCommand(updateCross, { crossId, ...pickChangedValues(initialValues, values) }),
     errorMessages: CROSS_ERROR_MESSAGES,
     onSaved: () => {
       onClose();
       showSnackbar('Cross saved', {
         label: 'Undo',
-        onPress: () => restoreCross({ crossId, ...storedValues }),
+        onPress: () => restoreCross({ crossId, ...initialValues }),
       });
     },
   });

@@ -6,6 +6,7 @@ import {
   nameSchema,
   notesSchema,
 } from '@tankside/domain/model';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import {
@@ -13,6 +14,7 @@ import {
   DateInput,
   Field,
   FormPage,
+  pickChangedValues,
   RecordListInput,
   TextEntry,
   useSaveForm,
@@ -39,6 +41,7 @@ export function ExperimentFormScreen({ route, navigation }: ScreenProps<'Experim
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
   const experiment = state.experiment.get(experimentId);
+  const [initialExperiment] = useState(experiment);
 
   const form = useSaveForm({
     schema,
@@ -49,7 +52,13 @@ export function ExperimentFormScreen({ route, navigation }: ScreenProps<'Experim
       stockIds: stockId ? [stockId] : [],
       notes: '',
     },
-    save: (values) => runCommand(saveExperiment, { ...values, experimentId }),
+    save: (values) =>
+      runCommand(
+        saveExperiment,
+        initialExperiment
+          ? { experimentId: initialExperiment.id, ...pickChangedValues(initialExperiment, values) }
+          : values,
+      ),
     errorMessages: { experimentNotFound: { message: 'This experiment was deleted.' } },
     onSaved: () => {
       navigation.goBack();

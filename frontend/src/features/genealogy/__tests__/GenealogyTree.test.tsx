@@ -1,8 +1,14 @@
 import { renderApp } from '@tankside/dev/testing';
-import { chooseRadio, fillSearch, openSection, pressButton } from '@tankside/dev/userActions';
+import {
+  chooseRadio,
+  fillSearch,
+  openSection,
+  pressButton,
+  pressTab,
+} from '@tankside/dev/userActions';
 import { logDeath } from '@tankside/domain/health';
 import { TestLab } from '@tankside/domain/testing';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 /** MOTHER (archived) × FATHER gave GEN-1, which was incrossed to GEN-2, and that to GEN-3. */
 function createLineFixture() {
@@ -25,7 +31,7 @@ async function renderTree(lab, size) {
   await renderApp({ lab, size });
   await openSection('Stocks');
   await pressButton(/GEN-3/);
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Genealogy' }));
+  await pressTab('Genealogy');
 }
 
 it('shows a third generation only once it is chosen', async () => {
