@@ -171,5 +171,7 @@ function collectDescendants(
     }
     parents = stocks;
   }
-  return { nodes, links: [...linksByKey.values()] };
+  // The layout orders siblings as their links are ordered.
+  const links = [...linksByKey.values()];
+  return { nodes, links: nodes.flatMap(({ id }) => links.filter((link) => link.farId === id)) };
 }

@@ -111,6 +111,10 @@ describe('layOutGenealogy', () => {
     ]);
   });
 
+  it('puts the overflow node below its siblings', () => {
+    expect(listColumnIds(buildGraph(createLargeFamily(), 'F1'))[2].at(-1)).toBe('overflow-1');
+  });
+
   function assertForArbitraryGraphs(assertLayout) {
     const offset = fc.nat(25);
     const parentOffsets = fc.array(fc.tuple(offset, offset), { minLength: 120, maxLength: 120 });

@@ -15,11 +15,12 @@ import { TreeText } from './TreeText';
 interface OverflowNodeCardProps {
   node: OverflowNode;
   frame: ViewStyle;
+  isPressIgnored: () => boolean;
   onPick: (stockId: string) => void;
 }
 
 /** Stands for the stocks of a generation that have no node, and opens a list of the generation. */
-export function OverflowNodeCard({ node, frame, onPick }: OverflowNodeCardProps) {
+export function OverflowNodeCard({ node, frame, isPressIgnored, onPick }: OverflowNodeCardProps) {
   const state = useLabState();
   const [isOpen, setIsOpen] = useState(false);
   const title = formatGeneration(node.generation);
@@ -29,7 +30,7 @@ export function OverflowNodeCard({ node, frame, onPick }: OverflowNodeCardProps)
     <>
       <Touchable
         aria-label={`${title}: ${label}`}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsOpen(!isPressIgnored())}
         style={[styles.card, frame]}
       >
         <TreeText variant="strong" color="primary">

@@ -13,10 +13,11 @@ interface TreeColumnProps {
   column: GenealogyColumn;
   left: number;
   metrics: TreeMetrics;
+  isPressIgnored: () => boolean;
 }
 
 /** The nodes of one generation, and the edges to their offspring. */
-export function TreeColumn({ column, left, metrics }: TreeColumnProps) {
+export function TreeColumn({ column, left, metrics, isPressIgnored }: TreeColumnProps) {
   const state = useLabState();
   const navigation = useLabNavigation();
   const { nodeWidth: width, nodeHeight: height } = metrics;
@@ -37,7 +38,13 @@ export function TreeColumn({ column, left, metrics }: TreeColumnProps) {
           height,
         };
         return node.kind === 'overflow' ? (
-          <OverflowNodeCard key={node.id} node={node} frame={frame} onPick={openStock} />
+          <OverflowNodeCard
+            key={node.id}
+            node={node}
+            frame={frame}
+            isPressIgnored={isPressIgnored}
+            onPick={openStock}
+          />
         ) : (
           <StockNodeCard
             key={node.id}
@@ -46,7 +53,9 @@ export function TreeColumn({ column, left, metrics }: TreeColumnProps) {
             generation={column.generation}
             isCompact={metrics.isCompact}
             frame={frame}
-            onPress={() => openStock(node.id)}
+            onPress={() => {
+              if (!isPressIgnored()) openStock(node.id);
+            }}
           />
         );
       })}

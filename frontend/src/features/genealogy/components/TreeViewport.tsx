@@ -44,7 +44,7 @@ export function TreeViewport({ graph, accessory }: TreeViewportProps) {
     contentHeight: height,
   };
   const initialScale = Math.max(metrics.minInitialScale, getFitScale(bounds));
-  const { transform, gesture, zoomIn, zoomOut, fitContent } = usePanZoom(
+  const { transform, gesture, isPanEnding, zoomIn, zoomOut, fitContent } = usePanZoom(
     bounds,
     centerTransform({ x: rootX, y: rootY }, initialScale, bounds),
   );
@@ -77,6 +77,7 @@ export function TreeViewport({ graph, accessory }: TreeViewportProps) {
                 column={column}
                 left={getColumnLeft(index)}
                 metrics={metrics}
+                isPressIgnored={isPanEnding}
               />
             ))}
           </Animated.View>

@@ -13,9 +13,18 @@ import {
 const ZOOM_STEP = 1.4;
 const TIMING = { duration: 180 };
 
+/** A node moves with the finger, so the end of a pan can also count as a press for this long. */
+const PRESS_GUARD_MS = 150;
+
+function getTime(): number {
+  'worklet';
+  return Date.now();
+}
+
 /** Pans and zooms on the UI thread. It starts again when the content or `initialTransform` changes. */
 export function usePanZoom(bounds: ViewBounds, initialTransform: ViewTransform) {
   const transform = useSharedValue({ ...initialTransform });
+  const panEndTime = useSharedValue(0);
   const { x, y, scale } = initialTransform;
   const { contentWidth, contentHeight } = bounds;
   useLayoutEffect(() => {
@@ -28,7 +37,8 @@ export function usePanZoom(bounds: ViewBounds, initialTransform: ViewTransform) 
       const current = transform.get();
       const moved = { x: current.x + changeX, y: current.y + changeY, scale: current.scale };
       transform.set(clampTransform(moved, bounds));
-    });
+    })
+    .onEnd(() => panEndTime.set(getTime()));
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     transform.set(zoomTransform(transform.get(), scaleChange, { x: focalX, y: focalY }, bounds));
   });
@@ -45,6 +55,7 @@ export function usePanZoom(bounds: ViewBounds, initialTransform: ViewTransform) 
   return {
     transform,
     gesture: Gesture.Simultaneous(pan, pinch),
+    isPanEnding: () => getTime() - panEndTime.get() < PRESS_GUARD_MS,
     zoomIn: () => zoomBy(ZOOM_STEP),
     zoomOut: () => zoomBy(1 / ZOOM_STEP),
     fitContent: () => animateTo(clampTransform({ x: 0, y: 0, scale: getFitScale(bounds) }, bounds)),
