@@ -1,5 +1,5 @@
 import { renderApp } from '@tankside/dev/testing';
-import { fillField, openPicker, openSection, pressButton } from '@tankside/dev/userActions';
+import { openPicker, openSection, pressButton } from '@tankside/dev/userActions';
 import { createCrossFixture } from '@tankside/domain/testing';
 import { screen } from '@testing-library/react-native';
 

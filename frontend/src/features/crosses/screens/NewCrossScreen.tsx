@@ -5,7 +5,6 @@ import { findTankByLabel } from '@tankside/domain/integrity';
 import { calendarDateSchema, idSchema } from '@tankside/domain/model';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import {
@@ -34,6 +33,7 @@ const PLACEHOLDERS: Record<Sex, string> = {
   female: 'Scan it, or pick it on the rack',
   male: 'Scan it, or skip it for an incross',
 };
+const MIN_SCANNER_HEIGHTS = { wide: 280, stacked: 440 };
 const EMPTY_TANK_MESSAGE = 'There are no fish here';
 
 const schema = z.object({
@@ -47,7 +47,7 @@ export function NewCrossScreen({ route, navigation }: ScreenProps<'NewCross'>) {
   const state = useLabState();
   const today = useToday();
   const isFocused = useIsFocused();
-  const { isPhone } = useLayout();
+  const { isPhone, isWide } = useLayout();
   const runCommand = useRunCommand();
   const runAction = useCommandAction();
   const { showSnackbar } = useFeedback();
@@ -139,7 +139,7 @@ export function NewCrossScreen({ route, navigation }: ScreenProps<'NewCross'>) {
       />
       {scanError !== undefined && <Notice tone="error" message={scanError} />}
       {scanSex && (
-        <Column style={styles.scanner}>
+        <Column fill style={{ minHeight: MIN_SCANNER_HEIGHTS[isWide ? 'wide' : 'stacked'] }}>
           <LabelScanner
             isActive={isFocused && !pickerSex}
             submitLabel="Use tank"
@@ -163,7 +163,3 @@ export function NewCrossScreen({ route, navigation }: ScreenProps<'NewCross'>) {
     </FormPage>
   );
 }
-
-const styles = StyleSheet.create({
-  scanner: { flex: 1, minHeight: 420 },
-});
