@@ -12,6 +12,7 @@ export * from './SelectInput';
 export * from './SubmitButton';
 export * from './TextEntry';
 export * from './formSchemas';
+export * from './pickChangedValues';
 export * from './requestErrors';
 export * from './saveErrors';
 export * from './useCommandAction';
