@@ -97,7 +97,7 @@ function Cell({
       variant={isFirst || type === 'name' ? 'strong' : 'body'}
       color={isFirst ? 'primary' : 'text'}
       align={type === 'number' ? 'right' : 'left'}
-      numberOfLines={type === 'name' ? 4 : 2}
+      numberOfLines={type === 'name' ? undefined : 2}
       style={[styles.cell, { flex }, type === 'number' && styles.numberCell]}
     >
       {text || '—'}

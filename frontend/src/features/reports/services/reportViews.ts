@@ -30,7 +30,7 @@ export const REPORT_VIEWS: Record<ReportType, ReportView> = {
       { columnId: 'stock', flex: 13, isWideOnly: true },
       { columnId: 'age', flex: 10 },
       { columnId: 'fishCount', flex: 6 },
-      { columnId: 'owner', flex: 15 },
+      { columnId: 'owner', flex: 16 },
     ],
   },
   stock: {
@@ -41,7 +41,7 @@ export const REPORT_VIEWS: Record<ReportType, ReportView> = {
       { columnId: 'age', flex: 10 },
       { columnId: 'fishCount', flex: 7 },
       { columnId: 'tanks', flex: 19 },
-      { columnId: 'owner', flex: 16 },
+      { columnId: 'owner', flex: 20 },
     ],
   },
   strain: {
