@@ -42,7 +42,6 @@ th { color: ${colors.primary}; background: ${colors.tint}; border-color: ${color
 .totals td { background: ${colors.tint}; border-color: ${colors.primary}; }
 .totals, .name { font-weight: bold; }
 .number { text-align: right; padding-right: ${NUMBER_PADDING_RIGHT}pt; }
-.mark { text-align: center; }
 footer { display: flex; justify-content: space-between; gap: 24pt; padding-top: 9pt; white-space: nowrap; }
 footer :first-child { overflow: hidden; text-overflow: ellipsis; }`;
 }

@@ -4,10 +4,10 @@ export type ExportCell = string | number | null;
 export interface ExportColumn {
   header: string;
   /**
-   * How a PDF shows the cells: `number` is right-aligned, `date` reads `8 Jun 2026`, `name` is
-   * bold and `mark` is centered. The default is `text`. CSV holds the values unformatted.
+   * How a PDF shows the cells: `number` is right-aligned, `date` reads `8 Jun 2026` and `name` is
+   * bold. The default is `text`. CSV holds the values unformatted.
    */
-  type?: 'text' | 'name' | 'number' | 'date' | 'mark';
+  type?: 'text' | 'name' | 'number' | 'date';
   /** Leaves the column out of a PDF, which has less room. */
   isCsvOnly?: boolean;
 }
