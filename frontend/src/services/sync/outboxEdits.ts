@@ -1,4 +1,4 @@
-import type { LabState } from '@tankside/domain/state';
+import { memoizeByObject, type LabState } from '@tankside/domain/state';
 import { parseChangeSet, type ChangeSet } from '@tankside/domain/sync';
 
 import {
@@ -10,6 +10,10 @@ import {
 
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
+const listNamedIds = memoizeByObject(
+  (changeSet: ChangeSet): string[] => JSON.stringify(changeSet).match(UUID_PATTERN) ?? [],
+);
+
 /** Returns the rejected changes of `actionId`, and the rejected changes that need what they create. */
 export function listRejectedWithDependants(
   outbox: readonly LoggedChange[],
@@ -19,7 +23,7 @@ export function listRejectedWithDependants(
   const actionIds = new Set([actionId]);
   const createdIds = new Set<string>();
   for (const change of rejectedChanges) {
-    const namedIds = JSON.stringify(change.changeSet).match(UUID_PATTERN) ?? [];
+    const namedIds = listNamedIds(change.changeSet);
     if (namedIds.some((id) => createdIds.has(id))) actionIds.add(change.actionId);
     if (actionIds.has(change.actionId)) {
       listCreatedIds(change.changeSet).forEach((id) => createdIds.add(id));

@@ -24,7 +24,7 @@ function BrandPanel() {
       {!isPhone && <RackIllustration />}
       <Column gap="sm">
         <Typography variant={isPhone ? 'heading' : 'hero'} color="onPrimary">
-          Every tank, stock and spawn, right at the rack.
+          Every tank, stock and spawn, right&nbsp;at&nbsp;the&nbsp;rack.
         </Typography>
         {!isPhone && (
           <Typography variant="input" color="onPrimaryMuted">

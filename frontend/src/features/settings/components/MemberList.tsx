@@ -2,13 +2,12 @@ import { searchMembers } from '@tankside/domain/members';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ROLE_LABELS } from '@/components/lab';
-import { InitialsDisc, ListRow, NoMatchesView, Pill, RecordList, SearchBox } from '@/components/ui';
+import { InitialsDisc, ListRow, NoMatchesView, RecordList, Row, SearchBox } from '@/components/ui';
 import { useCurrentUser, useLabQuery } from '@/hooks';
-import { spacing } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 import { joinDetails } from '@/utils';
 
-import { ROLE_TONES } from '../services/roleText';
+import { RolePill } from './RolePill';
 
 interface MemberListProps {
   footer: ReactElement | null;
@@ -17,6 +16,7 @@ interface MemberListProps {
 
 export function MemberList({ footer, onOpen }: MemberListProps) {
   const currentUser = useCurrentUser();
+  const { isPhone } = useLayout();
   const [query, setQuery] = useState('');
   const members = useLabQuery(searchMembers, query);
   return (
@@ -28,21 +28,22 @@ export function MemberList({ footer, onOpen }: MemberListProps) {
         ListEmptyComponent={<NoMatchesView />}
         ListFooterComponent={footer}
         ListFooterComponentStyle={styles.footer}
-        renderItem={({ item: { id, displayName, email, role, active } }) => (
+        renderItem={({ item: member }) => (
           <ListRow
             variant="card"
-            leading={<InitialsDisc name={displayName} />}
-            title={displayName}
-            subtitle={joinDetails(id === currentUser.id && 'You', email)}
+            leading={<InitialsDisc name={member.displayName} />}
+            title={member.displayName}
+            subtitle={joinDetails(member.id === currentUser.id && 'You', member.email)}
             query={query}
-            trailing={
-              active ? (
-                <Pill label={ROLE_LABELS[role]} tone={ROLE_TONES[role]} />
-              ) : (
-                <Pill label="Deactivated" tone="warning" />
+            trailing={!isPhone && <RolePill user={member} />}
+            footer={
+              isPhone && (
+                <Row style={styles.pillRow}>
+                  <RolePill user={member} />
+                </Row>
               )
             }
-            onPress={() => onOpen(id)}
+            onPress={() => onOpen(member.id)}
           />
         )}
       />
@@ -51,5 +52,6 @@ export function MemberList({ footer, onOpen }: MemberListProps) {
 }
 
 const styles = StyleSheet.create({
+  pillRow: { marginTop: spacing.xs },
   footer: { paddingTop: spacing.lg },
 });

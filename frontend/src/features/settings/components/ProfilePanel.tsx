@@ -1,10 +1,8 @@
-import { ROLE_LABELS } from '@/components/lab';
 import {
   ActionButton,
   Column,
   InitialsDisc,
   Panel,
-  Pill,
   Row,
   Typography,
   useFeedback,
@@ -13,8 +11,8 @@ import { useSignOut } from '@/features/auth';
 import { useAppSelector, useCurrentUser, useLab } from '@/hooks';
 import { selectSyncSummary } from '@/store';
 
-import { ROLE_TONES } from '../services/roleText';
 import { createSignOutConfirmation } from '../services/signOutConfirmation';
+import { RolePill } from './RolePill';
 
 export function ProfilePanel() {
   const user = useCurrentUser();
@@ -31,7 +29,7 @@ export function ProfilePanel() {
             {hasServer ? user.email : 'Single rack, stored only on this device'}
           </Typography>
         </Column>
-        {hasServer && <Pill label={ROLE_LABELS[user.role]} tone={ROLE_TONES[user.role]} />}
+        {hasServer && <RolePill user={user} />}
       </Row>
       {hasServer && <SignOutButton />}
     </Panel>

@@ -4,7 +4,11 @@ import { InputFrame, type FieldBinding } from '@/components/form';
 import { ROLE_LABELS } from '@/components/lab';
 import { ChoiceCard, Column } from '@/components/ui';
 
-import { ROLE_DESCRIPTIONS } from '../services/roleText';
+const ROLE_DESCRIPTIONS: Record<Role, string> = {
+  member: 'Logs events on any tank and edits their own stocks.',
+  manager: 'Also edits every stock, racks, strains, protocols and transfers.',
+  admin: 'Also invites members and sets their roles.',
+};
 
 export function RoleInput({ value, error, onChange }: FieldBinding<Role>) {
   return (

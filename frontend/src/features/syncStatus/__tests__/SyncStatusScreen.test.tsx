@@ -181,7 +181,7 @@ describe('an edit that another device made first', () => {
     await device.runCommand(renameLab, { name: 'Fin Group' });
     server.runCommand(renameLab, { name: 'Heart Group' }, lab.admin);
     await openSyncStatus();
-    await pressButton('Renamed lab Fin Group');
+    await pressButton('Renamed lab to Fin Group');
     return { server };
   }
 
@@ -196,6 +196,7 @@ describe('an edit that another device made first', () => {
     const { server } = await openReplacedChange();
 
     await pressButton('Retry');
+    await pressButton('Replace');
 
     await waitFor(() => expect(getLab(server.state).name).toBe('Fin Group'));
   });

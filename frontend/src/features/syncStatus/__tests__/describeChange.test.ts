@@ -44,7 +44,7 @@ function createReading(param, value) {
 }
 
 it.each([
-  ['Renamed strain nacre', editRecord('strain', strain, { name: 'nacre' })],
+  ['Renamed strain to nacre', editRecord('strain', strain, { name: 'nacre' })],
   ['Deleted Rack A', editRecord('rack', rack, { deleted: true })],
   ['Edited stock S-1', editRecord('stock', stock, { notes: 'het' })],
   ['Moved tank Rack A · C4', editRecord('tank', tank, { row: 3 })],

@@ -35,7 +35,15 @@ export function RejectionActions({ state, change, onResolved }: RejectionActions
     );
   }
 
+  const isOverwrite = change.rejection.code === 'staleVersion';
+
   async function sendAgain() {
+    const overwriteConfirmation = {
+      title: 'Replace the lab’s version?',
+      message: `“${describeChange(state, change).title}” is written over what the lab has now.`,
+      confirmLabel: 'Replace',
+    };
+    if (isOverwrite && !(await requestConfirmation(overwriteConfirmation))) return;
     const result = await dispatch(retryChange(change.id));
     showSnackbar(result.ok ? 'Change queued again' : SAVE_ERROR_MESSAGES[result.errorCode]);
     onResolved();
@@ -56,7 +64,7 @@ export function RejectionActions({ state, change, onResolved }: RejectionActions
 
   return (
     <>
-      {change.rejection.code === 'staleVersion' && (
+      {isOverwrite && (
         <Typography variant="detail" color="muted">
           Retry writes this change over the lab’s version. Discard keeps the lab’s.
         </Typography>

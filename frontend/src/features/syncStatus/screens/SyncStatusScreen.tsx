@@ -44,7 +44,7 @@ export function SyncStatusScreen() {
           <EmptyView
             icon="checkmark-done-outline"
             title="Nothing is waiting"
-            message="The lab server has every change made on this device. What you do offline is listed here until it is sent."
+            message="The lab server has every change made on this device. Offline work is listed here until it is sent."
           />
         </>
       ) : (

@@ -98,9 +98,9 @@ export function listFieldTexts(
   });
 }
 
-/** Returns `Added Rack A` rather than `Added rack Rack A`. */
 function formatTitle(verb: string, noun: string, name: string): string {
-  return name.toLowerCase().split(' ').includes(noun)
-    ? `${verb} ${name}`
-    : `${verb} ${noun} ${name}`;
+  if (verb === 'Renamed') return `Renamed ${noun} to ${name}`;
+  // "Added Rack A" rather than "Added rack Rack A".
+  const isNounInName = name.toLowerCase().split(' ').includes(noun);
+  return isNounInName ? `${verb} ${name}` : `${verb} ${noun} ${name}`;
 }
