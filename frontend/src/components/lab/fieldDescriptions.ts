@@ -8,7 +8,7 @@ export interface FieldDescription {
   recordType?: RecordType;
   /** The words for each value of an enum or a boolean. */
   valueLabels?: Record<string, string>;
-  format?: 'date' | 'timestamp' | 'days' | 'volume' | 'shelf' | 'position';
+  format?: 'date' | 'timestamp' | 'days' | 'volume' | 'shelf' | 'position' | 'transferLine';
 }
 
 const name = { label: 'Name' };
@@ -142,7 +142,7 @@ export const FIELD_DESCRIPTIONS: {
     direction: { label: 'Direction', valueLabels: { import: 'Import', export: 'Export' } },
     institution: { label: 'Institution' },
     permitNo: { label: 'Permit number' },
-    stockIds,
+    lines: { label: 'Fish', format: 'transferLine' },
     fishCount: { label: 'Number of fish' },
     date: { label: 'Date', format: 'date' },
     state: {

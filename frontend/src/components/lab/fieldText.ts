@@ -1,9 +1,16 @@
 import { getCalendarDate } from '@tankside/domain/dates';
 import { getShelfLetter } from '@tankside/domain/facility';
-import type { RecordType } from '@tankside/domain/model';
+import { transferLineSchema, type RecordType } from '@tankside/domain/model';
 import { getLab, type LabState } from '@tankside/domain/state';
 
-import { formatCount, formatDate, formatNumber, formatTime, formatVolume } from '@/utils';
+import {
+  formatCount,
+  formatDate,
+  formatFishCount,
+  formatNumber,
+  formatTime,
+  formatVolume,
+} from '@/utils';
 
 import { FIELD_DESCRIPTIONS, type FieldDescription } from './fieldDescriptions';
 import { formatRecordName } from './recordText';
@@ -32,6 +39,7 @@ export function formatFieldValue(
     return value.map((item) => formatFieldValue(state, description, item)).join(', ');
   }
   if (typeof value === 'number') return formatNumberValue(description, value);
+  if (description.format === 'transferLine') return formatTransferLine(state, value);
 
   const text = String(value);
   const { recordType, valueLabels, format } = description;
@@ -41,6 +49,16 @@ export function formatFieldValue(
   if (format !== 'timestamp') return text;
   const { timeZone } = getLab(state);
   return `${formatDate(getCalendarDate(text, timeZone))} ${formatTime(text, timeZone)}`;
+}
+
+/** An import's line is named by its strain, since its stock does not exist until completion. */
+function formatTransferLine(state: LabState, value: unknown): string {
+  const { data: line } = transferLineSchema.safeParse(value);
+  if (!line) return 'Unknown';
+  const name = line.strainId
+    ? formatRecordName(state, 'strain', line.strainId)
+    : formatRecordName(state, 'stock', line.stockId);
+  return `${name} (${formatFishCount(line.count)})`;
 }
 
 function formatNumberValue({ format }: FieldDescription, value: number): string {
