@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     borderStyle: 'dashed',
   },
-  dimmed: { backgroundColor: colors.card, borderColor: colors.subtle },
+  dimmed: { backgroundColor: colors.card, borderColor: colors.border },
   selected: {
     backgroundColor: colors.primary,
     borderColor: colors.card,

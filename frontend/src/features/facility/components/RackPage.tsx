@@ -37,7 +37,7 @@ export function RackPage({ rack, selection, onChangeSelection }: RackPageProps) 
   const state = useLabState();
   const shelves = useLabQuery(listRackShelves, rack);
   const canEditRack = canManageFacility(useCurrentUser());
-  const { isWide } = useLayout();
+  const { isPhone, isWide } = useLayout();
   const [newTankPosition, setNewTankPosition] = useState<SlotPosition>();
 
   const { selectedTankId, highlightedStockId } = selection;
@@ -73,7 +73,7 @@ export function RackPage({ rack, selection, onChangeSelection }: RackPageProps) 
       title={rack.name}
       subtitle={joinDetails(
         state.room.get(rack.roomId)?.name,
-        `${rack.rows} × ${rack.cols}`,
+        !isPhone && `${rack.rows} × ${rack.cols}`,
         formatFishCount(countRackFish(shelves)),
       )}
       actions={[

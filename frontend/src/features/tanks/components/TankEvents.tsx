@@ -17,7 +17,7 @@ export function TankEvents({ tankId, stockId }: { tankId: string; stockId: strin
   const countEvents = events.filter((event) => event.kind === 'move' || event.kind === 'recount');
 
   return (
-    <Column>
+    <Column gap="lg">
       <Column gap="xs">
         <SectionLabel>Recent health events</SectionLabel>
         {status === 'error' && (
