@@ -1,7 +1,7 @@
 import type { PeriodTotals } from '../api';
 import type { TimeRange } from '../dates';
 import type { StockEvent } from '../model';
-import { memoizeByObject, type LabState } from '../state';
+import { memoizeByObject, type LabState, type TableIndex } from '../state';
 import { isEventCounted } from './periodEvents';
 import { addEventToTotals, createPeriodTotals } from './periodTotals';
 
@@ -18,43 +18,40 @@ export interface EventSums {
   byIntervalIndex: ReadonlyMap<number, PeriodTotals>;
 }
 
-/**
- * Returns partial sums that add up to the deaths and recounts of `period`. Those of most events are
- * cached, so a call after a write reads only the recently written events.
- */
+/** Divides the events into 256 groups, so that a write invalidates the cached sums of only one. */
+const byStockIdPrefix: TableIndex<StockEvent> = (event) => event.stockId.slice(0, 2);
+
+/** Returns partial sums that add up to the deaths and recounts of `period`. */
 export function listEventSums(state: LabState, period: DividedPeriod): EventSums[] {
-  return [state.healthEvent, state.countEvent].flatMap((table) => {
-    const { baseRows, replacedRows, recentRows } = table.getDelta();
-    return [
-      getCachedSums(baseRows, period),
-      sumEvents(replacedRows, period, -1),
-      sumEvents(recentRows, period, 1),
-    ];
-  });
+  const groups = [
+    ...state.healthEvent.listGroups(byStockIdPrefix),
+    ...state.countEvent.listGroups(byStockIdPrefix),
+  ];
+  return groups.map((events) => getCachedSums(events, period));
 }
 
 const getSumsCache = memoizeByObject<object, Map<string, EventSums>>(() => new Map());
 
-function getCachedSums(events: ReadonlyMap<string, StockEvent>, period: DividedPeriod): EventSums {
+function getCachedSums(events: readonly StockEvent[], period: DividedPeriod): EventSums {
   const cache = getSumsCache(events);
   const key = JSON.stringify(period);
   let sums = cache.get(key);
   if (!sums) {
     if (cache.size >= MAX_CACHED_PERIOD_COUNT) cache.clear();
-    sums = sumEvents(events.values(), period, 1);
+    sums = sumEvents(events, period);
     cache.set(key, sums);
   }
   return sums;
 }
 
-function sumEvents(events: Iterable<StockEvent>, period: DividedPeriod, sign: 1 | -1): EventSums {
+function sumEvents(events: readonly StockEvent[], period: DividedPeriod): EventSums {
   const byStockId = new Map<string, PeriodTotals>();
   const byIntervalIndex = new Map<number, PeriodTotals>();
   for (const event of events) {
     if (!isEventCounted(event, period)) continue;
     const intervalIndex = findIntervalIndex(period.intervalStarts, event.at);
-    addEventToTotals(getOrCreateTotals(byStockId, event.stockId), event, sign);
-    addEventToTotals(getOrCreateTotals(byIntervalIndex, intervalIndex), event, sign);
+    addEventToTotals(getOrCreateTotals(byStockId, event.stockId), event);
+    addEventToTotals(getOrCreateTotals(byIntervalIndex, intervalIndex), event);
   }
   return { byStockId, byIntervalIndex };
 }

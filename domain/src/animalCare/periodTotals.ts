@@ -9,11 +9,11 @@ export function createPeriodTotals(): PeriodTotals {
   };
 }
 
-export function addEventToTotals(totals: PeriodTotals, event: StockEvent, sign: 1 | -1 = 1): void {
-  if (event.kind === 'recount') totals.recountDifference += sign * event.recountDifference;
+export function addEventToTotals(totals: PeriodTotals, event: StockEvent): void {
+  if (event.kind === 'recount') totals.recountDifference += event.recountDifference;
   if (event.kind === 'death') {
-    totals.deathCount += sign * event.count;
-    totals.deathCountsByCause[event.cause ?? 'foundDead'] += sign * event.count;
+    totals.deathCount += event.count;
+    totals.deathCountsByCause[event.cause ?? 'foundDead'] += event.count;
   }
 }
 

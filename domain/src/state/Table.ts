@@ -1,108 +1,44 @@
-export interface TableRow {
-  id: string;
-  deleted?: boolean;
-}
+import { memoizeByObject } from './memoizeByObject';
+import { RowStore, type RowChanges, type TableIndex, type TableRow } from './RowStore';
 
-/**
- * Returns the keys under which `row` is found, or null to leave it out. Define an index at module
- * level: a table caches the lookup structure per function.
- */
-export type TableIndex<Row> = (row: Row) => string | readonly string[] | null;
+export type { TableIndex, TableRow };
 
 /** An index with an order among the rows of each key. Define it at module level too. */
 export interface OrderedIndex<Row> {
-  getKeys: TableIndex<Row>;
-  compare: (first: Row, second: Row) => number;
+  getKeys(row: Row): ReturnType<TableIndex<Row>>;
+  compare(first: Row, second: Row): number;
 }
 
-const MIN_OVERLAY_SIZE = 32;
 const NO_ROWS: readonly never[] = [];
 
-function findLastRow<Row>(rows: readonly Row[], { compare }: OrderedIndex<Row>): Row | undefined {
-  if (rows.length === 0) return undefined;
-  return rows.reduce((lastRow, row) => (compare(row, lastRow) > 0 ? row : lastRow));
-}
-
-/** Rows by ID, with indexes that are built on first use. */
-class Layer<Row extends TableRow> {
-  private readonly lookups = new Map<TableIndex<Row>, Map<string, Row[]>>();
-  private readonly duplicateKeys = new Map<TableIndex<Row>, string[]>();
-  private readonly lastRows = new Map<OrderedIndex<Row>, Map<string, Row | undefined>>();
-
-  constructor(readonly rowsById: ReadonlyMap<string, Row>) {}
-
-  findBy(index: TableIndex<Row>, key: string): readonly Row[] {
-    return this.getLookup(index).get(key) ?? NO_ROWS;
-  }
-
-  findLastBy(index: OrderedIndex<Row>, key: string): Row | undefined {
-    let rowsByKey = this.lastRows.get(index);
-    if (!rowsByKey) {
-      const groups = [...this.getLookup(index.getKeys)];
-      rowsByKey = new Map(groups.map(([groupKey, rows]) => [groupKey, findLastRow(rows, index)]));
-      this.lastRows.set(index, rowsByKey);
-    }
-    return rowsByKey.get(key);
-  }
-
-  listKeys(index: TableIndex<Row>): string[] {
-    return [...this.getLookup(index).keys()];
-  }
-
-  listDuplicateKeys(index: TableIndex<Row>): readonly string[] {
-    let keys = this.duplicateKeys.get(index);
-    if (!keys) {
-      keys = this.listKeys(index).filter((key) => this.findBy(index, key).length > 1);
-      this.duplicateKeys.set(index, keys);
-    }
-    return keys;
-  }
-
-  private getLookup(index: TableIndex<Row>): Map<string, Row[]> {
-    let lookup = this.lookups.get(index);
-    if (!lookup) {
-      lookup = this.buildLookup(index);
-      this.lookups.set(index, lookup);
-    }
-    return lookup;
-  }
-
-  private buildLookup(index: TableIndex<Row>): Map<string, Row[]> {
-    const lookup = new Map<string, Row[]>();
-    const addRow = (key: string, row: Row) => {
-      const rows = lookup.get(key);
-      if (!rows) lookup.set(key, [row]);
-      else if (rows[rows.length - 1] !== row) rows.push(row);
-    };
-    this.rowsById.forEach((row) => {
-      const keys = row.deleted ? null : index(row);
-      if (typeof keys === 'string') addRow(keys, row);
-      else keys?.forEach((key) => addRow(key, row));
-    });
-    return lookup;
-  }
-}
+const getLastRowFinder = memoizeByObject(({ compare }: OrderedIndex<TableRow>) =>
+  memoizeByObject((rows: readonly TableRow[]) =>
+    rows.reduce((lastRow, row) => (compare(row, lastRow) > 0 ? row : lastRow)),
+  ),
+);
 
 /**
- * An immutable collection of rows. A write copies only the overlay of recently written rows; the
- * base and its indexes are shared between versions until the overlay is merged into it.
+ * An immutable collection of rows whose writes cost the same at any size.
+ *
+ * The versions of a table share one `RowStore`, which holds the version that was used last. Every
+ * other version keeps only its difference from a neighbouring version, and a read of it first
+ * applies the differences in between. A loop should therefore not alternate between two versions
+ * that are many writes apart.
  */
 export class Table<Row extends TableRow> {
+  /** `changes` turn `neighbour` into this version. Undefined while the store holds this version. */
+  private difference: { neighbour: Table<Row>; changes: RowChanges<Row> } | undefined;
   private undeletedRows: readonly Row[] | undefined;
 
-  private constructor(
-    private readonly base: Layer<Row>,
-    private readonly overlay: Layer<Row>,
-  ) {}
+  private constructor(private readonly store: RowStore<Row>) {}
 
   static createEmpty<Row extends TableRow>(): Table<Row> {
-    return new Table(new Layer<Row>(new Map()), new Layer<Row>(new Map()));
+    return new Table(new RowStore<Row>(new Map()));
   }
 
   /** Returns the row even if it is soft-deleted, since history still names deleted rows. */
   get(id: string | null | undefined): Row | undefined {
-    if (!id) return undefined;
-    return this.overlay.rowsById.get(id) ?? this.base.rowsById.get(id);
+    return id ? this.getStore().rowsById.get(id) : undefined;
   }
 
   /** For an `id` that another row references, which therefore exists. */
@@ -124,59 +60,64 @@ export class Table<Row extends TableRow> {
   }
 
   getAllIncludingDeleted(): readonly Row[] {
-    return this.mergeRows([...this.base.rowsById.values()], [...this.overlay.rowsById.values()]);
+    return [...this.getStore().rowsById.values()];
   }
 
   /** Returns the rows that `index` lists under `key` and are not soft-deleted, in no particular order. */
   findBy(index: TableIndex<Row>, key: string): readonly Row[] {
-    return this.mergeRows(this.base.findBy(index, key), this.overlay.findBy(index, key));
+    return this.getStore().getLookup(index).get(key) ?? NO_ROWS;
   }
 
-  /** Returns the last row under `key` in the order of `index`, usually without reading the others. */
+  /** Returns the last row under `key` in the order of `index`. It is cached until those rows change. */
   findLastBy(index: OrderedIndex<Row>, key: string): Row | undefined {
-    const baseRow = this.base.findLastBy(index, key);
-    const isBaseRowReplaced = baseRow !== undefined && this.overlay.rowsById.has(baseRow.id);
-    const candidates = isBaseRowReplaced
-      ? this.findBy(index.getKeys, key)
-      : [baseRow, this.overlay.findLastBy(index, key)].filter((row) => row !== undefined);
-    return findLastRow(candidates, index);
+    const rows = this.findBy(index.getKeys, key);
+    return rows.length === 0 ? undefined : (getLastRowFinder(index)(rows) as Row);
+  }
+
+  /** Returns the rows of each key. An array keeps its identity until one of its rows changes. */
+  listGroups(index: TableIndex<Row>): (readonly Row[])[] {
+    return [...this.getStore().getLookup(index).values()];
   }
 
   /** Returns each set of two or more rows that `index` lists under one key. */
   findDuplicates(index: TableIndex<Row>): (readonly Row[])[] {
-    const keys = new Set([...this.base.listDuplicateKeys(index), ...this.overlay.listKeys(index)]);
-    return [...keys].map((key) => this.findBy(index, key)).filter((rows) => rows.length > 1);
-  }
-
-  /**
-   * Returns the table as `baseRows` minus `replacedRows` plus `recentRows`, soft-deleted rows included.
-   * `baseRows` keeps its identity over many writes, so a sum over it can be cached and corrected.
-   */
-  getDelta() {
-    const baseRows = this.base.rowsById;
-    const recentRows = [...this.overlay.rowsById.values()];
-    const replacedRows = recentRows.flatMap((row) => baseRows.get(row.id) ?? []);
-    return { baseRows, replacedRows, recentRows };
+    return this.listGroups(index).filter((rows) => rows.length > 1);
   }
 
   /** Returns a table in which `rows` are added, or replace the rows with their IDs. */
   put(rows: readonly Row[]): Table<Row> {
     if (rows.length === 0) return this;
-    const overlayRows = new Map(this.overlay.rowsById);
-    rows.forEach((row) => overlayRows.set(row.id, row));
+    const rowsById = new Map<string, Row>();
+    rows.forEach((row) => rowsById.set(row.id, row));
 
-    // The square root balances the cost of each copy against the cost of each merge.
-    const maxOverlaySize = Math.max(MIN_OVERLAY_SIZE, 4 * Math.sqrt(this.base.rowsById.size));
-    if (overlayRows.size <= maxOverlaySize) return new Table(this.base, new Layer(overlayRows));
+    // Unrelated labs can start from one empty table, so it shares its store with none of them.
+    const store = this.getStore();
+    if (store.rowsById.size === 0) return new Table(new RowStore(rowsById));
 
-    const baseRows = new Map(this.base.rowsById);
-    overlayRows.forEach((row, id) => baseRows.set(id, row));
-    return new Table(new Layer(baseRows), new Layer<Row>(new Map()));
+    const table = new Table(store);
+    this.passStoreTo(table, rowsById);
+    return table;
   }
 
-  private mergeRows(baseRows: readonly Row[], overlayRows: readonly Row[]): readonly Row[] {
-    const { rowsById } = this.overlay;
-    if (rowsById.size === 0) return baseRows;
-    return baseRows.filter((row) => !rowsById.has(row.id)).concat(overlayRows);
+  /** Returns the store, after making it hold this version. */
+  private getStore(): RowStore<Row> {
+    if (!this.difference) return this.store;
+    const steps = [{ version: this as Table<Row>, ...this.difference }];
+    // The loop also visits the steps that it appends.
+    for (const { neighbour } of steps) {
+      if (neighbour.difference) steps.push({ version: neighbour, ...neighbour.difference });
+    }
+    steps
+      .reverse()
+      .forEach(({ version, neighbour, changes }) => neighbour.passStoreTo(version, changes));
+    return this.store;
+  }
+
+  /** The store must hold this version, which `changes` turn into `version`. */
+  private passStoreTo(version: Table<Row>, changes: RowChanges<Row>): void {
+    this.difference = { neighbour: version, changes: this.store.applyChanges(changes) };
+    // An older version keeps this one reachable, so it must not keep a copy of the rows.
+    this.undeletedRows = undefined;
+    version.difference = undefined;
   }
 }

@@ -66,7 +66,7 @@ export function readRootState(services: AppServices, previous?: RootState): Root
         ? {
             state: openSession.replica.visibleState,
             userId: openSession.userId,
-            unloadedPeriods: openSession.replica.confirmed.unloadedPeriods,
+            unloadedPeriods: openSession.replica.unloadedPeriods,
           }
         : previousLab,
     sync: readSyncState(services),

@@ -18,17 +18,25 @@ const rowArbitrary = fc.noBias(
     deleted: fc.boolean(),
   }),
 );
-// Batches this large also merge the overlay into the base.
-const batchesArbitrary = fc.array(fc.array(rowArbitrary, { maxLength: 40, size: 'max' }), {
-  maxLength: 6,
-});
+// A small batch updates the lookups, and a large one drops them. Each extends any earlier version.
+const batchesArbitrary = fc.array(
+  fc.record({
+    parentIndex: fc.nat(),
+    rows: fc.oneof(
+      fc.array(rowArbitrary, { maxLength: 3 }),
+      fc.array(rowArbitrary, { maxLength: 40, size: 'max' }),
+    ),
+  }),
+  { maxLength: 12, size: 'max' },
+);
 
 /** Checks every version of a table, after all the writes, against a Map with the same writes. */
 function assertEachVersion(checkVersion) {
   const checkBatches = (batches) => {
     const versions = [{ table: Table.createEmpty(), map: new Map() }];
-    for (const rows of batches) {
-      const { table, map } = versions.at(-1);
+    for (const { parentIndex, rows } of batches) {
+      const { table, map } = versions[parentIndex % versions.length];
+      table.findBy(byTag, 'a');
       versions.push({
         table: table.put(rows),
         map: new Map([...map, ...rows.map((row) => [row.id, row])]),

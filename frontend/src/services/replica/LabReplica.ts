@@ -42,11 +42,16 @@ export class LabReplica {
   /** The confirmed rows with the outbox replayed on top. */
   visibleState: LabState;
   private readonly mutex = new Mutex();
+  /**
+   * Events that were loaded into `visibleState` and are not yet in `confirmed`. Each switch between
+   * the two states costs time per pending change, so a tap does not touch the confirmed one.
+   */
+  private deferredChunks: Chunk[] = [];
 
   private constructor(
     private readonly options: ReplicaOptions,
     private readonly storage: LabStorage,
-    public confirmed: ConfirmedData,
+    private confirmed: ConfirmedData,
   ) {
     this.visibleState = confirmed.state;
   }
@@ -62,6 +67,17 @@ export class LabReplica {
 
   get syncData(): SyncData {
     return this.storage.syncData;
+  }
+
+  get unloadedPeriods(): readonly string[] {
+    return this.confirmed.unloadedPeriods;
+  }
+
+  getConfirmedState(): LabState {
+    const state = putMissingRows(this.confirmed.state, this.deferredChunks);
+    this.confirmed = { ...this.confirmed, state };
+    this.deferredChunks = [];
+    return state;
   }
 
   /** Saves all of the command's change sets or none. Rejects if storage fails. */
@@ -110,7 +126,7 @@ export class LabReplica {
       const item = createItem();
       if (!item) return;
       await this.storage.append(item);
-      const state = putEntries(this.confirmed.state, item.entries ?? []);
+      const state = putEntries(this.getConfirmedState(), item.entries ?? []);
       this.confirmed = { ...this.confirmed, state };
       await this.replayOutbox();
     });
@@ -127,6 +143,7 @@ export class LabReplica {
       const { position, ...item } = createItem();
       await this.storage.replaceEntries(item);
       this.confirmed = await readRecentData(this.storage, this.options.getTimestamp());
+      this.deferredChunks = [];
       await this.replayOutbox();
       // Last, so that the cursor does not advance past rows that memory failed to take in.
       if (position) await this.storage.append({ position });
@@ -166,7 +183,7 @@ export class LabReplica {
   readAll(): Promise<{ entries: Entry[]; log: LoggedChange[] }> {
     return this.mutex.runExclusive(async () => {
       const chunks = await readPeriods(this.storage, this.confirmed.unloadedPeriods);
-      const entries = listEntries(putMissingRows(this.confirmed.state, chunks));
+      const entries = listEntries(putMissingRows(this.getConfirmedState(), chunks));
       return { entries, log: await this.storage.readLog() };
     });
   }
@@ -184,26 +201,33 @@ export class LabReplica {
     return this.mutex.runExclusive(() => operation().finally(this.options.onChange));
   }
 
-  private async loadEvents(requiredEvents: RequiredEvents): Promise<void> {
-    this.addLoadedRows(await readRequiredEvents(this.storage, this.confirmed, requiredEvents));
+  private async loadEvents(
+    requiredEvents: RequiredEvents,
+    state = this.visibleState,
+  ): Promise<void> {
+    const { storage, unloadedPeriods } = this;
+    this.addLoadedRows(
+      await readRequiredEvents(storage, { state, unloadedPeriods }, requiredEvents),
+    );
   }
 
   private loadEventsFor(changes: readonly LoggedChange[]): Promise<void> {
     const changeSets = changes.map((change) => change.changeSet);
-    return this.loadEvents(listRequiredEvents(this.confirmed.state, changeSets));
+    const state = this.getConfirmedState();
+    return this.loadEvents(listRequiredEvents(state, changeSets), state);
   }
 
   private addLoadedRows(chunks: readonly Chunk[]): void {
     const isStateShared = this.visibleState === this.confirmed.state;
-    const state = putMissingRows(this.confirmed.state, chunks);
-    this.confirmed = { ...this.confirmed, state };
-    this.visibleState = isStateShared ? state : putMissingRows(this.visibleState, chunks);
+    this.visibleState = putMissingRows(this.visibleState, chunks);
+    if (isStateShared) this.confirmed = { ...this.confirmed, state: this.visibleState };
+    else this.deferredChunks = this.deferredChunks.concat(chunks);
   }
 
   private async replayOutbox(): Promise<void> {
     const changes = this.syncData.outbox.filter((change) => change.status !== 'rejected');
     await this.loadEventsFor(changes);
-    this.visibleState = this.replayChanges(this.confirmed.state, changes).state;
+    this.visibleState = this.replayChanges(this.getConfirmedState(), changes).state;
     await this.loadVoidedSeries();
   }
 

@@ -93,7 +93,7 @@ export function putMissingRows(state: LabState, chunks: readonly Chunk[]): LabSt
   );
 }
 
-/** Writes each table once, since a large write copies it. */
+/** Writes each table once, since one large write is cheaper than many small ones. */
 function putChunks(state: LabState, chunks: readonly Chunk[]): LabState {
   let nextState = state;
   for (const [type, typeChunks] of groupBy(chunks, (chunk) => chunk.type)) {

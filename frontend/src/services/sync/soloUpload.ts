@@ -28,7 +28,7 @@ export async function advanceSoloUpload(
   }
   if (session?.soloUploadStatus === 'uploading') return finishUpload(context, account, soloLab);
 
-  const { state } = replica.confirmed;
+  const state = replica.getConfirmedState();
   const sourceLab = getLab(soloReplica.visibleState);
   const isClaimed = getLab(state).sourceLabId === sourceLab.id;
   if (!isClaimed && !isLabEmpty(state)) return setUploadStatus(context, account, 'labNotEmpty');
@@ -53,7 +53,7 @@ function createClaim(context: SyncContext, { userId }: Account, sourceLab: Lab):
   const changedThresholds = listChangedFields(labThresholdsSchema.parse({}), thresholds).map(
     (field) => [field, thresholds[field]],
   );
-  const edit = editRecord('lab', getLab(context.replica.confirmed.state), {
+  const edit = editRecord('lab', getLab(context.replica.getConfirmedState()), {
     ...Object.fromEntries(changedThresholds),
     sourceLabId: sourceLab.id,
   });

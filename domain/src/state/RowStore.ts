@@ -1,0 +1,95 @@
+export interface TableRow {
+  id: string;
+  deleted?: boolean;
+}
+
+/**
+ * Returns the keys under which `row` is found, or null to leave it out. Define an index at module
+ * level: a table keeps one lookup per function, and updates it at each write.
+ */
+export type TableIndex<Row> = (row: Row) => string | readonly string[] | null;
+
+/** Row values by ID. Undefined removes the row. */
+export type RowChanges<Row> = Map<string, Row | undefined>;
+
+type Lookup<Row> = Map<string, Row[]>;
+
+/** A write of more than this part of the rows drops the lookups, which is cheaper than updating them. */
+const MAX_INCREMENTAL_WRITE_RATIO = 0.25;
+
+/** The mutable rows behind the versions of a `Table`, with indexes that are built on first use. */
+export class RowStore<Row extends TableRow> {
+  private readonly lookups = new Map<TableIndex<Row>, Lookup<Row>>();
+
+  constructor(readonly rowsById: Map<string, Row>) {}
+
+  /** The arrays in a lookup are replaced, never changed, so a caller can keep them. */
+  getLookup(index: TableIndex<Row>): ReadonlyMap<string, readonly Row[]> {
+    let lookup = this.lookups.get(index);
+    if (!lookup) {
+      lookup = buildLookup(index, this.rowsById);
+      this.lookups.set(index, lookup);
+    }
+    return lookup;
+  }
+
+  /** Applies `changes`, and returns the changes that reverse them. */
+  applyChanges(changes: RowChanges<Row>): RowChanges<Row> {
+    const { rowsById, lookups } = this;
+    if (changes.size > rowsById.size * MAX_INCREMENTAL_WRITE_RATIO) lookups.clear();
+
+    const reverseChanges: RowChanges<Row> = new Map();
+    changes.forEach((row, id) => {
+      reverseChanges.set(id, rowsById.get(id));
+      if (row) rowsById.set(id, row);
+      else rowsById.delete(id);
+    });
+    lookups.forEach((lookup, index) => {
+      changes.forEach((row, id) => updateLookup(lookup, index, reverseChanges.get(id), row));
+    });
+    return reverseChanges;
+  }
+}
+
+function listKeys<Row extends TableRow>(
+  index: TableIndex<Row>,
+  row: Row | undefined,
+): readonly string[] {
+  const keys = !row || row.deleted ? null : index(row);
+  if (keys === null) return [];
+  return typeof keys === 'string' ? [keys] : keys;
+}
+
+function buildLookup<Row extends TableRow>(
+  index: TableIndex<Row>,
+  rowsById: Map<string, Row>,
+): Lookup<Row> {
+  const lookup: Lookup<Row> = new Map();
+  rowsById.forEach((row) => {
+    listKeys(index, row).forEach((key) => {
+      const rows = lookup.get(key);
+      if (!rows) lookup.set(key, [row]);
+      else if (rows[rows.length - 1] !== row) rows.push(row);
+    });
+  });
+  return lookup;
+}
+
+function updateLookup<Row extends TableRow>(
+  lookup: Lookup<Row>,
+  index: TableIndex<Row>,
+  previousRow: Row | undefined,
+  row: Row | undefined,
+): void {
+  const keys = listKeys(index, row);
+  for (const key of new Set([...listKeys(index, previousRow), ...keys])) {
+    const rows = lookup.get(key)?.slice() ?? [];
+    const replacement = row && keys.includes(key) ? [row] : [];
+    const previousIndex = previousRow ? rows.indexOf(previousRow) : -1;
+    if (previousIndex === -1) rows.push(...replacement);
+    else rows.splice(previousIndex, 1, ...replacement);
+
+    if (rows.length > 0) lookup.set(key, rows);
+    else lookup.delete(key);
+  }
+}
