@@ -9,7 +9,7 @@ import { Provider } from 'react-redux';
 import { ErrorBoundary, FeedbackProvider } from '@/components/ui';
 import { AdaptersContext, type DeviceAdapters } from '@/device';
 import { SessionGate } from '@/navigation/SessionGate';
-import { createAppStore, startApp, stopApp, syncNow } from '@/store';
+import { createAppStore, flushAutomaticBackup, startApp, stopApp, syncNow } from '@/store';
 import { colors, paperTheme } from '@/theme';
 
 export function App({ adapters }: { adapters: DeviceAdapters }) {
@@ -19,6 +19,7 @@ export function App({ adapters }: { adapters: DeviceAdapters }) {
     void store.dispatch(startApp());
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') void store.dispatch(syncNow());
+      if (appState === 'background') void store.dispatch(flushAutomaticBackup());
     });
     return () => {
       subscription.remove();

@@ -3,6 +3,8 @@ import { Mutex } from 'async-mutex';
 import type { DeviceAdapters } from '@/device';
 
 import { ApiClient } from './api/ApiClient';
+import { AutomaticBackupFiles } from './backup/AutomaticBackupFiles';
+import { AutomaticBackups } from './backup/AutomaticBackups';
 import { DocumentFiles } from './documents/DocumentFiles';
 import { DocumentSync } from './documents/DocumentSync';
 import type { LabReplica } from './replica/LabReplica';
@@ -30,13 +32,15 @@ export interface OpenSession {
   sync: LabSync | undefined;
 }
 
-/** One device's storage, API client and sync loops. `onChange` is called after each change. */
+/** One device's storage, API client and sync loops. `listener` is called after each change. */
 export class AppServices {
   loadStatus: LoadStatus = 'loading';
   readonly device: DeviceStorage;
   readonly replicas: ReplicaPool;
   readonly api: ApiClient;
   readonly documents: DocumentSync;
+  readonly automaticBackups: AutomaticBackups;
+  readonly onChange: () => void;
   readonly getTimestamp: () => string;
   readonly generateId: () => string;
   /** Serializes starting, stopping and each change of session. */
@@ -47,15 +51,24 @@ export class AppServices {
 
   constructor(
     private readonly adapters: ServiceAdapters,
-    readonly onChange: () => void,
+    listener: () => void,
   ) {
+    const onChange = () => {
+      this.automaticBackups.scheduleUpdate();
+      listener();
+    };
     const { storage, generateId, getTimestamp = () => new Date().toISOString() } = adapters;
+    this.onChange = onChange;
     this.getTimestamp = getTimestamp;
     this.generateId = generateId;
     this.device = new DeviceStorage(storage, adapters.secureStorage, onChange);
     this.replicas = new ReplicaPool({ storage, getTimestamp, generateId, onChange });
     this.api = new ApiClient(this.device, adapters.httpAdapter);
     this.documents = new DocumentSync(new DocumentFiles(adapters.fileStorage), this);
+    this.automaticBackups = new AutomaticBackups(
+      new AutomaticBackupFiles(adapters.fileStorage),
+      this,
+    );
   }
 
   /** Loads the stored session. It does not wait for the server, and never rejects. */
@@ -66,6 +79,7 @@ export class AppServices {
       // A lost connection also starts an attempt, whose failure shows the offline banner at once.
       this.unsubscribeFromNetwork = this.adapters.network.subscribe(() => void this.syncNow());
       this.scheduleMinuteChange();
+      await this.automaticBackups.loadFileList();
       try {
         await this.loadSession();
         this.setLoadStatus('loaded');
@@ -94,8 +108,18 @@ export class AppServices {
 
   /** Starts the lab's sync loop, or wakes it. */
   startSync(labId: string, replica: LabReplica): void {
-    const { replicas, device, api, documents, getTimestamp, generateId } = this;
-    const context = { labId, replica, replicas, device, api, documents, getTimestamp, generateId };
+    const { replicas, device, api, documents, automaticBackups, getTimestamp, generateId } = this;
+    const context = {
+      labId,
+      replica,
+      replicas,
+      device,
+      api,
+      documents,
+      automaticBackups,
+      getTimestamp,
+      generateId,
+    };
     const sync = this.syncsByLabId.get(labId) ?? new LabSync(context, this.onChange);
     this.syncsByLabId.set(labId, sync);
     sync.restart();
@@ -139,5 +163,6 @@ export class AppServices {
     this.syncsByLabId.clear();
     await this.documents.stop();
     await this.replicas.closeAll();
+    await this.automaticBackups.stop();
   }
 }

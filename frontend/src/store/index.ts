@@ -1,13 +1,19 @@
 export type { RequestErrorCode } from '@/services/api/requestErrors';
 export { normalizeServerAddress } from '@/services/api/serverAddress';
 export type { ServiceAdapters } from '@/services/AppServices';
+export type { AutomaticBackupFile } from '@/services/backup/AutomaticBackupFiles';
+export type { AutomaticBackupStatus } from '@/services/backup/AutomaticBackups';
+export { MAX_BACKUP_MEGABYTES } from '@/services/backup/backupFormat';
+export { ZIP_MEDIA_TYPE } from '@/services/backup/ZipWriter';
 export type { Result, SaveErrorCode, SaveResult } from '@/services/result';
 export type { SoloLabArchive } from '@/services/session/soloLabArchive';
 export type { SoloUploadStatus } from '@/services/storage/DeviceStorage';
 
 export * from './accountThunks';
+export * from './backupThunks';
 export * from './createAppStore';
 export * from './documentThunks';
+export * from './historyThunks';
 export * from './labSelectors';
 export * from './labThunks';
 export * from './outboxThunks';

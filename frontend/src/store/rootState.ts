@@ -1,6 +1,7 @@
 import { createLabState, type LabState } from '@tankside/domain/state';
 
 import type { AppServices } from '@/services/AppServices';
+import type { AutomaticBackupStatus } from '@/services/backup/AutomaticBackups';
 import type { UploadStatus } from '@/services/documents/DocumentSync';
 import type { SoloUploadStatus } from '@/services/storage/DeviceStorage';
 import type { LoggedChange } from '@/services/storage/journal';
@@ -44,6 +45,7 @@ export interface RootState {
   sync: SyncState;
   /** By `fileRef`. */
   uploadStatuses: Readonly<Record<string, UploadStatus>>;
+  automaticBackup: AutomaticBackupStatus;
   /** The current time, rounded down to the minute. */
   currentMinute: string;
 }
@@ -71,6 +73,7 @@ export function readRootState(services: AppServices, previous?: RootState): Root
         : previousLab,
     sync: readSyncState(services),
     uploadStatuses: services.documents.uploadStatuses,
+    automaticBackup: services.automaticBackups.getStatus(),
     currentMinute: `${services.getTimestamp().slice(0, 16)}:00.000Z`,
   };
 }

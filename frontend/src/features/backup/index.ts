@@ -1,1 +1,5 @@
-export const backupScreens = {};
+import { BackupScreen } from './screens/BackupScreen';
+
+export { RestoreOffer } from './components/RestoreOffer';
+
+export const backupScreens = { Backup: BackupScreen };

@@ -1,1 +1,3 @@
-export const changeHistoryScreens = {};
+import { ChangeHistoryScreen } from './screens/ChangeHistoryScreen';
+
+export const changeHistoryScreens = { ChangeHistory: ChangeHistoryScreen };

@@ -13,12 +13,13 @@ import { listVoidedSeriesKeys } from '@tankside/domain/water';
 import { Mutex } from 'async-mutex';
 
 import type { SaveResult } from '../result';
-import { isPeriodInTimeRange } from '../storage/chunks';
+import { getChunkPeriod, isPeriodInTimeRange } from '../storage/chunks';
 import { ignoreStorageError } from '../storage/errors';
 import type { JournalItem, LoggedChange, SyncData } from '../storage/journal';
 import { LabStorage, type Chunk, type LabStorageOptions } from '../storage/LabStorage';
 import { RETAINED_EVENT_COUNT } from '../storage/retainedEvents';
 import { getPushByteCount } from '../sync/pushBatches';
+import type { Checkpoint } from '../timeSlicing';
 import {
   putMissingRows,
   readPeriods,
@@ -78,6 +79,10 @@ export class LabReplica {
     this.confirmed = { ...this.confirmed, state };
     this.deferredChunks = [];
     return state;
+  }
+
+  get writeCount(): number {
+    return this.storage.writeCount;
   }
 
   /** Saves all of the command's change sets or none. Rejects if storage fails. */
@@ -175,17 +180,34 @@ export class LabReplica {
     });
   }
 
-  readLog(): Promise<LoggedChange[]> {
-    return this.storage.readLog();
+  readLog(checkpoint?: Checkpoint): Promise<LoggedChange[]> {
+    return this.storage.readLog(checkpoint);
   }
 
-  /** Reads every confirmed row and the log, without keeping the older events in memory. */
+  /** Reads every visible row, without keeping the older events in memory. Saves can run meanwhile. */
+  async readVisibleEntries(checkpoint?: Checkpoint): Promise<Entry[]> {
+    const state = this.visibleState;
+    const { unloadedPeriods } = this.confirmed;
+    const entries = listEntries(state);
+    const chunkNames = this.storage
+      .listChunkNames()
+      .filter((name) => unloadedPeriods.includes(getChunkPeriod(name)));
+    for (const chunkName of chunkNames) {
+      await checkpoint?.();
+      for (const { type, rows } of await this.storage.readChunks([chunkName])) {
+        const unloadedRows = rows.filter((row) => !state[type].get(row.id));
+        unloadedRows.forEach((data) => entries.push({ type, data } as Entry));
+      }
+    }
+    return entries;
+  }
+
+  /** Reads every visible row and the log, with no save between them. */
   readAll(): Promise<{ entries: Entry[]; log: LoggedChange[] }> {
-    return this.mutex.runExclusive(async () => {
-      const chunks = await readPeriods(this.storage, this.confirmed.unloadedPeriods);
-      const entries = listEntries(putMissingRows(this.getConfirmedState(), chunks));
-      return { entries, log: await this.storage.readLog() };
-    });
+    return this.mutex.runExclusive(async () => ({
+      entries: await this.readVisibleEntries(),
+      log: await this.readLog(),
+    }));
   }
 
   waitUntilIdle(): Promise<void> {

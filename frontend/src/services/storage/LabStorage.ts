@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { KeyValueStorage } from '@/device';
 
+import { splitIntoBatches, type Checkpoint } from '../timeSlicing';
 import { getChunkType } from './chunks';
 import { ignoreStorageError } from './errors';
 import { applyJournalItem, type JournalItem, type LoggedChange, type SyncData } from './journal';
@@ -20,6 +21,8 @@ import { listChunkValueNames, writeChunks } from './writeChunks';
 
 const MAX_JOURNAL_ITEM_COUNT = 200;
 const MAX_JOURNAL_ENTRY_COUNT = 10_000;
+/** Keeps the parsing of one segment within a frame. */
+const MAX_LOG_SEGMENT_LENGTH = 500;
 
 export interface LabStorageOptions {
   storage: KeyValueStorage;
@@ -69,6 +72,11 @@ export class LabStorage {
     return labStorage;
   }
 
+  /** The number of journal items ever appended. It survives a restart. */
+  get writeCount(): number {
+    return this.snapshot.journalStart + this.journal.length;
+  }
+
   listChunkNames(): string[] {
     return Object.keys(this.snapshot.chunkGenerations);
   }
@@ -94,22 +102,22 @@ export class LabStorage {
   }
 
   /** Returns the retained confirmed changes, oldest first. */
-  readLog(): Promise<LoggedChange[]> {
-    return this.readMutex.runExclusive(async () => {
-      const journalChanges = this.listJournalChanges();
-      const segments = await this.storage.readValues<LoggedChange[]>(
-        this.snapshot.logSegments.map((segment) => segment.name),
-      );
-      // A change that was pushed again after a server restore has been confirmed twice.
-      const changes = segments.flat().concat(journalChanges);
-      return [...new Map(changes.map((change) => [change.changeSet.id, change])).values()];
-    });
+  async readLog(checkpoint?: Checkpoint): Promise<LoggedChange[]> {
+    const journalChanges = this.listJournalChanges();
+    // A change that was pushed again after a server restore has been confirmed twice.
+    const changesById = new Map<string, LoggedChange>();
+    const addChange = (change: LoggedChange) => changesById.set(change.changeSet.id, change);
+    for (const { name } of this.snapshot.logSegments) {
+      (await this.readLogSegment(name)).forEach(addChange);
+      await checkpoint?.();
+    }
+    journalChanges.forEach(addChange);
+    return [...changesById.values()];
   }
 
   /** Stores `item` atomically. Calls of `append` and `replaceEntries` must not overlap. */
   async append(item: JournalItem): Promise<void> {
-    const sequenceNumber = this.snapshot.journalStart + this.journal.length;
-    await this.storage.writeValue(getJournalItemName(sequenceNumber), item);
+    await this.storage.writeValue(getJournalItemName(this.writeCount), item);
     this.applyItem(item);
     // A failed compaction leaves the journal intact, and the next append starts another.
     if (this.isCompactionDue()) this.compact().catch(ignoreStorageError);
@@ -148,6 +156,14 @@ export class LabStorage {
     return this.compactionMutex.runExclusive(() => this.storage.removeValues(() => true));
   }
 
+  /** A segment that has expired meanwhile is empty. */
+  private readLogSegment(name: string): Promise<LoggedChange[]> {
+    return this.readMutex.runExclusive(async () => {
+      if (!this.snapshot.logSegments.some((segment) => segment.name === name)) return [];
+      return (await this.storage.readValues<LoggedChange[]>([name])).flat();
+    });
+  }
+
   private applyItem(item: JournalItem): void {
     const { syncData, confirmedChanges } = applyJournalItem(this.syncData, item);
     this.syncData = syncData;
@@ -180,7 +196,7 @@ export class LabStorage {
         syncData,
         journalStart: this.snapshot.journalStart + foldedItemCount,
         chunkGenerations: await writeChunks(this.storage, chunkGenerations, entries, generation),
-        logSegments: await this.writeLogSegment(confirmedChanges, generation),
+        logSegments: await this.writeLogSegments(confirmedChanges, generation),
       };
     } catch (error) {
       // On a full disk, the chunks written so far would take the space that saves need.
@@ -200,8 +216,8 @@ export class LabStorage {
       .catch(ignoreStorageError);
   }
 
-  /** Returns the segments that have not expired, followed by the new one. */
-  private async writeLogSegment(
+  /** Returns the segments that have not expired, followed by the new ones. */
+  private async writeLogSegments(
     changes: readonly LoggedChange[],
     generation: number,
   ): Promise<Snapshot['logSegments']> {
@@ -210,10 +226,11 @@ export class LabStorage {
     const expiryTime =
       logRetentionDays === null ? '' : subDays(now, logRetentionDays).toISOString();
     const segments = this.snapshot.logSegments.filter((segment) => segment.writtenAt >= expiryTime);
-    if (changes.length === 0) return segments;
-
-    const name = `log:${generation}`;
-    await this.storage.writeValue(name, changes);
-    return [...segments, { name, writtenAt: now }];
+    for (const [index, batch] of splitIntoBatches(changes, MAX_LOG_SEGMENT_LENGTH).entries()) {
+      const name = `log:${generation}:${index}`;
+      await this.storage.writeValue(name, batch);
+      segments.push({ name, writtenAt: now });
+    }
+    return segments;
   }
 }

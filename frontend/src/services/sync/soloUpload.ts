@@ -26,10 +26,12 @@ export async function advanceSoloUpload(
   if (!soloReplica || isLabEmpty(soloReplica.visibleState)) {
     return setUploadStatus(context, account, null);
   }
-  if (session?.soloUploadStatus === 'uploading') return finishUpload(context, account, soloLab);
+  const sourceLab = getLab(soloReplica.visibleState);
+  if (session?.soloUploadStatus === 'uploading') {
+    return finishUpload(context, account, soloLab, sourceLab.id);
+  }
 
   const state = replica.getConfirmedState();
-  const sourceLab = getLab(soloReplica.visibleState);
   const isClaimed = getLab(state).sourceLabId === sourceLab.id;
   if (!isClaimed && !isLabEmpty(state)) return setUploadStatus(context, account, 'labNotEmpty');
   const user = state.user.get(account.userId);
@@ -92,9 +94,12 @@ async function finishUpload(
   context: SyncContext,
   account: Account,
   soloLab: LabIdentity,
+  sourceLabId: string,
 ): Promise<void> {
   const { outbox } = context.replica.syncData;
   if (outbox.some((change) => isChangePending(change) && change.userId === account.userId)) return;
+  // Before the status, which ends the retries: a lab that a server has must not be offered again.
+  await context.automaticBackups.deleteFiles((file) => file.labId === sourceLabId);
   await setUploadStatus(context, account, 'uploaded');
   if (context.device.data.soloLab === null) await context.replicas.removeSoloLab(soloLab);
 }

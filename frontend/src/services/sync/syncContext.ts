@@ -1,5 +1,6 @@
 import type { ApiClient } from '../api/ApiClient';
 import type { RequestErrorCode } from '../api/requestErrors';
+import type { AutomaticBackups } from '../backup/AutomaticBackups';
 import type { DocumentSync } from '../documents/DocumentSync';
 import type { LabReplica } from '../replica/LabReplica';
 import type { ReplicaPool } from '../replica/ReplicaPool';
@@ -33,6 +34,7 @@ export interface SyncContext {
   device: DeviceStorage;
   api: ApiClient;
   documents: DocumentSync;
+  automaticBackups: AutomaticBackups;
   getTimestamp: () => string;
   generateId: () => string;
 }

@@ -1,0 +1,108 @@
+import { utf8toString } from '@exodus/bytes/utf8.js';
+import { createFailure } from '@tankside/domain/commands';
+import { buf as computeCrc32 } from 'crc-32';
+import { unzipSync, type UnzipFileInfo } from 'fflate';
+
+import { getDocumentPath } from '../documents/DocumentFiles';
+import type { Result } from '../result';
+import { parseSoloLabArchive } from '../session/soloLabArchive';
+import {
+  BACKUP_FORMAT_VERSION,
+  CHANGE_SETS_PATH,
+  ENTRIES_PATH,
+  formatHeaderSchema,
+  listFileRefs,
+  MANIFEST_PATH,
+  manifestSchema,
+  MAX_BACKUP_BYTES,
+  METADATA_PATH,
+  metadataSchema,
+  type Backup,
+  type Manifest,
+} from './backupFormat';
+
+export type BackupFileErrorCode = 'notBackup' | 'damaged' | 'tooLarge' | 'newerFormat';
+type DecodeResult = Result<BackupFileErrorCode, Backup>;
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+
+/** Checks the format version, the size, each checksum, and every row with its references. */
+export function decodeBackup(bytes: Uint8Array): DecodeResult {
+  const isZip = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+  if (!isZip) return createFailure('notBackup');
+  try {
+    return decodeZip(bytes);
+  } catch {
+    return createFailure('damaged');
+  }
+}
+
+/** Throws if the file is damaged. */
+function decodeZip(bytes: Uint8Array): DecodeResult {
+  const members = listMembers(bytes);
+  if (!members.some((member) => member.name === MANIFEST_PATH)) return createFailure('notBackup');
+  const contentByteCount = members.reduce((sum, member) => sum + member.originalSize, 0);
+  if (contentByteCount > MAX_BACKUP_BYTES) return createFailure('tooLarge');
+
+  const manifest = parseJson(extractMember(bytes, MANIFEST_PATH));
+  const { data: header } = formatHeaderSchema.safeParse(manifest);
+  if (!header) return createFailure('notBackup');
+  if (header.formatVersion > BACKUP_FORMAT_VERSION) return createFailure('newerFormat');
+  return { ok: true, value: extractBackup(bytes, manifestSchema.parse(manifest)) };
+}
+
+function extractBackup(bytes: Uint8Array, { checksums }: Manifest): Backup {
+  // fflate does not verify the checksums in the ZIP headers.
+  function extractVerifiedMember(path: string): Uint8Array {
+    const content = extractMember(bytes, path);
+    const checksum = computeCrc32(content) >>> 0;
+    if (checksum !== checksums[path]) {
+      throw new Error(`The CRC-32 of ${path} must be ${checksums[path]}, got ${checksum}`);
+    }
+    return content;
+  }
+
+  const metadata = metadataSchema.parse(parseJson(extractVerifiedMember(METADATA_PATH)));
+  const archive = parseSoloLabArchive({
+    userId: metadata.userId,
+    entries: parseJsonLines(extractVerifiedMember(ENTRIES_PATH)),
+    changeSets: parseJsonLines(extractVerifiedMember(CHANGE_SETS_PATH)),
+  });
+  if (!archive) throw new Error('The rows of the backup are not a complete solo lab');
+
+  // A PDF that only the manifest or only the ZIP directory names fails its verification.
+  const paths = new Set([...Object.keys(checksums), ...listMembers(bytes).map(({ name }) => name)]);
+  const pdfsByFileRef = new Map(
+    listFileRefs(archive)
+      .filter((fileRef) => paths.has(getDocumentPath(fileRef)))
+      .map((fileRef) => [fileRef, extractVerifiedMember(getDocumentPath(fileRef))]),
+  );
+  return { createdAt: metadata.createdAt, archive, pdfsByFileRef };
+}
+
+/** Reads the ZIP directory without unpacking a member. */
+function listMembers(bytes: Uint8Array): UnzipFileInfo[] {
+  const members: UnzipFileInfo[] = [];
+  unzipSync(bytes, {
+    filter: (member) => {
+      members.push(member);
+      return false;
+    },
+  });
+  return members;
+}
+
+function extractMember(bytes: Uint8Array, path: string): Uint8Array {
+  const content = unzipSync(bytes, { filter: (member) => member.name === path })[path];
+  if (!content) throw new Error(`The ZIP file has no member ${path}`);
+  return content;
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+  return JSON.parse(utf8toString(bytes));
+}
+
+function parseJsonLines(bytes: Uint8Array): unknown[] {
+  const lines = utf8toString(bytes).split('\n');
+  return lines.filter((line) => line !== '').map((line): unknown => JSON.parse(line));
+}

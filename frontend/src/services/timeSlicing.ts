@@ -1,0 +1,21 @@
+/** Half a frame at 60 Hz. */
+const TIME_SLICE_MS = 8;
+
+/** A long task awaits it between small steps. It can reject, which aborts the task. */
+export type Checkpoint = () => Promise<void>;
+
+/** Returns a checkpoint that yields to the event loop once per time slice, so that taps are handled. */
+export function createYieldingCheckpoint(): Checkpoint {
+  let sliceStartTime = Date.now();
+  return async () => {
+    if (Date.now() - sliceStartTime < TIME_SLICE_MS) return;
+    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    sliceStartTime = Date.now();
+  };
+}
+
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
