@@ -1,2 +1,3 @@
+export * from './createCompleteLab';
 export * from './createDemoLab';
 export * from './SeededRandom';

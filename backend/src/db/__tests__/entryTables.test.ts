@@ -1,9 +1,9 @@
+import { createCompleteLab } from '@tankside/dev/demoLab';
 import { connectApiClient, startTestServer } from '@tankside/dev/serverTesting';
 import { ENTRY_TYPES, eventSchemas, recordSchemas } from '@tankside/domain/model';
 import { getTableColumns } from 'drizzle-orm';
 
 import { entryTables } from '../entryTables';
-import { createCompleteLab } from './createCompleteLab';
 
 const lab = createCompleteLab();
 let server, pulledState;

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { createEmptyDatabase, runQuery } from '@tankside/dev/serverTesting';
+import { pullResponseSchema } from '@tankside/domain/api';
 import { ENTRY_TYPES } from '@tankside/domain/model';
 import { createLabState } from '@tankside/domain/state';
 
@@ -16,7 +17,7 @@ beforeEach(async () => {
 
 afterEach(() => drop());
 
-it('opens a database of format version 2', async () => {
+it('reads valid rows of every type from a database of format version 2', async () => {
   await runQuery(url, readFileSync(`${__dirname}/fixtures/formatVersion2.sql`, 'utf8'));
 
   await migrateDatabase(url);
@@ -26,6 +27,8 @@ it('opens a database of format version 2', async () => {
   const entries = await selectEntries(database.executor, id, ENTRY_TYPES).finally(() =>
     database.close(),
   );
+  expect(new Set(entries.map((entry) => entry.type))).toEqual(new Set(ENTRY_TYPES));
+  expect(pullResponseSchema.shape.records.parse(entries)).toEqual(entries);
   expect(createLabState(entries).stock.getAll()).toMatchObject([
     { birthDate: '2025-11-20', currentCount: 10 },
   ]);

@@ -1,11 +1,14 @@
-import { formatRecordName, getRecordTypeNoun } from '@/components/lab';
+import { formatRecordName } from '@/components/lab';
 import { Page } from '@/components/layout';
 import { Notice } from '@/components/ui';
 import { useAppSelector, useLabQuery } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectSyncSummary } from '@/store';
+import { joinDetails } from '@/utils';
 
 import { RevisionList } from '../components/RevisionList';
+
+const RECORD_TYPE_LABELS = { tank: 'Tank', stock: 'Stock', strain: 'Strain', protocol: 'Protocol' };
 
 export function ChangeHistoryScreen({ route, navigation }: ScreenProps<'ChangeHistory'>) {
   const { recordType, recordId } = route.params;
@@ -15,7 +18,7 @@ export function ChangeHistoryScreen({ route, navigation }: ScreenProps<'ChangeHi
   return (
     <Page
       title="Change history"
-      subtitle={`Of ${getRecordTypeNoun(recordType)} ${recordName}`}
+      subtitle={joinDetails(RECORD_TYPE_LABELS[recordType], recordName)}
       layout="fixed"
       isNarrow
     >

@@ -1,14 +1,17 @@
-import { SeededRandom } from '@tankside/dev/demoLab';
 import { createChangeSet, voidEvents } from '@tankside/domain/commands';
 import { logDeath } from '@tankside/domain/health';
+import type { Lab } from '@tankside/domain/model';
 import { TestLab } from '@tankside/domain/testing';
+
+import { SeededRandom } from './SeededRandom';
 
 const AWKWARD_TEXT = `β "quoted" {a,b} \\ '); DROP TABLE tanks; -- 🐟`;
 
 /** Returns a lab with at least one row of every entry type. */
-export function createCompleteLab() {
+export function createCompleteLab(mode: Lab['mode'] = 'server'): TestLab {
   const random = new SeededRandom(1);
   const lab = new TestLab({
+    mode,
     now: '2026-06-08T09:30:15.007Z',
     generateId: () => random.generateId(),
   });
