@@ -1,19 +1,19 @@
-import { EmptyView, FailureView } from '@/components/ui';
+import { EmptyView } from '@/components/ui';
 import {
   FirstSyncScreen,
   LaunchScreen,
   SoloUploadOutcomeSheet,
   WelcomeNavigator,
 } from '@/features/auth';
-import { useAppDispatch, useAppSelector, useLab } from '@/hooks';
-import { selectSessionStatus, startApp } from '@/store';
+import { StorageErrorScreen } from '@/features/backup';
+import { useAppSelector, useLab } from '@/hooks';
+import { selectSessionStatus } from '@/store';
 
 import { LabNavigator } from './LabNavigator';
 
 /** Shows the lab once it is open, and what stands in the way until then. */
 export function SessionGate() {
   const status = useAppSelector(selectSessionStatus);
-  const dispatch = useAppDispatch();
 
   switch (status) {
     case 'loading':
@@ -25,13 +25,7 @@ export function SessionGate() {
     case 'ready':
       return <OpenLab />;
     case 'storageError':
-      return (
-        <FailureView
-          title="Could not open your records"
-          message="The device's storage could not be read. Nothing has been changed or deleted."
-          onRetry={() => void dispatch(startApp())}
-        />
-      );
+      return <StorageErrorScreen />;
     case 'newerFormat':
       return (
         <EmptyView

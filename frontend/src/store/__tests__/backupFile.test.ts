@@ -42,7 +42,8 @@ function removeAllRows(bytes) {
 
 function declareOversizedMember(bytes) {
   const buffer = Buffer.from(bytes);
-  const originalSizeOffset = buffer.lastIndexOf('PK\x01\x02') + 24;
+  // In the ZIP directory, a member's unpacked size is 22 bytes before its name.
+  const originalSizeOffset = buffer.lastIndexOf(PDF_PATH) - 22;
   buffer.writeUInt32LE(MAX_BACKUP_BYTES, originalSizeOffset);
   return new Uint8Array(buffer);
 }

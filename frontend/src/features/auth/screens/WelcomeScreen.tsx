@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { SAVE_ERROR_MESSAGES } from '@/components/form';
 import { ActionButton, ChoiceCard, Column, Notice } from '@/components/ui';
+import { RestoreOffer } from '@/features/backup';
 import { useAppDispatch, useAppSelector } from '@/hooks';
 import { selectSession, startSoloMode } from '@/store';
 
@@ -48,6 +49,7 @@ export function WelcomeScreen() {
         />
       )}
       {isSolo ? <SoloModeButton /> : <SignInForm />}
+      {isSolo && <RestoreOffer />}
     </WelcomeFrame>
   );
 }

@@ -6,7 +6,12 @@ import { useFileTask } from '@/components/export';
 import { SAVE_ERROR_MESSAGES } from '@/components/form';
 import { ActionButton, Notice, Sheet, useFeedback } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/hooks';
-import { restoreBackup, selectAutomaticBackupStatus, type RestorePreview } from '@/store';
+import {
+  restoreBackup,
+  selectAutomaticBackupStatus,
+  selectSession,
+  type RestorePreview,
+} from '@/store';
 import { formatCount, joinDetails } from '@/utils';
 
 import { formatBackupTime } from '../services/formatBackupTime';
@@ -21,6 +26,7 @@ export function RestoreSheet({ preview, onClose }: RestoreSheetProps) {
   const { backup, backupState, currentState, missingPdfCount } = preview;
   const dispatch = useAppDispatch();
   const { showSnackbar } = useFeedback();
+  const { hasSoloLab } = useAppSelector(selectSession);
   const automaticBackup = useAppSelector(selectAutomaticBackupStatus);
   const { runningTaskName, runTask } = useFileTask<'restore'>();
   const [hasFailed, setHasFailed] = useState(false);
@@ -73,6 +79,13 @@ export function RestoreSheet({ preview, onClose }: RestoreSheetProps) {
               ? 'Its automatic backup has failed, so this cannot be undone.'
               : 'A copy stays on this device, under Earlier backups.'
           }
+        />
+      )}
+      {hasSoloLab && !currentState && (
+        <Notice
+          tone="warning"
+          title="This replaces the records that could not be opened."
+          message="Changes made after the backup was saved are lost."
         />
       )}
       {missingPdfCount > 0 && (

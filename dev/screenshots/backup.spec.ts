@@ -1,0 +1,91 @@
+import type { FileChooser, Page } from '@playwright/test';
+import { relabelTank, resizeTank } from '@tankside/domain/tanks';
+import { TestLab } from '@tankside/domain/testing';
+
+import { fillNewStock, startSoloRack } from '../browser/soloActions';
+import { fillField, openSection, pressButton } from '../browser/userActions';
+import { test } from './fixtures';
+
+async function openBackupScreen(page: Page): Promise<void> {
+  await openSection(page, 'Settings');
+  await pressButton(page, /^Backup and export/);
+}
+
+async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(file);
+}
+
+test('solo backup and restore', async ({ page, openApp, pickDate, captureScreen }) => {
+  await openApp();
+  await startSoloRack(page, 3, 5);
+  await pressButton(page, 'Empty slot B2');
+  await pressButton(page, 'Create tank');
+  await pressButton(page, 'Add a stock');
+  await fillNewStock(page, pickDate, {
+    strainName: 'casper',
+    birthDate: '2026-06-08',
+    fishCount: 18,
+  });
+  await pressButton(page, 'Add stock');
+  await page.getByRole('button', { name: 'Log death' }).waitFor();
+  await openApp();
+  await openBackupScreen(page);
+  await captureScreen('backup-solo');
+
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Save backup');
+  const backupPath = await (await download).path();
+  await chooseFile(page, 'Choose backup file', backupPath);
+  await page.getByRole('dialog').waitFor();
+  await captureScreen('backup-restore');
+  await pressButton(page, 'Replace records');
+  await chooseFile(page, 'Choose backup file', {
+    name: 'tanks.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from('Tank,Strain'),
+  });
+  await page.getByText('Records this device had before').scrollIntoViewIfNeeded();
+  await captureScreen('backup-refused');
+
+  await page.evaluate(() => void indexedDB.deleteDatabase('tankside-storage'));
+  await openApp();
+  await page.getByText('Missing your rack?').waitFor();
+  await captureScreen('backup-offer');
+  await pressButton(page, 'Restore');
+  await page.getByRole('dialog').waitFor();
+  await captureScreen('backup-offer-restore');
+});
+
+test('table export and change history', async ({ page, openLab, captureScreen }) => {
+  const lab = new TestLab({ now: '2026-06-08T08:40:00.000Z' });
+  const tankId = lab.addStockedTank().tank.id;
+  lab.advanceClock(3_000);
+  lab.runCommand(relabelTank, { tankId, labelCode: 'ZF-2041' }, lab.otherMember);
+  lab.advanceClock(20_000);
+  lab.runCommand(resizeTank, { tankId, columnSpan: 2, volumeL: 8 }, lab.manager);
+  await openLab('manager', lab);
+  await openBackupScreen(page);
+  await captureScreen('backup-server');
+
+  await page.reload();
+  await openSection(page, 'Scan');
+  await fillField(page, 'Tank ID', 'ZF-2041');
+  await pressButton(page, 'Open tank');
+  await pressButton(page, 'More');
+  await pressButton(page, 'Change history');
+  await page.getByText('Researcher Two').waitFor();
+  await captureScreen('change-history');
+
+  await pressButton(page, 'Back');
+  await page.context().setOffline(true);
+  await pressButton(page, 'More');
+  await pressButton(page, 'Change history');
+  await page.getByText('Change history needs the server').waitFor();
+  await captureScreen('change-history-offline');
+});

@@ -1,0 +1,32 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { FailureView } from '@/components/ui';
+import { useAppDispatch, useAppSelector } from '@/hooks';
+import { selectSession, startApp } from '@/store';
+import { sizes, spacing } from '@/theme';
+
+import { RestoreOffer } from '../components/RestoreOffer';
+
+export function StorageErrorScreen() {
+  const dispatch = useAppDispatch();
+  const { hasSoloLab } = useAppSelector(selectSession);
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <FailureView
+          title="Could not open your records"
+          message="The device's storage could not be read. Nothing has been changed or deleted."
+          onRetry={() => void dispatch(startApp())}
+        />
+        {hasSoloLab && <RestoreOffer />}
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
+  content: { flexGrow: 1, padding: spacing.lg },
+});
