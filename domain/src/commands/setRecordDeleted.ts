@@ -1,3 +1,4 @@
+import type { RecordType } from '../model';
 import type { LabState } from '../state';
 import { createChangeSet, editRecord } from './changeSetBuilders';
 import { createFailure, createSuccess, type CommandContext, type CommandResult } from './command';
@@ -11,7 +12,7 @@ export interface UnreferencedRecord {
 /** Deletes or restores a record. */
 export function setRecordDeleted(
   state: LabState,
-  { type, id, isDeleted }: UnreferencedRecord & { isDeleted: boolean },
+  { type, id, isDeleted }: { type: RecordType; id: string; isDeleted: boolean },
   context: CommandContext,
 ): CommandResult<'missingReference'> {
   const stored = state[type].get(id);

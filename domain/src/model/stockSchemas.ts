@@ -16,7 +16,9 @@ import {
   timestampSchema,
 } from './fields';
 
-export const strainTermsSchema = z.array(nameSchema).max(50);
+export const MAX_STRAIN_TERM_COUNT = 50;
+
+export const strainTermsSchema = z.array(nameSchema).max(MAX_STRAIN_TERM_COUNT);
 
 export const strainSchema = z.object({
   ...recordFields,

@@ -24,16 +24,3 @@ export function deleteStock(
     createChangeSet(context, { records: [editRecord('stock', stock, { deleted: true })] }),
   ]);
 }
-
-/** Reverses `deleteStock`. The stock gets its tanks back if they are still free. */
-export function restoreStock(
-  state: LabState,
-  { stockId }: { stockId: string },
-  context: CommandContext,
-): CommandResult<'stockNotFound'> {
-  const stock = state.stock.get(stockId);
-  if (!stock) return createFailure('stockNotFound');
-  return createSuccess([
-    createChangeSet(context, { records: [editRecord('stock', stock, { deleted: false })] }),
-  ]);
-}

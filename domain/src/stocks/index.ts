@@ -13,3 +13,4 @@ export * from './stockLedger';
 export * from './stockLocations';
 export * from './stockSearch';
 export * from './stockValidation';
+export * from './strainColony';

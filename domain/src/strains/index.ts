@@ -1,3 +1,4 @@
+export * from './shortStrainName';
 export * from './strainCommands';
 export * from './strainNames';
 export * from './strainSearch';

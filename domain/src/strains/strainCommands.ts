@@ -17,6 +17,8 @@ export type StrainInput = Pick<Strain, 'name'> &
 
 export type StrainErrorCode = 'strainNotFound' | 'strainNameTaken' | 'strainInUse';
 
+type StrainResult = CommandResult<StrainErrorCode, { strainId: string }>;
+
 export function createStrain(
   state: LabState,
   input: StrainInput,
@@ -33,7 +35,7 @@ export function editStrain(
   state: LabState,
   { strainId, ...changes }: { strainId: string } & Partial<StrainInput>,
   context: CommandContext,
-): CommandResult<StrainErrorCode> {
+): StrainResult {
   const strain = state.strain.getUndeleted(strainId);
   if (!strain) return createFailure('strainNotFound');
   const { name = strain.name } = changes;
@@ -46,26 +48,18 @@ export function deleteStrain(
   state: LabState,
   { strainId }: { strainId: string },
   context: CommandContext,
-): CommandResult<StrainErrorCode> {
+): StrainResult {
   const strain = state.strain.getUndeleted(strainId);
   if (!strain) return createFailure('strainNotFound');
   if (isStrainInUse(state, strainId)) return createFailure('strainInUse');
   return createStrainEdit(strain, { deleted: true }, context);
 }
 
-/** Reverses `deleteStrain`. */
-export function restoreStrain(
-  state: LabState,
-  { strainId }: { strainId: string },
+function createStrainEdit(
+  strain: Strain,
+  changes: Partial<Strain>,
   context: CommandContext,
-): CommandResult<StrainErrorCode> {
-  const strain = state.strain.get(strainId);
-  if (!strain) return createFailure('strainNotFound');
-  return createStrainEdit(strain, { deleted: false }, context);
-}
-
-function createStrainEdit(strain: Strain, changes: Partial<Strain>, context: CommandContext) {
-  return createSuccess([
-    createChangeSet(context, { records: [editRecord('strain', strain, changes)] }),
-  ]);
+): StrainResult {
+  const records = [editRecord('strain', strain, changes)];
+  return createSuccess([createChangeSet(context, { records })], { strainId: strain.id });
 }

@@ -5,9 +5,6 @@ import type { LabState, TableIndex } from '../state';
 /** Spacing and superscript marks, which people type inconsistently. */
 const IGNORED_CHARACTER_PATTERN = /[\s^]/g;
 
-/** A transgene such as `Tg(fli1:EGFP)y1`; the group is the construct, with one level of nesting. */
-const CONSTRUCT_PATTERN = /^(?:Tg|TgBAC|Tg\d|Et|Gt)?\s*\(((?:[^()]|\([^()]*\))+)\)(.*)$/i;
-
 function getComparisonKey(name: string): string {
   return normalizeSearchText(name).replace(IGNORED_CHARACTER_PATTERN, '');
 }
@@ -31,11 +28,4 @@ export function findSimilarStrain(
   return state.strain
     .findBy(strainsByComparisonKey, getComparisonKey(name))
     .find((strain) => strain.id !== ignoredStrainId);
-}
-
-/** Returns `fli1:EGFP` for `Tg(fli1:EGFP)y1`. A trailing `+` stands for further constructs or alleles. */
-export function getShortStrainName(name: string): string {
-  const [, construct, remainder = ''] = CONSTRUCT_PATTERN.exec(name) ?? [];
-  if (!construct) return name;
-  return /[;/(]/.test(remainder) ? `${construct} +` : construct;
 }
