@@ -2,7 +2,7 @@ import { listOpenAssignments } from '@tankside/domain/counts';
 import { logDeath } from '@tankside/domain/health';
 import type { Stock, User } from '@tankside/domain/model';
 import { stocksByStrainId } from '@tankside/domain/state';
-import { addStock } from '@tankside/domain/stocks';
+import { addStock, spawnStock } from '@tankside/domain/stocks';
 import { moveFish } from '@tankside/domain/tanks';
 import type { TestLab } from '@tankside/domain/testing';
 
@@ -52,14 +52,19 @@ function raiseStock(
     strainId: lab.addStrain(strain.name).id,
     protocolId: getDemoProtocol(lab, strain.protocolName).id,
     birthDate: lab.getDate(-5),
-    femaleParentId: femaleParent?.id,
-    maleParentId: maleParent?.id,
     genotype: getGenotype(strain, isOutcross),
     notes: random.drawBoolean(0.1) ? 'Embryos bleached at 24 hpf.' : '',
     count: random.drawBoolean(0.02) ? 42 : random.drawInteger(12, 32),
     target: { tankId: random.pickItem(builder.listEmptyTanks(NURSERY_RACK_NAMES)).id },
   };
-  const { stockId } = lab.runCommand(addStock, input, owner);
+  const { stockId } =
+    femaleParent && maleParent
+      ? lab.runCommand(
+          spawnStock,
+          { ...input, femaleParentId: femaleParent.id, maleParentId: maleParent.id },
+          owner,
+        )
+      : lab.runCommand(addStock, input, owner);
 
   builder.scheduleAction({ daysAgo: daysAgo - ADULT_AGE_DAYS, hour: 14 }, () =>
     moveToAdultRack(builder, random, stockId, owner),
