@@ -10,6 +10,14 @@ export async function pressLink(name: Name): Promise<void> {
   await fireEventAsync.press(await screen.findByRole('link', { name }));
 }
 
+export async function pressTab(name: Name): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('tab', { name }));
+}
+
+export async function toggleCheckbox(name: Name): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('checkbox', { name }));
+}
+
 export async function chooseRadio(name: Name): Promise<void> {
   await fireEventAsync.press(await screen.findByRole('radio', { name }));
 }
@@ -60,4 +68,10 @@ export async function openTank(labelCode: string | null): Promise<void> {
 export async function signCurrentRack(buttonName: Name = 'Nothing found'): Promise<void> {
   jest.setSystemTime(Date.now() + 1_000);
   await pressButton(buttonName);
+}
+
+/** Opens Stock Detail from the list of live stocks. */
+export async function openStock(code: string): Promise<void> {
+  await openSection('Stocks');
+  await pressButton(new RegExp(`^${code}`));
 }

@@ -3,7 +3,7 @@ import { voidEvents } from '@tankside/domain/commands';
 import { getDisplayCount, listOpenAssignments } from '@tankside/domain/counts';
 import { logDeath } from '@tankside/domain/health';
 import { stocksByProtocolId } from '@tankside/domain/state';
-import { addStock } from '@tankside/domain/stocks';
+import { addStock, editStock } from '@tankside/domain/stocks';
 import { createTank, moveFish, recountFish, retireTank } from '@tankside/domain/tanks';
 
 export function describeConflicts(createLab) {
@@ -242,6 +242,19 @@ export function describeConflicts(createLab) {
       expect(statuses).toEqual([409, 200]);
       expect(state.stock.get(stockId).currentCount).toBe(59);
     });
+  });
+
+  it('refuses the second of two edits that together form an ancestry cycle', async () => {
+    const otherStock = lab.addStockedTank().stock;
+    const birthDate = lab.getDate(-50);
+
+    const { statuses, state } = await syncInOrder(
+      lab.buildCommand(editStock, { stockId: stock.id, birthDate, maleParentId: otherStock.id }),
+      lab.buildCommand(editStock, { stockId: otherStock.id, birthDate, maleParentId: stock.id }),
+    );
+
+    expect(statuses).toEqual([422]);
+    expect(state.stock.get(otherStock.id).maleParentId).toBeNull();
   });
 
   it("keeps the server's edit on a tie, and returns it with the 409", async () => {

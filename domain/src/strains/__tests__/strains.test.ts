@@ -1,4 +1,5 @@
-import { createStrain, getShortStrainName, searchStrains } from '..';
+import { createStrain, deleteStrain, editStrain, getShortStrainName, searchStrains } from '..';
+import { logDeath } from '../../health';
 import { TestLab } from '../../testing';
 
 const NACRE = { name: 'nacre', alleles: ['b692'], aliases: ['mitfa^w2'] };
@@ -23,7 +24,42 @@ describe('createStrain', () => {
   });
 });
 
+describe('editStrain', () => {
+  it('changes the case of its own name', () => {
+    lab.runCommand(editStrain, { strainId, name: 'Nacre' });
+    expect(lab.getRow('strain', strainId)).toMatchObject({ ...NACRE, name: 'Nacre' });
+  });
+
+  it("refuses another strain's name", () => {
+    expect(lab.getErrorCode(editStrain, { strainId, name: 'Casper' })).toBe('strainNameTaken');
+  });
+});
+
+describe('deleteStrain', () => {
+  it('refuses a strain with a live stock', () => {
+    lab.addStockedTank({ strainId });
+    expect(lab.getErrorCode(deleteStrain, { strainId })).toBe('strainInUse');
+  });
+
+  it('deletes a strain whose stocks are archived', () => {
+    const { tank } = lab.addStockedTank({ strainId, count: 1 });
+    lab.runCommand(logDeath, { tankId: tank.id, count: 1 });
+    lab.runCommand(deleteStrain, { strainId });
+    expect(lab.getRow('strain', strainId).deleted).toBe(true);
+  });
+});
+
 describe('searchStrains', () => {
+  it.each([
+    ['koln', 'Köln wild type'],
+    ['-1.5hsp', 'Tg(–1.5hsp70l:GFP)'],
+    ['alpha-tub', 'Tg(α-tubulin:GFP)'],
+    ['(ins', 'Tg(ins:Kaede)'],
+  ])('finds by the plain text %s the name %s', (query, name) => {
+    lab.addStrain(name);
+    expect(searchNames(query)).toEqual([name]);
+  });
+
   it.each([
     ['name', 'ac'],
     ['allele', 'B69'],
@@ -48,6 +84,13 @@ it.each([
   ['casper', 'casper'],
   ['Tg(fli1:EGFP)y1', 'fli1:EGFP'],
   ['Tg(fli1:EGFP);Tg(gata1:DsRed)', 'fli1:EGFP +'],
+  ['Tg(ins:Kaede,cryaa:Venus)', 'ins:Kaede +'],
+  ['Tg(-1.5hsp70l:GFP)', 'hsp70l:GFP'],
+  ['Tg(olig2(4.1):DsRed)', 'olig2:DsRed'],
+  ['Tg(krt4:Lifeact-mCherry)', 'krt4:mCherry'],
+  ['Tg(ins:H2B-GFP)', 'ins:H2B-GFP'],
+  ['tp53^zdf1', 'tp53 zdf1'],
+  ['tp53^zdf1; nf1a^zdf30; nf1b^zdf31', 'tp53 zdf1 +'],
 ])('shortens %s to %s', (name, expected) => {
   expect(getShortStrainName(name)).toBe(expected);
 });

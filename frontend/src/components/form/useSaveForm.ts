@@ -40,6 +40,11 @@ export interface FormSubmission {
   hasSaved: () => boolean;
 }
 
+/** False from the tap on Save, when the lab state starts to include the form's own input. */
+export function isFormEditing(form: FormSubmission): boolean {
+  return !form.isSubmitting && !form.hasSaved();
+}
+
 /** A form that validates, saves once however often Save is tapped, and keeps its input on failure. */
 export function useSaveForm<
   Input extends FieldValues,

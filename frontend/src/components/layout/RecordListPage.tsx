@@ -30,6 +30,8 @@ interface RecordListPageProps<Item> {
   /** Shown below the search box. */
   filters?: ReactNode;
   listItems: (query: string) => readonly Item[];
+  /** Returns the line above the list, such as "4 matches". */
+  describeResults?: (query: string, itemCount: number) => string;
   /** Consecutive items with the same label form a section. */
   getSectionLabel?: (item: Item) => string;
   renderRow: (item: Item, rowProps: RecordRowProps) => ReactElement;
@@ -51,6 +53,7 @@ export function RecordListPage<Item extends { id: string }>({
   searchPlaceholder,
   filters,
   listItems,
+  describeResults,
   getSectionLabel,
   renderRow,
   renderPane,
@@ -127,12 +130,20 @@ export function RecordListPage<Item extends { id: string }>({
           onChange={setQuery}
         />
         {filters}
+        {describeResults && items.length > 0 && (
+          <SectionLabel>{describeResults(query, items.length)}</SectionLabel>
+        )}
         {items.length === 0 ? (
           <NoMatchesView
             message={query === '' ? 'Nothing is listed under this filter.' : undefined}
           />
         ) : (
-          <RecordList data={items} keyExtractor={(item) => item.id} renderItem={renderItem} />
+          <RecordList
+            data={items}
+            scrollResetKey={query}
+            keyExtractor={(item) => item.id}
+            renderItem={renderItem}
+          />
         )}
       </SplitView>
     </Page>

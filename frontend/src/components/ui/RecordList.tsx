@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -7,6 +8,8 @@ import { spacing } from '@/theme';
 interface RecordListProps<Item> extends FlashListProps<Item> {
   /** `gap` between card rows, `line` between plain rows. */
   separator?: 'gap' | 'line' | 'none';
+  /** The list returns to its top when this changes, as after a new search. */
+  scrollResetKey?: string;
 }
 
 const SEPARATORS = {
@@ -16,9 +19,19 @@ const SEPARATORS = {
 };
 
 /** A virtualized list that fills its parent. */
-export function RecordList<Item>({ separator = 'gap', ...listProps }: RecordListProps<Item>) {
+export function RecordList<Item>({
+  separator = 'gap',
+  scrollResetKey,
+  ...listProps
+}: RecordListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       ItemSeparatorComponent={SEPARATORS[separator]}
       keyboardShouldPersistTaps="handled"
       // Anchoring would scroll away from the first results when a search or a filter changes.

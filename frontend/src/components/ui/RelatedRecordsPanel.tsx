@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { formatNumber } from '@/utils';
 
@@ -15,9 +15,11 @@ interface RelatedRecordsPanelProps<Item> {
   items: readonly Item[];
   /** Returns a row with a key. */
   renderRow: (item: Item) => ReactElement;
-  emptyMessage: string;
+  emptyMessage?: string;
   /** The button reads "Add"; `label` is for screen readers. */
-  addAction: Action;
+  addAction?: Action;
+  /** Shown below the rows. */
+  footer?: ReactNode;
 }
 
 /** The first few records that belong to another, on its detail screen. */
@@ -27,9 +29,10 @@ export function RelatedRecordsPanel<Item>({
   renderRow,
   emptyMessage,
   addAction,
+  footer,
 }: RelatedRecordsPanelProps<Item>) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const addButton = (
+  const addButton = addAction && (
     <ActionButton
       variant="text"
       icon="add"
@@ -52,6 +55,7 @@ export function RelatedRecordsPanel<Item>({
           onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
         />
       )}
+      {footer}
     </Panel>
   );
 }

@@ -1,0 +1,109 @@
+import { renderApp } from '@tankside/dev/testing';
+import {
+  fillField,
+  openPicker,
+  openSection,
+  openStock,
+  pressButton,
+  toggleCheckbox,
+} from '@tankside/dev/userActions';
+import { TestLab } from '@tankside/domain/testing';
+import { screen } from '@testing-library/react-native';
+
+/** Stock S-1 has 10 AB fish on the protocol Colony, and S-2 has 10 TU fish. */
+function createParentFixture(protocolFields = {}) {
+  const lab = new TestLab({ mode: 'solo' });
+  const protocol = lab.insertRecord('protocol', {
+    title: 'Colony',
+    kind: 'animalProtocol',
+    ...protocolFields,
+  });
+  const parent = lab.addStockedTank({ code: 'S-1', protocolId: protocol.id });
+  lab.addStockedTank({ code: 'S-2', strainName: 'TU' });
+  return { lab, ...parent };
+}
+
+async function chooseFreeSlot() {
+  await openPicker('Tank');
+  await pressButton('Empty slot B1');
+}
+
+/** Fills the form with an incross of S-1 that gives 120 embryos. */
+async function renderIncrossForm(protocolFields = {}) {
+  await renderApp({ lab: createParentFixture(protocolFields).lab });
+  await openStock('S-1');
+  await pressButton('New spawn');
+  await toggleCheckbox('Incross');
+  await fillField('Embryos', '120');
+  await chooseFreeSlot();
+}
+
+it('offers to print the label of the filled tank', async () => {
+  await renderIncrossForm();
+  await pressButton('Create stock');
+  expect(await screen.findByRole('button', { name: 'Print its label' })).toBeOnTheScreen();
+});
+
+it('clears the default strain when the parents differ', async () => {
+  await renderIncrossForm();
+  await openPicker('Male parent');
+  await pressButton(/^S-2/);
+  expect(await screen.findByLabelText('Strain: Choose')).toBeOnTheScreen();
+});
+
+it('keeps a chosen strain when a parent changes', async () => {
+  await renderIncrossForm();
+  await openPicker('Strain');
+  await pressButton('TU');
+
+  await openPicker('Male parent');
+  await pressButton(/^S-2/);
+
+  expect(await screen.findByLabelText('Strain: TU')).toBeOnTheScreen();
+});
+
+it.each([
+  [{ approvedFishLimit: 10 }, 'Colony has reached its limit of 10 fish'],
+  [{ validUntil: '2027-01-07' }, 'Colony was valid until 7 Jan 2027'],
+])('is blocked by a protocol with %j, and says why', async (protocolFields, reason) => {
+  await renderIncrossForm(protocolFields);
+  await pressButton('Create stock');
+  await screen.findByText('Check the marked fields above');
+  expect(screen.getByText(`${reason}, so it allows no new spawns.`)).toBeOnTheScreen();
+});
+
+it('saves a spawn over the limit after the stated excess is confirmed', async () => {
+  await renderIncrossForm({ approvedFishLimit: 100 });
+  await pressButton('Create stock');
+  await screen.findByText('This spawn exceeds the limit of 100 fish on Colony by 30.');
+
+  await pressButton('Create anyway');
+
+  expect(await screen.findByLabelText('Live fish: 120 in 1 tank')).toBeOnTheScreen();
+});
+
+it('takes the parents, the date and the viable embryos from a cross', async () => {
+  const { lab, stock, tank } = createParentFixture();
+  lab.insertRecord('cross', {
+    femaleStockId: stock.id,
+    maleStockId: stock.id,
+    femaleTankId: tank.id,
+    maleTankId: tank.id,
+    setupDate: lab.getDate(-4),
+    fertilizationDate: lab.getDate(-3),
+    outcome: 'eggs',
+    eggCount: 150,
+    viableEmbryoCount: 90,
+    offspringStockId: lab.generateId(),
+  });
+  await renderApp({ lab });
+  await openSection('Crosses');
+
+  await pressButton('Raise clutch');
+  await chooseFreeSlot();
+  await pressButton('Create stock');
+
+  expect(await screen.findByLabelText('Live fish: 90 in 1 tank')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Age: 3 days')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Incross of: AB · S-1')).toBeOnTheScreen();
+});

@@ -1,0 +1,49 @@
+import type { TankTarget } from '@tankside/domain/tanks';
+import { useFormContext } from 'react-hook-form';
+
+import { CodeEntry, CountStepper, Field } from '@/components/form';
+import { formatTankTarget, MemberInput } from '@/components/lab';
+import { Grid, IconAction, Panel } from '@/components/ui';
+import { useLab, useLabQuery } from '@/hooks';
+import { spacing, useLayout } from '@/theme';
+
+import type { DistributionValues } from '../services/distributionForm';
+
+interface DistributionGroupPanelProps {
+  /** The group's index in the form of the enclosing `FormProvider`. */
+  index: number;
+  target: TankTarget;
+  onRemove: () => void;
+}
+
+/** The count, genotype and owner of the new stock in one target tank. */
+export function DistributionGroupPanel({ index, target, onRemove }: DistributionGroupPanelProps) {
+  const { control } = useFormContext<DistributionValues>();
+  const title = useLabQuery(formatTankTarget, target);
+  const hasMembers = useLab().mode === 'server';
+  const { isPhone } = useLayout();
+  const tabletColumnCount = hasMembers ? 3 : 2;
+
+  return (
+    <Panel
+      title={title}
+      gap="xs"
+      style={{ paddingTop: spacing.xs }}
+      accessory={<IconAction label={`Remove ${title}`} icon="close" onPress={onRemove} />}
+    >
+      <Grid columnCount={isPhone ? 1 : tabletColumnCount}>
+        <Field control={control} name={`groups.${index}.count`}>
+          {(field) => <CountStepper {...field} label="Fish" />}
+        </Field>
+        <Field control={control} name={`groups.${index}.genotype`}>
+          {(field) => <CodeEntry {...field} label="Genotype" placeholder="het, GFP+" />}
+        </Field>
+        {hasMembers && (
+          <Field control={control} name={`groups.${index}.ownerId`}>
+            {(field) => <MemberInput {...field} label="Owner" />}
+          </Field>
+        )}
+      </Grid>
+    </Panel>
+  );
+}

@@ -1,0 +1,141 @@
+import { idSchema, type Cross, type Stock } from '@tankside/domain/model';
+import { getSpawnDefaults, spawnStock } from '@tankside/domain/stocks';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import {
+  createRequiredSchema,
+  DateInput,
+  Field,
+  FormPage,
+  isFormEditing,
+  NumberEntry,
+  parseNumberText,
+  useSaveForm,
+} from '@/components/form';
+import { ProtocolInput, StrainInput, TankTargetInput } from '@/components/lab';
+import { Grid, Notice, Panel, useFeedback } from '@/components/ui';
+import { useCurrentUser, useLabState, useRunCommand, useToday } from '@/hooks';
+import { useLabNavigation } from '@/navigation/routes';
+import { useLayout } from '@/theme';
+import { formatCount } from '@/utils';
+
+import { SPAWN_ERROR_MESSAGES } from '../services/errorMessages';
+import { describeProtocolUsage, findProtocolWarning } from '../services/protocolText';
+import { newStockFieldSchemas } from '../services/stockFormSchemas';
+import { SpawnParentsPanel } from './SpawnParentsPanel';
+import { OptionalDetailsPanel, OwnerField } from './StockFields';
+import { useStockUndo } from './useStockUndo';
+
+const schema = z.object({
+  ...newStockFieldSchemas,
+  femaleParentId: createRequiredSchema(idSchema),
+  maleParentId: createRequiredSchema(idSchema),
+});
+
+interface SpawnFormProps {
+  initialParents: Pick<Stock, 'femaleParentId' | 'maleParentId'>;
+  /** The cross whose clutch is raised. */
+  cross: Cross | undefined;
+}
+
+export function SpawnForm({ initialParents, cross }: SpawnFormProps) {
+  const state = useLabState();
+  const user = useCurrentUser();
+  const today = useToday();
+  const { isPhone } = useLayout();
+  const navigation = useLabNavigation();
+  const runCommand = useRunCommand();
+  const createUndoAction = useStockUndo();
+  const { showSnackbar, requestConfirmation } = useFeedback();
+
+  const form = useSaveForm({
+    schema,
+    defaultValues: {
+      ...initialParents,
+      ...getSpawnDefaults(state, initialParents),
+      birthDate: cross?.fertilizationDate ?? today,
+      count: String(cross?.viableEmbryoCount ?? ''),
+      target: null,
+      ownerId: user.id,
+      genotype: '',
+      code: '',
+      notes: '',
+    },
+    confirmSave: async (values) => {
+      const warning = findProtocolWarning(state, values, today);
+      // `spawnStock` refuses a blocked spawn, so only an excess needs a question.
+      if (!warning || warning.isBlocked) return true;
+      return requestConfirmation({
+        title: 'Go over the approved limit?',
+        message: warning.message,
+        confirmLabel: 'Create anyway',
+        isDestructive: true,
+      });
+    },
+    save: (values) => runCommand(spawnStock, { ...values, crossId: cross?.id }),
+    errorMessages: SPAWN_ERROR_MESSAGES,
+    onSaved: ({ stockId, tankIds }, { count }) => {
+      navigation.replace('StockDetail', { stockId, filledTankIds: tankIds });
+      // A clutch is raised only once, so its stock is corrected rather than undone.
+      showSnackbar(
+        `Stock of ${formatCount(count, 'embryo')} created`,
+        cross ? undefined : createUndoAction(stockId),
+      );
+    },
+  });
+  const { control } = form;
+  const [protocolId, countText] = useWatch({ control, name: ['protocolId', 'count'] });
+  const count = parseNumberText(countText) ?? 0;
+  const warning = isFormEditing(form) && findProtocolWarning(state, { protocolId, count }, today);
+
+  return (
+    <FormProvider {...form}>
+      <FormPage
+        form={form}
+        title="New spawned stock"
+        subtitle={cross ? 'Raise the clutch of a cross' : 'Embryos from live parents'}
+        submitLabel="Create stock"
+        summary={
+          warning && (
+            <Notice tone={warning.isBlocked ? 'error' : 'warning'} message={warning.message} />
+          )
+        }
+      >
+        <SpawnParentsPanel isReadOnly={cross !== undefined} />
+        <Panel title="The clutch">
+          <Grid columnCount={2}>
+            <Field control={control} name="birthDate">
+              {(field) => <DateInput {...field} label="Spawn date" maxDate={today} />}
+            </Field>
+            <Field control={control} name="count">
+              {(field) => <NumberEntry {...field} label="Embryos" isInteger />}
+            </Field>
+          </Grid>
+          <Grid columnCount={isPhone ? 1 : 2}>
+            <Field control={control} name="target">
+              {(field) => <TankTargetInput {...field} label="Tank" />}
+            </Field>
+            <Field control={control} name="strainId">
+              {(field) => <StrainInput {...field} label="Strain" />}
+            </Field>
+          </Grid>
+          <Field control={control} name="protocolId">
+            {(field) => (
+              <ProtocolInput
+                {...field}
+                label="Protocol"
+                placeholder="None"
+                hint={describeProtocolUsage(state, field.value)}
+                isOptional
+              />
+            )}
+          </Field>
+        </Panel>
+        <OptionalDetailsPanel>
+          <OwnerField />
+        </OptionalDetailsPanel>
+      </FormPage>
+    </FormProvider>
+  );
+}

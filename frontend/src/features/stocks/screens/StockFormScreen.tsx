@@ -1,0 +1,129 @@
+import { fishCountSchema, idSchema, type Stock } from '@tankside/domain/model';
+import { canManageFacility } from '@tankside/domain/permissions';
+import { editStock } from '@tankside/domain/stocks';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { z } from 'zod';
+
+import {
+  createNumberTextSchema,
+  Field,
+  FormPage,
+  NumberEntry,
+  pickChangedValues,
+  useSaveForm,
+} from '@/components/form';
+import { formatStockName, ProtocolInput } from '@/components/lab';
+import { MissingRecordPage } from '@/components/layout';
+import { Grid, Notice, Panel, useFeedback } from '@/components/ui';
+import { useAppDispatch, useCurrentUser, useLabState, useRunCommand } from '@/hooks';
+import { useLabNavigation, type ScreenProps } from '@/navigation/routes';
+import { loadStockEvents } from '@/store';
+import { useLayout } from '@/theme';
+
+import {
+  OptionalDetailsPanel,
+  ParentFields,
+  StrainAndBirthFields,
+} from '../components/StockFields';
+import { EDIT_STOCK_ERROR_MESSAGES } from '../services/errorMessages';
+import { stockFieldSchemas } from '../services/stockFormSchemas';
+
+const schema = z.object({
+  ...stockFieldSchemas,
+  femaleParentId: idSchema.nullable(),
+  maleParentId: idSchema.nullable(),
+  initialCount: createNumberTextSchema(fishCountSchema),
+});
+
+export function StockFormScreen({ route }: ScreenProps<'StockForm'>) {
+  const stock = useLabState().stock.getUndeleted(route.params.stockId);
+  return stock ? <StockForm stock={stock} /> : <MissingRecordPage recordName="Stock" />;
+}
+
+function StockForm({ stock }: { stock: Stock }) {
+  const [initialStock] = useState(stock);
+  const state = useLabState();
+  const isManager = canManageFacility(useCurrentUser());
+  const columnCount = useLayout().isPhone ? 1 : 2;
+  const navigation = useLabNavigation();
+  const dispatch = useAppDispatch();
+  const runCommand = useRunCommand();
+  const { showSnackbar } = useFeedback();
+  const source = state.stock.get(stock.sourceStockId);
+
+  const form = useSaveForm({
+    schema,
+    defaultValues: { ...initialStock, initialCount: String(initialStock.initialCount) },
+    save: async (values) => {
+      const loadResult = await dispatch(loadStockEvents([stock.id]));
+      if (!loadResult.ok) return loadResult;
+      return runCommand(editStock, {
+        stockId: stock.id,
+        ...pickChangedValues(initialStock, values),
+      });
+    },
+    errorMessages: EDIT_STOCK_ERROR_MESSAGES,
+    onSaved: () => {
+      navigation.goBack();
+      showSnackbar('Stock saved');
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormProvider {...form}>
+      <FormPage form={form} title="Edit stock" subtitle={formatStockName(state, stock)}>
+        {source ? (
+          <Notice
+            tone="info"
+            message={`The strain, birth date and parents come from stock ${source.code}. Correct them there.`}
+            action={{
+              label: 'Open that stock',
+              onPress: () => navigation.push('StockDetail', { stockId: source.id }),
+            }}
+          />
+        ) : (
+          <Panel title="The fish">
+            <StrainAndBirthFields />
+            <ParentFields />
+          </Panel>
+        )}
+        <OptionalDetailsPanel />
+        {(isManager || initialStock.protocolId === null) && (
+          <Panel title="Animal care">
+            <Grid columnCount={columnCount}>
+              <Field control={control} name="protocolId">
+                {(field) => (
+                  <ProtocolInput
+                    {...field}
+                    label="Protocol"
+                    placeholder="None"
+                    isOptional
+                    hint={
+                      initialStock.protocolId === null
+                        ? 'Once it is set, only a manager can change it.'
+                        : 'Only to correct a mistake. At a renewal, use Move to protocol.'
+                    }
+                  />
+                )}
+              </Field>
+              {isManager && !source && (
+                <Field control={control} name="initialCount">
+                  {(field) => (
+                    <NumberEntry
+                      {...field}
+                      label="Starting count"
+                      hint="Only to correct a mistake. It changes the protocol’s usage."
+                      isInteger
+                    />
+                  )}
+                </Field>
+              )}
+            </Grid>
+          </Panel>
+        )}
+      </FormPage>
+    </FormProvider>
+  );
+}
