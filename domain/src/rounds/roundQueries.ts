@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { getTimeRange, isInTimeRange } from '../dates';
 import type { HealthEvent, RoundEvent } from '../model';
 import { compareStrings } from '../search';
@@ -26,22 +27,10 @@ function listEventsOnDate<Event extends DatedEvent>(
     .sort((first, second) => compareStrings(first.at, second.at));
 }
 
-function groupByRackId<Event>(
-  events: readonly Event[],
-  getRackId: (event: Event) => string | null | undefined,
-): Map<string, Event[]> {
-  const eventsByRackId = new Map<string, Event[]>();
-  for (const event of events) {
-    const rackId = getRackId(event);
-    if (rackId) eventsByRackId.set(rackId, [...(eventsByRackId.get(rackId) ?? []), event]);
-  }
-  return eventsByRackId;
-}
-
 /** Returns the unvoided signatures of `date` by rack ID. Its keys are the racks that were checked. */
 export function getRackSignatures(state: LabState, date: string): Map<string, RoundEvent[]> {
   const signatures = listEventsOnDate(state.roundEvent, date, getLab(state).timeZone);
-  return groupByRackId(signatures, (signature) => signature.rackId);
+  return groupBy(signatures, (signature) => signature.rackId);
 }
 
 /** Returns the unvoided deaths and sickness of `date`, oldest first. */
@@ -49,7 +38,7 @@ export function listFindings(state: LabState, date: string): HealthEvent[] {
   return listEventsOnDate(state.healthEvent, date, getLab(state).timeZone);
 }
 
-/** Returns `listFindings` by the ID of the rack that each tank is on now. */
+/** Returns `listFindings` by the ID of the rack that each tank is on now; under '' if none. */
 export function getRackFindings(state: LabState, date: string): Map<string, HealthEvent[]> {
-  return groupByRackId(listFindings(state, date), ({ tankId }) => state.tank.get(tankId)?.rackId);
+  return groupBy(listFindings(state, date), ({ tankId }) => state.tank.get(tankId)?.rackId ?? '');
 }

@@ -1,10 +1,10 @@
+import { groupBy } from '@tankside/domain/collections';
 import type { ExportDocument, ExportTable } from '@tankside/domain/exports';
 import type { Rack } from '@tankside/domain/model';
 import { isRackSigned, type RackCheck, type RoundDay } from '@tankside/domain/rounds';
 import type { LabState } from '@tankside/domain/state';
 
 import { createHealthTable, formatHealthTotals } from '@/features/healthLog';
-import { groupBy } from '@/services/groupBy';
 import { formatShortDate } from '@/utils';
 
 import { CHECK_APPEARANCES, formatSignature } from './roundText';
@@ -22,10 +22,10 @@ function createRackTable(state: LabState, checks: readonly DatedCheck[]): Export
     return [
       rack.name,
       getRoomName(state, rack),
-      rackChecks.filter(isRackSigned).length,
-      missedChecks.length,
       missedChecks.map(({ date }) => formatShortDate(date)).join(', '),
       formatHealthTotals(rackChecks.flatMap((check) => check.findings)),
+      rackChecks.filter(isRackSigned).length,
+      missedChecks.length,
     ];
   });
   return {
@@ -33,10 +33,10 @@ function createRackTable(state: LabState, checks: readonly DatedCheck[]): Export
     columns: [
       { header: 'Rack', type: 'name' },
       { header: 'Room' },
-      { header: 'Days checked', type: 'number' },
-      { header: 'Days missed', type: 'number' },
       { header: 'Missed on' },
       { header: 'Findings' },
+      { header: 'Days checked', type: 'number' },
+      { header: 'Days missed', type: 'number' },
     ],
     rows,
     note: 'Missed days are counted from a rack’s first round to the day before this export.',
