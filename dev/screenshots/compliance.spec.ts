@@ -103,6 +103,8 @@ test('writing protocols', async ({ page, context, openLab, captureScreen }) => {
   await context.setOffline(true);
   await pressButton(page, 'Save');
   await page.getByText('Waiting to upload.').waitFor();
+  // The browser's PDF viewer does not report when it has drawn the page.
+  await page.waitForTimeout(4_000);
   await captureScreen('protocol-pdf-waiting');
 });
 

@@ -19,7 +19,6 @@ const SERIES = CAUSE_COLORS.map(([cause, color]) => ({
   label: DEATH_CAUSE_LABELS[cause],
 }));
 
-const BAR_HEIGHT = 104;
 const LABEL_FORMATS = { week: 'd MMM', month: 'MMM', year: 'yyyy' };
 
 export function DeathChart({ stats }: { stats: ProtocolStats }) {
@@ -48,7 +47,6 @@ export function DeathChart({ stats }: { stats: ProtocolStats }) {
         label={title}
         series={SERIES}
         bars={bars}
-        height={BAR_HEIGHT}
         onPressBar={({ from, to }) =>
           navigation.navigate('ProtocolEvents', { from, to, figure: 'deaths' })
         }

@@ -20,7 +20,7 @@ import {
 /** Deaths per protocol and cause, beside the net recount difference. */
 export function DeathTable({ stats }: { stats: ProtocolStats }) {
   const rows = listPeriodRows(useLabState(), stats);
-  const { isPhone } = useLayout();
+  const { isPhone, isWide } = useLayout();
   if (rows.length === 0) return null;
 
   return (
@@ -30,7 +30,7 @@ export function DeathTable({ stats }: { stats: ProtocolStats }) {
           {PERIOD_FIGURES.map((figure) => (
             <View key={figure} style={styles.cell}>
               <Typography variant={isPhone ? 'small' : 'label'} color="muted" align="center">
-                {isPhone ? FIGURE_LABELS[figure].replace(' ', '\n') : FIGURE_LABELS[figure]}
+                {isWide ? FIGURE_LABELS[figure] : FIGURE_LABELS[figure].replace(' ', '\n')}
               </Typography>
             </View>
           ))}

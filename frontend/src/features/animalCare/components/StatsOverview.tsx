@@ -1,12 +1,11 @@
 import type { ProtocolStats } from '@tankside/domain/api';
 import { memo } from 'react';
 
-import { Grid, Notice } from '@/components/ui';
+import { Grid } from '@/components/ui';
 import { FigureLink, UsageCard } from '@/features/protocols';
 import { useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { useLayout } from '@/theme';
-import { formatFishCount } from '@/utils';
 
 import { formatFigure, listProtocolTotals } from '../services/periodFigures';
 import { DeathChart } from './DeathChart';
@@ -19,21 +18,10 @@ export const StatsOverview = memo(function StatsOverview({ stats }: { stats: Pro
   const cards = listProtocolTotals(useLabState(), stats).sort(
     (first, second) => (second.totals.usedPercentage ?? 0) - (first.totals.usedPercentage ?? 0),
   );
-  const { from, to, withoutProtocol } = stats;
+  const { from, to } = stats;
 
   return (
     <>
-      {withoutProtocol.liveCount > 0 && (
-        <Notice
-          tone="warning"
-          message={`${formatFishCount(withoutProtocol.liveCount)} alive without a protocol`}
-          action={{
-            label: 'See stocks',
-            onPress: () =>
-              navigation.navigate('ProtocolStocks', { protocolId: null, scope: 'live' }),
-          }}
-        />
-      )}
       {cards.length > 0 && (
         <Grid columnCount={isWide && cards.length > 1 ? 2 : 1}>
           {cards.map(({ protocol, totals }) => {

@@ -1,13 +1,15 @@
+import { countLiveFish } from '@tankside/domain/animalCare';
 import { canManageFacility } from '@tankside/domain/permissions';
 import { listAnimalProtocols } from '@tankside/domain/protocols';
 import { useState } from 'react';
 
 import { Page } from '@/components/layout';
 import { PeriodPicker, usePeriod } from '@/components/period';
-import { EmptyView, FailureView, LoadingView, Notice } from '@/components/ui';
+import { EmptyView, FailureView, Grid, LoadingView, Notice } from '@/components/ui';
 import { useCurrentUser, useLabState } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
-import { formatCount } from '@/utils';
+import { useLayout } from '@/theme';
+import { formatCount, formatFishCount } from '@/utils';
 
 import { OfflineNotice } from '../components/OfflineNotice';
 import { ReportSheet } from '../components/ReportSheet';
@@ -20,6 +22,8 @@ export function AnimalCareScreen({ navigation }: ScreenProps<'AnimalCare'>) {
   const period = usePeriod('twelveMonths');
   const { stats, eventLoad } = useProtocolStats(period);
   const [isReportOpen, setIsReportOpen] = useState(false);
+  const { isWide } = useLayout();
+  const noProtocolCount = countLiveFish(state, null);
   const protocolCount = listAnimalProtocols(state).length;
 
   const setupMessage = canCreate
@@ -53,7 +57,20 @@ export function AnimalCareScreen({ navigation }: ScreenProps<'AnimalCare'>) {
         { label: 'Export report', icon: 'share-outline', onPress: () => setIsReportOpen(true) },
       ]}
     >
-      <PeriodPicker period={period} />
+      <Grid columnCount={isWide && noProtocolCount > 0 ? 2 : 1}>
+        <PeriodPicker period={period} />
+        {noProtocolCount > 0 && (
+          <Notice
+            tone="warning"
+            message={`${formatFishCount(noProtocolCount)} without a protocol`}
+            action={{
+              label: 'See stocks',
+              onPress: () =>
+                navigation.navigate('ProtocolStocks', { protocolId: null, scope: 'live' }),
+            }}
+          />
+        )}
+      </Grid>
       <OfflineNotice />
       {protocolCount === 0 && <Notice tone="info" message={setupMessage} action={createAction} />}
       {stats && <StatsOverview stats={stats} />}

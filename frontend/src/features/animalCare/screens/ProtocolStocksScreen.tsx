@@ -14,13 +14,6 @@ import { useLabQuery, useLabState } from '@/hooks';
 import type { LabRoutes, ScreenProps } from '@/navigation/routes';
 import { formatCount, formatFishCount, formatNumber, joinDetails } from '@/utils';
 
-const ORIGIN_LABELS: Record<Stock['origin'], string> = {
-  existing: 'Existing',
-  spawned: 'Spawned',
-  distributed: 'Distributed',
-  imported: 'Imported',
-};
-
 function listStocks(state: LabState, { protocolId, scope }: LabRoutes['ProtocolStocks']): Stock[] {
   return sortStocks(
     scope === 'used' && protocolId !== null
@@ -88,7 +81,6 @@ export function ProtocolStocksScreen({ route, navigation }: ScreenProps<'Protoco
                 title={state.strain.get(stock.strainId)?.name ?? stock.code}
                 subtitle={joinDetails(
                   stock.code,
-                  ORIGIN_LABELS[stock.origin],
                   stock.status === 'live' ? state.user.get(stock.ownerId)?.displayName : 'Archived',
                 )}
                 trailing={

@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   rows: { flexDirection: 'column', width: '100%' },
   headerRow: { flexDirection: 'row', backgroundColor: colors.subtle },
   row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
-  cell: { flex: 1, padding: spacing.sm },
+  cell: { flex: 1, minWidth: 0, padding: spacing.sm },
 });

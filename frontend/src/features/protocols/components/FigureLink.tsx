@@ -9,17 +9,23 @@ interface FigureLinkProps {
   onPress: () => void;
 }
 
-/** A figure in a line of text, such as "61 deaths", that opens the rows behind it. */
+/** A figure above its label. It opens the rows behind it. */
 export function FigureLink({ value, label, onPress }: FigureLinkProps) {
   return (
     <Touchable role="link" onPress={() => onPress()} style={styles.link}>
       <Typography variant="detail" color="muted">
-        <Typography variant="strong">{value}</Typography> {label}
+        <Typography variant="strong">{value}</Typography>
+        {`\n${label}`}
       </Typography>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  link: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
 });

@@ -17,7 +17,7 @@ interface UsageCardProps {
   usage: ProtocolUsage & { liveCount: number };
   /** Shows the title, as a link to the protocol. */
   hasTitle?: boolean;
-  /** More `FigureLink`s, which stay on one line where they fit. */
+  /** More `FigureLink`s. */
   children?: ReactNode;
 }
 
@@ -58,7 +58,7 @@ export function UsageCard({ protocol, usage, hasTitle, children }: UsageCardProp
       )}
       <Column gap="none">
         <Touchable role="link" onPress={() => openStocks('used')} style={styles.usage}>
-          <Row fill align="baseline" wrap style={styles.figures}>
+          <Row fill align="baseline" wrap style={styles.headline}>
             <Typography variant="hero">
               {usedPercentage === null
                 ? formatNumber(usedCount)
@@ -93,11 +93,7 @@ export function UsageCard({ protocol, usage, hasTitle, children }: UsageCardProp
             label="alive"
             onPress={() => openStocks('live')}
           />
-          {children && (
-            <Row wrap style={styles.figures}>
-              {children}
-            </Row>
-          )}
+          {children}
         </Row>
       </Column>
     </Panel>
@@ -105,7 +101,7 @@ export function UsageCard({ protocol, usage, hasTitle, children }: UsageCardProp
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: spacing.xs },
+  card: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: spacing.md },
   title: { gap: spacing.xs },
   usage: {
     flexDirection: 'row',
@@ -113,5 +109,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginVertical: spacing.xs,
   },
-  figures: { columnGap: spacing.lg, rowGap: 0 },
+  headline: { rowGap: 0 },
+  figures: { marginTop: spacing.sm },
 });

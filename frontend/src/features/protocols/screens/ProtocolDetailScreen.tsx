@@ -2,6 +2,7 @@ import type { Protocol } from '@tankside/domain/model';
 
 import { PROTOCOL_KIND_LABELS } from '@/components/lab';
 import { MissingRecordPage, Page } from '@/components/layout';
+import { Typography } from '@/components/ui';
 import { useLabState } from '@/hooks';
 import { useLabNavigation, type ScreenProps } from '@/navigation/routes';
 
@@ -21,13 +22,10 @@ function ProtocolPage({ protocol }: { protocol: Protocol }) {
   const navigation = useLabNavigation();
   const actionProps = useProtocolActions(protocol, () => navigation.goBack());
   return (
-    <Page
-      title={protocol.title}
-      subtitle={PROTOCOL_KIND_LABELS[protocol.kind]}
-      layout="fixed"
-      isNarrow
-      {...actionProps}
-    >
+    <Page title={PROTOCOL_KIND_LABELS[protocol.kind]} layout="fixed" isNarrow {...actionProps}>
+      <Typography variant="title" role="heading" numberOfLines={3} style={{ flexShrink: 0 }}>
+        {protocol.title}
+      </Typography>
       <ProtocolView protocol={protocol} />
     </Page>
   );

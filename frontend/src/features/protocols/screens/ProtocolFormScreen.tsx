@@ -11,13 +11,13 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
-  ChipInput,
   createOptionalNumberTextSchema,
   DateInput,
   Field,
   FormPage,
   listChoices,
   NumberEntry,
+  SegmentInput,
   TextEntry,
   useSaveForm,
 } from '@/components/form';
@@ -112,7 +112,7 @@ export function ProtocolFormScreen({ route, navigation }: ScreenProps<'ProtocolF
         </Field>
         <Field control={control} name="kind">
           {(field) => (
-            <ChipInput {...field} label="Kind" choices={listChoices(PROTOCOL_KIND_LABELS)} />
+            <SegmentInput {...field} label="Kind" choices={listChoices(PROTOCOL_KIND_LABELS)} />
           )}
         </Field>
         {(kind === 'animalProtocol' || form.formState.errors.approvedFishLimit) && (

@@ -88,6 +88,7 @@ function ProtocolRow({ protocol, ...rowProps }: { protocol: Protocol } & RecordR
         kind === 'animalProtocol' ? formatValidity(protocol, today) : PROTOCOL_KIND_LABELS[kind],
         fileRef !== null && 'PDF',
       )}
+      hasChevron={false}
       trailing={
         usage.usedPercentage !== null && (
           <Pill {...getStatusPill(protocol, usage, today)} label={`${usage.usedPercentage}%`} />

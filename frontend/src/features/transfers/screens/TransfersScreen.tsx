@@ -7,9 +7,15 @@ import { useWindowDimensions } from 'react-native';
 import { listChoices } from '@/components/form';
 import { DetailPane, RecordListPage, type RecordRowProps } from '@/components/layout';
 import { EmptyView, ListRow, Pill, SegmentPicker } from '@/components/ui';
-import { useCurrentUser, useLabQuery } from '@/hooks';
+import { useCurrentUser, useLabQuery, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
-import { formatCount, formatDate, formatFishCount, formatNumber, joinDetails } from '@/utils';
+import {
+  formatCount,
+  formatFishCount,
+  formatNumber,
+  formatRelativeDate,
+  joinDetails,
+} from '@/utils';
 
 import { TransferView } from '../components/TransferView';
 import { useTransferFrame } from '../components/useTransferFrame';
@@ -52,7 +58,7 @@ export function TransfersScreen({ navigation }: ScreenProps<'Transfers'>) {
         />
       }
       listItems={(query) => searchTransfers(transfers, query).filter(isListed)}
-      renderRow={renderTransferRow}
+      renderRow={(detail, rowProps) => <TransferRow detail={detail} {...rowProps} />}
       renderPane={({ transfer }) => <TransferPane transfer={transfer} />}
       paneWidth={width * PANE_WIDTH_RATIO}
       onOpen={({ id }) => navigation.navigate('TransferDetail', { transferId: id })}
@@ -75,7 +81,9 @@ export function TransfersScreen({ navigation }: ScreenProps<'Transfers'>) {
   );
 }
 
-function renderTransferRow({ transfer, fishCount }: TransferDetail, rowProps: RecordRowProps) {
+function TransferRow({ detail, ...rowProps }: { detail: TransferDetail } & RecordRowProps) {
+  const today = useToday();
+  const { transfer, fishCount } = detail;
   const { label, icon, tone } = DIRECTIONS[transfer.direction];
   return (
     <ListRow
@@ -83,7 +91,11 @@ function renderTransferRow({ transfer, fishCount }: TransferDetail, rowProps: Re
       icon={icon}
       tone={tone}
       title={transfer.institution}
-      subtitle={joinDetails(label, formatFishCount(fishCount), formatDate(transfer.date))}
+      subtitle={joinDetails(
+        label,
+        formatFishCount(fishCount),
+        formatRelativeDate(transfer.date, today),
+      )}
       trailing={<Pill {...STATE_PILLS[transfer.state]} />}
       hasChevron={false}
     />
