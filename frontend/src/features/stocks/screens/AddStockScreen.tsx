@@ -74,25 +74,25 @@ export function AddStockScreen({ route, navigation }: ScreenProps<'AddStock'>) {
   const { control } = form;
 
   return (
-    <FormPage
-      form={form}
-      title="Add a stock"
-      subtitle="Fish that you already have"
-      submitLabel="Add stock"
-    >
-      <Panel title="The fish">
-        <StrainAndBirthFields />
-        <Grid columnCount={columnCount}>
-          <Field control={control} name="target">
-            {(field) => <TankTargetInput {...field} label="Tank" />}
-          </Field>
-          <Field control={control} name="count">
-            {(field) => <NumberEntry {...field} label="Number of fish" isInteger />}
-          </Field>
-        </Grid>
-        <SexCountFields control={control} />
-      </Panel>
-      <FormProvider {...form}>
+    <FormProvider {...form}>
+      <FormPage
+        form={form}
+        title="Add a stock"
+        subtitle="Fish that you already have"
+        submitLabel="Add stock"
+      >
+        <Panel title="The fish">
+          <StrainAndBirthFields />
+          <Grid columnCount={columnCount}>
+            <Field control={control} name="target">
+              {(field) => <TankTargetInput {...field} label="Tank" />}
+            </Field>
+            <Field control={control} name="count">
+              {(field) => <NumberEntry {...field} label="Number of fish" isInteger />}
+            </Field>
+          </Grid>
+          <SexCountFields control={control} />
+        </Panel>
         <OptionalDetailsPanel>
           <ParentFields />
           <Grid columnCount={columnCount}>
@@ -104,7 +104,7 @@ export function AddStockScreen({ route, navigation }: ScreenProps<'AddStock'>) {
             <OwnerField />
           </Grid>
         </OptionalDetailsPanel>
-      </FormProvider>
-    </FormPage>
+      </FormPage>
+    </FormProvider>
   );
 }
