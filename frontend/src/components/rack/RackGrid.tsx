@@ -9,7 +9,8 @@ import { colors } from '@/theme';
 
 import type { CellAppearance } from './cellAppearance';
 import { RackCell } from './RackCell';
-import { CELL_GAP, EDGE_PADDING, HEADER_SIZE, useRackViewport } from './useRackViewport';
+import { CELL_GAP, EDGE_PADDING, HEADER_SIZE } from './rackGeometry';
+import { useRackViewport } from './useRackViewport';
 
 interface RackGridProps {
   shelves: RackSlot[][];

@@ -12,40 +12,17 @@ import {
 
 import { useElementSize } from '@/components/ui';
 
-export const CELL_GAP = 6;
-export const HEADER_SIZE = 28;
-export const EDGE_PADDING = 8;
+import {
+  CELL_GAP,
+  EDGE_PADDING,
+  getCellLength,
+  getRevealOffset,
+  HEADER_SIZE,
+} from './rackGeometry';
 
 const FRAME_BORDERS = 2;
-const CELL_WIDTH_RANGE = { min: 66, max: 168 };
-const CELL_HEIGHT_RANGE = { min: 82, max: 112 };
-
-/** Fits `cellCount` cells into `length`, within `range`. The minimum grows with the text size. */
-function getCellLength(
-  length: number,
-  cellCount: number,
-  range: { min: number; max: number },
-  fontScale: number,
-): number {
-  const fittedLength = Math.floor(length / cellCount) - CELL_GAP;
-  return Math.max(Math.ceil(range.min * Math.max(1, fontScale)), Math.min(fittedLength, range.max));
-}
-
-/** Returns the scroll offset nearest to `offset` at which the 1-based `cellNumber` is in view. */
-function getRevealOffset(
-  offset: number,
-  cellNumber: number,
-  cellPitch: number,
-  visibleLength: number,
-): number {
-  return Math.max(
-    0,
-    Math.min(
-      Math.max(offset, cellNumber * cellPitch - visibleLength),
-      (cellNumber - 1) * cellPitch,
-    ),
-  );
-}
+const CELL_WIDTH_RANGE = { min: 58, preferred: 66, max: 168 };
+const CELL_HEIGHT_RANGE = { min: 80, preferred: 84, max: 112 };
 
 /** Sizes the cells of a rack to the space that it has, and keeps `focusedPosition` in view. */
 export function useRackViewport(

@@ -1,0 +1,33 @@
+import { CELL_GAP, getCellLength, getRevealOffset } from '../rackGeometry';
+
+const RANGE = { min: 58, preferred: 66, max: 168 };
+
+it('narrows the cells to fit a whole shelf', () => {
+  expect(getCellLength(642, 10, RANGE, 1)).toBe(58);
+});
+
+it('limits the size of the cell of a 1×1 rack', () => {
+  expect(getCellLength(642, 1, RANGE, 1)).toBe(168);
+});
+
+it.each([
+  [320, 1],
+  [648, 1],
+  [642, 1.3],
+])(
+  'cuts the last visible cell of a long shelf in %p points at text scale %p',
+  (length, fontScale) => {
+    const visibleCellCount = length / (getCellLength(length, 15, RANGE, fontScale) + CELL_GAP);
+
+    expect(visibleCellCount % 1).toBeGreaterThan(0.4);
+    expect(visibleCellCount % 1).toBeLessThan(0.7);
+  },
+);
+
+it.each([
+  [2, 100],
+  [4, 200],
+  [8, 500],
+])('scrolls the least distance that shows cell %p', (cellNumber, expectedOffset) => {
+  expect(getRevealOffset(200, cellNumber, 100, 300)).toBe(expectedOffset);
+});

@@ -1,0 +1,47 @@
+export const CELL_GAP = 6;
+export const HEADER_SIZE = 28;
+export const EDGE_PADDING = 8;
+
+export interface CellLengthRange {
+  /** Used only to fit the whole rack. */
+  min: number;
+  preferred: number;
+  max: number;
+}
+
+/**
+ * Fits `cellCount` cells into `length`. If they do not fit, the last visible cell is cut in half,
+ * which shows that the rack scrolls. `min` and `preferred` grow with the text size.
+ */
+export function getCellLength(
+  length: number,
+  cellCount: number,
+  range: CellLengthRange,
+  fontScale: number,
+): number {
+  const scale = Math.max(1, fontScale);
+  const fittedLength = Math.floor(length / cellCount) - CELL_GAP;
+  if (fittedLength >= range.min * scale)
+    return Math.min(fittedLength, Math.ceil(range.max * scale));
+
+  const preferredLength = Math.ceil(range.preferred * scale);
+  const visibleCellCount = Math.floor(length / (preferredLength + CELL_GAP)) + 0.5;
+  const cellLength = Math.floor(length / visibleCellCount) - CELL_GAP;
+  return cellLength >= range.min * scale ? cellLength : preferredLength;
+}
+
+/** Returns the scroll offset nearest to `offset` at which the 1-based `cellNumber` is in view. */
+export function getRevealOffset(
+  offset: number,
+  cellNumber: number,
+  cellPitch: number,
+  visibleLength: number,
+): number {
+  return Math.max(
+    0,
+    Math.min(
+      Math.max(offset, cellNumber * cellPitch - visibleLength),
+      (cellNumber - 1) * cellPitch,
+    ),
+  );
+}
