@@ -1,17 +1,10 @@
 import { groupBy } from '../collections';
-import { getTimeRange, isInTimeRange } from '../dates';
+import { getTimeRange } from '../dates';
 import type { HealthEvent, RoundEvent } from '../model';
 import { compareStrings } from '../search';
-import { getLab, type LabState, type Table, type TableIndex } from '../state';
+import { getLab, listUnvoidedEvents, type LabState, type Table } from '../state';
 
 type DatedEvent = Pick<RoundEvent, 'id' | 'at' | 'voidedAt'>;
-
-function getUtcDate(timestamp: string): string {
-  return timestamp.slice(0, 10);
-}
-
-const unvoidedEventsByUtcDate: TableIndex<DatedEvent> = (event) =>
-  event.voidedAt === null ? getUtcDate(event.at) : null;
 
 /** Returns the unvoided events of `table` on the calendar date `date`, oldest first. */
 function listEventsOnDate<Event extends DatedEvent>(
@@ -20,11 +13,9 @@ function listEventsOnDate<Event extends DatedEvent>(
   timeZone: string,
 ): Event[] {
   const timeRange = getTimeRange({ from: date, to: date }, timeZone);
-  const utcDates = new Set([getUtcDate(timeRange.start), date, getUtcDate(timeRange.end)]);
-  return [...utcDates]
-    .flatMap((utcDate) => table.findBy(unvoidedEventsByUtcDate, utcDate))
-    .filter((event) => isInTimeRange(event.at, timeRange))
-    .sort((first, second) => compareStrings(first.at, second.at));
+  return listUnvoidedEvents(table, timeRange).sort((first, second) =>
+    compareStrings(first.at, second.at),
+  );
 }
 
 /** Returns the unvoided signatures of `date` by rack ID. Its keys are the racks that were checked. */

@@ -25,7 +25,7 @@ import { waterScreens } from '@/features/water';
 import { MoreScreen } from './MoreScreen';
 import type { ScreenComponents } from './routes';
 
-export const screenComponents: Partial<ScreenComponents> = {
+export const screenComponents: ScreenComponents = {
   More: MoreScreen,
   ...animalCareScreens,
   ...attentionScreens,

@@ -1,8 +1,8 @@
+import { groupBy } from '@tankside/domain/collections';
 import { canManageFacility, type Actor } from '@tankside/domain/permissions';
 import type { ChangeSet, Rejection } from '@tankside/domain/sync';
 
 import type { RequestErrorCode } from '@/services/api/requestErrors';
-import { groupBy } from '@/services/groupBy';
 import { isChangePending, type LoggedChange } from '@/services/storage/journal';
 import { listRejectedWithDependants } from '@/services/sync/outboxEdits';
 

@@ -1,3 +1,4 @@
+import { groupBy } from '@tankside/domain/collections';
 import { renderCsv, type ExportCell } from '@tankside/domain/exports';
 import {
   ENTRY_TYPES,
@@ -8,7 +9,6 @@ import {
 } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
 
-import { groupBy } from '../groupBy';
 import { splitIntoBatches, type Checkpoint } from '../timeSlicing';
 import { ZipWriter } from './ZipWriter';
 

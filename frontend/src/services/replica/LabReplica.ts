@@ -227,9 +227,8 @@ export class LabReplica {
     requiredEvents: RequiredEvents,
     state = this.visibleState,
   ): Promise<void> {
-    const { storage, unloadedPeriods } = this;
     this.addLoadedRows(
-      await readRequiredEvents(storage, { state, unloadedPeriods }, requiredEvents),
+      await readRequiredEvents(this.storage, { ...this.confirmed, state }, requiredEvents),
     );
   }
 

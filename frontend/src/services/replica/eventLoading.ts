@@ -1,10 +1,10 @@
+import { groupBy } from '@tankside/domain/collections';
 import type { Entry, EntryType, WaterReading } from '@tankside/domain/model';
 import { createLabState, putEntries, putRows, type LabState } from '@tankside/domain/state';
 import type { RequiredEvents } from '@tankside/domain/sync';
 import { getReadingSeriesKey } from '@tankside/domain/water';
 import { subDays } from 'date-fns/subDays';
 
-import { groupBy } from '../groupBy';
 import {
   getChunkPeriod,
   getChunkType,

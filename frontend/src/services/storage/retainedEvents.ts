@@ -1,8 +1,7 @@
+import { groupBy } from '@tankside/domain/collections';
 import type { Entry, EntryType, RoundEvent, WaterReading } from '@tankside/domain/model';
 import { compareStrings } from '@tankside/domain/search';
 import { compareReadings, getReadingSeriesKey } from '@tankside/domain/water';
-
-import { groupBy } from '../groupBy';
 
 /** The types of which start-up loads some events however old they are. */
 export const RETAINED_EVENT_TYPES = ['waterReading', 'roundEvent'] as const;

@@ -1,6 +1,6 @@
+import { groupBy } from '@tankside/domain/collections';
 import type { Entry } from '@tankside/domain/model';
 
-import { groupBy } from '../groupBy';
 import { getChunkName, getChunkType, getRetainedEventChunkName } from './chunks';
 import type { JsonStorage } from './JsonStorage';
 import { listRetainedEvents, RETAINED_EVENT_TYPES } from './retainedEvents';

@@ -1,3 +1,4 @@
+import { groupBy } from '@tankside/domain/collections';
 import type { Transfer } from '@tankside/domain/model';
 import { sumFishCounts } from '@tankside/domain/stocks';
 import { getTransferDetail } from '@tankside/domain/transfers';
@@ -15,7 +16,6 @@ import {
 } from '@/components/ui';
 import { ProtocolLimitNotice } from '@/features/protocols';
 import { useLabCalendar, useLabState } from '@/hooks';
-import { groupBy } from '@/services/groupBy';
 import { formatCount, formatDate, formatFishCount, formatTimestamp } from '@/utils';
 
 import { DIRECTIONS, STATE_PILLS } from '../services/transferText';
