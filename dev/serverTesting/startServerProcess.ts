@@ -14,8 +14,9 @@ export interface ServerProcess {
 export async function startServerProcess(
   databaseUrl: string,
   variables: Record<string, string> = {},
+  nodeArguments = ['--import', 'tsx', 'backend/src/main.ts'],
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'backend/src/main.ts'], {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: REPOSITORY_DIRECTORY,
     env: {
       ...process.env,

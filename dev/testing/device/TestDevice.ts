@@ -45,10 +45,10 @@ export interface TestDeviceOptions {
 }
 
 /** The app without its screens: the real store, storage and sync loop on in-memory adapters. */
-export class TestDevice {
+export class TestDevice<Adapters extends ServiceAdapters = TestDeviceAdapters> {
   store: AppStore;
 
-  constructor(readonly adapters: TestDeviceAdapters) {
+  constructor(readonly adapters: Adapters) {
     this.store = createAppStore(adapters);
   }
 
