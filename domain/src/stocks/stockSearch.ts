@@ -34,8 +34,11 @@ export function searchStocks(
     findMatchingStrains(state.strain.getAll(), query).map((strain) => strain.id),
   );
   const labelledStockId = findTankByLabel(state, query)?.stockId;
+  const directMatches = findMatchingStocks(stocks, query);
+  const directMatchSet = new Set(directMatches);
   const relatedStocks = stocks.filter(
-    (stock) => stock.id === labelledStockId || strainIds.has(stock.strainId),
+    (stock) =>
+      (stock.id === labelledStockId || strainIds.has(stock.strainId)) && !directMatchSet.has(stock),
   );
-  return [...new Set([...findMatchingStocks(stocks, query), ...relatedStocks])];
+  return directMatches.concat(relatedStocks);
 }

@@ -4,6 +4,7 @@ import {
   getStockLedger,
   getStrainColony,
   getSurvivalPercent,
+  searchStocks,
 } from '..';
 import { voidEvents } from '../../commands';
 import { logDeath } from '../../health';
@@ -88,4 +89,11 @@ it("sums the fish and tanks of a strain's live stocks", () => {
     fishCount: 10,
     tankCount: 2,
   });
+});
+
+it('lists a stock that matches by its own text once, before those that match by strain', () => {
+  lab.addStockedTank({ code: 'by-strain', strainName: 'Tg(ins:GFP)' });
+  lab.addStockedTank({ code: 'by-both', strainName: 'Tg(ins:GFP)', genotype: 'GFP+' });
+  const stocks = searchStocks(lab.state, lab.state.stock.getAll(), 'gfp');
+  expect(stocks.map((stock) => stock.code)).toEqual(['by-both', 'by-strain']);
 });
