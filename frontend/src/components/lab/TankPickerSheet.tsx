@@ -36,7 +36,7 @@ export interface TankPickerSheetProps extends Pick<
   /** Why the last pick failed. */
   error?: string;
   /** The sheet stays open, so that several targets can be picked. */
-  onPick: (target: TankTarget, tank: Tank | undefined) => void;
+  onPick: (target: TankTarget, tank: Tank | undefined, mode: 'rack' | 'scan') => void;
 }
 
 function getSlotTarget({ tank, position }: RackSlot): TankTarget {
@@ -67,7 +67,7 @@ export function TankPickerSheet({
   function tryPick(target: TankTarget, tank: Tank | undefined): boolean {
     const reason = tank?.state === 'retired' ? 'This tank is retired' : getRefusal(tank);
     setRefusal(reason);
-    if (reason === undefined) onPick(target, tank);
+    if (reason === undefined) onPick(target, tank, mode);
     return reason === undefined;
   }
 

@@ -1,5 +1,6 @@
 import { renderApp } from '@tankside/dev/testing';
 import {
+  chooseRadio,
   fillField,
   openPicker,
   openStock,
@@ -21,6 +22,7 @@ async function renderDistribution(positions) {
   const lab = new TestLab();
   const { tank } = lab.addStockedTank({ code: 'S-1', count: 20 });
   lab.runCommand(moveFish, { tankId: tank.id, count: 8, target: { tankId: lab.addTank().id } });
+  lab.addTank({ labelCode: 'EMPTY-1' });
   await renderApp({ lab, user: lab.member });
   await openStock('S-1');
   await pressButton('Distribute');
@@ -54,6 +56,19 @@ it('keeps the edited counts of the other targets when one is removed', async () 
   await fillCount(1, '2');
   await pressButton('Remove Rack 1 · B1 (new tank)');
   expect(listCounts()).toEqual(['2', '6']);
+});
+
+it('keeps a target whose label is scanned twice', async () => {
+  await renderDistribution([]);
+  await pressButton('Choose tanks');
+  await chooseRadio('Scan');
+
+  for (let scanCount = 0; scanCount < 2; scanCount++) {
+    await fillField('Tank ID', 'EMPTY-1');
+    await pressButton('Use tank');
+  }
+
+  expect(await screen.findByRole('button', { name: 'Use 1 tank' })).toBeOnTheScreen();
 });
 
 it('shows where the remainder stays', async () => {

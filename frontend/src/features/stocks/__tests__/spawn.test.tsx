@@ -75,7 +75,7 @@ it.each([
 it('saves a spawn over the limit after the stated excess is confirmed', async () => {
   await renderIncrossForm({ approvedFishLimit: 100 });
   await pressButton('Create stock');
-  await screen.findByText('This spawn exceeds the limit of 100 fish on Colony by 30.');
+  await screen.findByText('This spawn is 30 over the limit of 100 fish on Colony.');
 
   await pressButton('Create anyway');
 

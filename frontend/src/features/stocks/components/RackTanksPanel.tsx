@@ -9,7 +9,7 @@ import { ActionButton, DividedRows, ListRow, Panel, Typography } from '@/compone
 import { useLabQuery } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { colors } from '@/theme';
-import { formatFishCount, formatVolume, joinDetails } from '@/utils';
+import { formatFishCount, joinDetails } from '@/utils';
 
 const MINIATURE_HEIGHT = 132;
 
@@ -52,7 +52,6 @@ export function RackTanksPanel({ stockId, rack, stockTanks }: RackTanksPanelProp
               subtitle={joinDetails(
                 isQuarantined && 'Quarantine',
                 tank.labelCode,
-                formatVolume(tank.volumeL),
                 formatSexCounts(fish),
               )}
               trailing={<Typography variant="strong">{formatFishCount(fish.count)}</Typography>}

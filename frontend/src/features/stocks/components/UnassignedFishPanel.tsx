@@ -28,9 +28,21 @@ export function UnassignedFishPanel({ stock }: { stock: Stock }) {
           : 'These fish are counted, but no tank is recorded for them. Their owner or a manager can place them.'}
       </Typography>
       <Row wrap>
-        {canMove && <ActionButton label="Place in a tank" onPress={() => setSheetName('move')} />}
-        <ActionButton variant="secondary" label="Recount" onPress={() => setSheetName('recount')} />
-        <ActionButton variant="secondary" label="Log death" onPress={() => setSheetName('death')} />
+        {canMove && (
+          <ActionButton fill label="Place in a tank" onPress={() => setSheetName('move')} />
+        )}
+        <ActionButton
+          fill
+          variant="secondary"
+          label="Recount"
+          onPress={() => setSheetName('recount')}
+        />
+        <ActionButton
+          fill
+          variant="secondary"
+          label="Log death"
+          onPress={() => setSheetName('death')}
+        />
       </Row>
       {sheetName === 'move' && <MoveFishSheet {...sheetProps} />}
       {sheetName === 'recount' && <RecountSheet {...sheetProps} />}

@@ -106,7 +106,13 @@ function DistributionForm({ stock }: { stock: Stock }) {
           initialRackId={state.tank.get(locations.at(-1)?.tankId)?.rackId}
           selectedTargets={groups.map((group) => group.target)}
           getRefusal={getOccupiedTankRefusal}
-          onPick={toggleTarget}
+          onPick={(target, _tank, mode) => {
+            // The camera reports a label again while it stays in view, which must not remove its tank.
+            const isSelected = groups.some(
+              (group) => getTankTargetKey(group.target) === getTankTargetKey(target),
+            );
+            if (mode === 'rack' || !isSelected) toggleTarget(target);
+          }}
           onClose={closePicker}
           footer={
             <ActionButton

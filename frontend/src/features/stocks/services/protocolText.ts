@@ -34,6 +34,6 @@ export function findProtocolWarning(
   if (check.excessCount === 0) return undefined;
   return {
     isBlocked: false,
-    message: `This spawn exceeds the limit of ${limitText} on ${title} by ${formatNumber(check.excessCount)}.`,
+    message: `This spawn is ${formatNumber(check.excessCount)} over the limit of ${limitText} on ${title}.`,
   };
 }
