@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers';
+
 import { exitWithError } from './exitWithError';
 import type { App } from './http/App';
 

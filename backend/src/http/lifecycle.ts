@@ -1,3 +1,5 @@
+import { clearInterval, setInterval } from 'node:timers';
+
 import { deleteExpiredRows } from '../db/expiry';
 import type { ServerContext } from '../ServerContext';
 import type { App } from './App';

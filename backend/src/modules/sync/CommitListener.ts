@@ -1,3 +1,5 @@
+import { clearTimeout, setTimeout } from 'node:timers';
+
 import type { FastifyBaseLogger } from 'fastify';
 import { Client } from 'pg';
 
