@@ -6,10 +6,12 @@ import { MAX_PULL_PAGE_SIZE, MAX_PULL_TIMEOUT_SECONDS, MAX_PUSH_CHANGE_SET_COUNT
 
 const cursorSchema = z.string().min(1).max(200);
 
-const entrySchema = z.union(
-  Object.entries({ ...recordSchemas, ...eventSchemas }).map(([type, data]) =>
-    z.object({ type: z.literal(type), data }),
-  ),
+const typedEntrySchemas: z.ZodObject[] = Object.entries({ ...recordSchemas, ...eventSchemas }).map(
+  ([type, data]) => z.object({ type: z.literal(type), data }),
+);
+const entrySchema = z.discriminatedUnion(
+  'type',
+  typedEntrySchemas as [z.ZodObject, ...z.ZodObject[]],
 ) as z.ZodType as z.ZodType<Entry>;
 
 /** Parsing reports every fault, which is slow for millions of them. `z.validate` stops at the first. */
