@@ -1,6 +1,6 @@
 import { EVENT_TYPES, isEventEntry, RECORD_TYPES, type Entry } from '@tankside/domain/model';
 import type { Cursor, LabCommit } from '@tankside/domain/server';
-import { createLabState, getLab, putEntries, Table, type LabState } from '@tankside/domain/state';
+import { createLabState, putEntries, Table, type LabState } from '@tankside/domain/state';
 import { LRUCache } from 'lru-cache';
 
 import type { Database, Executor } from '../../db/Database';
