@@ -5,8 +5,11 @@ import Papa from 'papaparse';
 import { findMaximum, groupBy } from '../collections';
 import { unescapeCsvText } from '../exports';
 import { HEADER_SEARCH_ROW_COUNT, type ReadResult, type Sheet } from '../spreadsheetImport';
+import { MAX_SHEET_ROW_COUNT } from './maxSheetRowCount';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
+
+const BYTE = { lineFeed: 0x0a, carriageReturn: 0x0d, quote: 0x22, zero: 0x30, nine: 0x39 };
 
 /**
  * Counts `delimiter` in the largest set of equally wide rows. Papa Parse's own guess fails on title
@@ -22,8 +25,26 @@ function countLineBreaks(text: string): number {
   return text.match(/\n/g)?.length ?? 0;
 }
 
+/** Counts the rows that have a digit, in a fraction of the time that decoding takes. */
+function estimateRowCount(bytes: Uint8Array): number {
+  let rowCount = 0;
+  let isQuoted = false;
+  let hasDigit = false;
+  for (const byte of bytes) {
+    if (byte === BYTE.quote) isQuoted = !isQuoted;
+    if (byte >= BYTE.zero && byte <= BYTE.nine) hasDigit = true;
+    if (hasDigit && !isQuoted && (byte === BYTE.lineFeed || byte === BYTE.carriageReturn)) {
+      rowCount += 1;
+      hasDigit = false;
+    }
+  }
+  return rowCount;
+}
+
 /** Reads CSV or TSV. */
 export function readDelimitedText(bytes: Uint8Array): ReadResult<Sheet[]> {
+  if (estimateRowCount(bytes) > MAX_SHEET_ROW_COUNT) return { ok: false, errorCode: 'tooManyRows' };
+
   const text = new TextDecoder(detect(bytes) ?? undefined).decode(bytes).replace(/\r+\n?/g, '\n');
   const delimiter = findMaximum(DELIMITERS, (candidate) => scoreDelimiter(text, candidate));
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });

@@ -7,6 +7,10 @@ import {
   type Sheet,
   type SheetRow,
 } from '../spreadsheetImport';
+import { MAX_SHEET_ROW_COUNT } from './maxSheetRowCount';
+
+/** Leaves room for empty rows. */
+const FIRST_PASS_ROW_COUNT = MAX_SHEET_ROW_COUNT + 1_000;
 
 /** ZIP, for .xlsx, and the compound file format, for .xls and for encrypted workbooks. */
 const WORKBOOK_SIGNATURES = [
@@ -56,10 +60,15 @@ function readRows(worksheet: WorkSheet, dateOffset: number): SheetRow[] {
   }));
 }
 
-export function readWorkbook(bytes: Uint8Array): ReadResult<Sheet[]> {
+/** Parses `sheetRows` rows of each sheet (0 is all), and the rest only if those are within the limit. */
+export function readWorkbook(
+  bytes: Uint8Array,
+  sheetRows = FIRST_PASS_ROW_COUNT,
+): ReadResult<Sheet[]> {
   const workbook = read(bytes, {
     type: 'array',
     dense: true,
+    sheetRows,
     cellNF: true,
     cellText: false,
     cellHTML: false,
@@ -70,5 +79,15 @@ export function readWorkbook(bytes: Uint8Array): ReadResult<Sheet[]> {
     name,
     rows: readRows(worksheet, dateOffset),
   }));
-  return { ok: true, value: sheets };
+
+  const countFilledRows = (sheet: Sheet) =>
+    sheet.rows.filter((row) => row.cells.some(Boolean)).length;
+  if (sheets.some((sheet) => countFilledRows(sheet) > MAX_SHEET_ROW_COUNT))
+    return { ok: false, errorCode: 'tooManyRows' };
+  // `!fullref` is missing if the file does not state its dimensions.
+  const isTruncated = Object.values(workbook.Sheets).some(
+    (worksheet) =>
+      '!fullref' in worksheet || (worksheet['!data']?.length ?? 0) > MAX_SHEET_ROW_COUNT,
+  );
+  return sheetRows > 0 && isTruncated ? readWorkbook(bytes, 0) : { ok: true, value: sheets };
 }

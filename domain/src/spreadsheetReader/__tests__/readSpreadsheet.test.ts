@@ -123,6 +123,18 @@ describe('limits and damage', () => {
     expect(readSpreadsheet(Buffer.from(content))).toEqual({ ok: false, errorCode });
   });
 
+  it('does not count the lines within a cell as rows', () => {
+    expect(readTable(`${HEADER}\n${'1,A,,"2\n3"\n'.repeat(11_000)}`).rows).toHaveLength(11_000);
+  });
+
+  it('reads a workbook row that follows more empty rows than the limit', () => {
+    const sheet = utils.sheet_add_aoa(createSheet(CELLS), [CELLS], { origin: 'A30000' });
+
+    expect(readTable(writeWorkbook({ sheet })).rows.map((row) => row.lineNumber)).toEqual([
+      2, 30_000,
+    ]);
+  });
+
   it('names the line of a quote that is not closed', () => {
     const result = readSpreadsheet(Buffer.from(`${CSV}2,"AB,2026-03-14,5\n3,TU,2026-03-14,5\n`));
 
