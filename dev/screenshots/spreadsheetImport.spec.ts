@@ -102,7 +102,7 @@ test('stopped import', async ({ page, openLab, captureScreen }) => {
   await chooseFile(page, createLines(8_000));
   await openReview(page);
   await pressButton(page, 'Import 8,000 rows');
-  await page.getByText(/00 of 8,000 rows saved/).waitFor();
+  await page.getByText(/\d0 of 8,000 rows saved/).waitFor();
   await pressButton(page, 'Stop');
   await page.getByText('Import stopped').waitFor();
   await captureScreen('import-stopped');

@@ -16,7 +16,7 @@ import type { ImportPlan, PlannedRack, PlannedStock, PlannedTank } from './plann
 import { filterByName, findRack } from './planning/planPositions';
 
 /** Small enough that saving a batch does not hold up the screen. A stock takes about three entries. */
-const BATCH_ITEM_COUNT = 100;
+const BATCH_ITEM_COUNT = 50;
 
 export type ImportErrorCode = 'racksChanged';
 
