@@ -30,7 +30,7 @@ export function addFish(target: FishGroup, added: FishGroup): void {
 
 /** Where the fish of one stock are while its events are folded. */
 export class FishLocations {
-  readonly assignments: ComputedAssignment[] = [];
+  readonly assignments: ComputedAssignment[];
   private readonly unassignedGroup: FishGroup;
   private readonly openAssignments = new Map<string, ComputedAssignment>();
 
@@ -46,8 +46,11 @@ export class FishLocations {
    */
   private readonly deferredRemovals = new Map<string, FishGroup>();
 
-  constructor(initialCount: number) {
-    this.unassignedGroup = createGroup(initialCount);
+  constructor(unassignedCount: number, openAssignments: readonly ComputedAssignment[]) {
+    this.unassignedGroup = createGroup(unassignedCount);
+    this.assignments = openAssignments.map((assignment) => ({ ...assignment }));
+    for (const assignment of this.assignments)
+      this.openAssignments.set(assignment.tankId, assignment);
   }
 
   getUnassignedCount(): number {

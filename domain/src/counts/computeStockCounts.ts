@@ -12,6 +12,9 @@ export interface StockCounts {
   currentCount: number;
   unassignedCount: number;
   status: Stock['status'];
+  eventCount: number;
+  firstEventAt: string | null;
+  lastEventAt: string | null;
   assignments: ComputedAssignment[];
   /** Every event, in the order of the fold. */
   ledger: LedgerLine[];
@@ -28,9 +31,28 @@ export function computeStockCounts(
   stock: Pick<Stock, 'initialCount'>,
   events: readonly StockEvent[],
 ): StockCounts {
-  const locations = new FishLocations(stock.initialCount);
+  const start = {
+    currentCount: stock.initialCount,
+    unassignedCount: stock.initialCount,
+    eventCount: 0,
+    firstEventAt: null,
+    lastEventAt: null,
+  };
+  return resumeStockCounts(start, [], events);
+}
+
+/**
+ * Continues the fold whose result is `start` and `openAssignments`. After the beginning, `events`
+ * must pass `canResumeFold`. The result leaves out the earlier ledger and closed assignments.
+ */
+export function resumeStockCounts(
+  start: Omit<StockCounts, 'status' | 'assignments' | 'ledger'>,
+  openAssignments: readonly ComputedAssignment[],
+  events: readonly StockEvent[],
+): StockCounts {
+  const locations = new FishLocations(start.unassignedCount, openAssignments);
   const ledger: LedgerLine[] = [];
-  let currentCount = stock.initialCount;
+  let { currentCount } = start;
 
   for (const event of [...events].sort(compareStockEvents)) {
     const countChange = event.voidedAt === null ? applyEvent(locations, event) : 0;
@@ -46,6 +68,9 @@ export function computeStockCounts(
     currentCount,
     unassignedCount,
     status: hasFish ? 'live' : 'archived',
+    eventCount: start.eventCount + ledger.length,
+    firstEventAt: start.firstEventAt ?? ledger.at(0)?.event.at ?? null,
+    lastEventAt: ledger.at(-1)?.event.at ?? start.lastEventAt,
     assignments,
     ledger,
   };

@@ -1,7 +1,16 @@
 import type { Stock, StockEvent, TankAssignment } from '../model';
-import { byStockId, openAssignmentsByTankId, stocksByStatus, type LabState } from '../state';
+import {
+  byStockId,
+  openAssignmentsByTankId,
+  stocksByStatus,
+  type LabState,
+  type TableIndex,
+} from '../state';
 
 type StockEventTables = Pick<LabState, 'healthEvent' | 'countEvent'>;
+
+const openAssignmentsByStockId: TableIndex<TankAssignment> = (assignment) =>
+  assignment.to === null ? assignment.stockId : null;
 
 /** Returns the loaded health and count events of a stock, in no particular order. */
 export function listStockEvents(state: StockEventTables, stockId: string): StockEvent[] {
@@ -11,7 +20,10 @@ export function listStockEvents(state: StockEventTables, stockId: string): Stock
   ];
 }
 
-export function areStockEventsLoaded(state: StockEventTables, stock: Stock): boolean {
+export function areStockEventsLoaded(
+  state: StockEventTables,
+  stock: Pick<Stock, 'id' | 'eventCount'>,
+): boolean {
   return listStockEvents(state, stock.id).length >= stock.eventCount;
 }
 
@@ -29,10 +41,8 @@ export function findOpenAssignment(
 export function listOpenAssignments(
   state: Pick<LabState, 'tankAssignment'>,
   stockId: string,
-): TankAssignment[] {
-  return state.tankAssignment
-    .findBy(byStockId, stockId)
-    .filter((assignment) => assignment.to === null);
+): readonly TankAssignment[] {
+  return state.tankAssignment.findBy(openAssignmentsByStockId, stockId);
 }
 
 /** Returns the count that users see. `Stock.currentCount` can be negative. */

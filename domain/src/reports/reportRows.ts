@@ -56,7 +56,7 @@ function listStockRows(state: LabState, filter: ReportFilter, today: string): Re
     const ageDays = countDaysBetween(stock.birthDate, today);
     if (minAgeDays !== null && ageDays < minAgeDays) continue;
     if (maxAgeDays !== null && ageDays > maxAgeDays) continue;
-    const assignments = listOpenAssignments(state, stock.id);
+    const assignments = listOpenAssignments(state, stock.id).slice();
     rows.push(createRow(stock.id, stock, ageDays, assignments, Math.max(0, stock.unassignedCount)));
   }
   return rows;

@@ -65,12 +65,16 @@ function buildLookup<Row extends TableRow>(
   rowsById: Map<string, Row>,
 ): Lookup<Row> {
   const lookup: Lookup<Row> = new Map();
+  const addRow = (key: string, row: Row) => {
+    const rows = lookup.get(key);
+    if (!rows) lookup.set(key, [row]);
+    else if (rows[rows.length - 1] !== row) rows.push(row);
+  };
+  // Start-up runs this for every row, so it avoids the array that `listKeys` allocates.
   rowsById.forEach((row) => {
-    listKeys(index, row).forEach((key) => {
-      const rows = lookup.get(key);
-      if (!rows) lookup.set(key, [row]);
-      else if (rows[rows.length - 1] !== row) rows.push(row);
-    });
+    const keys = row.deleted ? null : index(row);
+    if (typeof keys === 'string') addRow(keys, row);
+    else if (keys) for (const key of keys) addRow(key, row);
   });
   return lookup;
 }
@@ -82,14 +86,26 @@ function updateLookup<Row extends TableRow>(
   row: Row | undefined,
 ): void {
   const keys = listKeys(index, row);
-  for (const key of new Set([...listKeys(index, previousRow), ...keys])) {
-    const rows = lookup.get(key)?.slice() ?? [];
-    const replacement = row && keys.includes(key) ? [row] : [];
-    const previousIndex = previousRow ? rows.indexOf(previousRow) : -1;
-    if (previousIndex === -1) rows.push(...replacement);
-    else rows.splice(previousIndex, 1, ...replacement);
+  listKeys(index, previousRow).forEach((key) => {
+    if (!keys.includes(key)) replaceRow(lookup, key, previousRow, undefined);
+  });
+  keys.forEach((key, keyIndex) => {
+    if (keys.indexOf(key) === keyIndex) replaceRow(lookup, key, previousRow, row);
+  });
+}
 
-    if (rows.length > 0) lookup.set(key, rows);
-    else lookup.delete(key);
-  }
+/** Adds `row` under `key` if `previousRow` is not there. An undefined `row` only removes. */
+function replaceRow<Row extends TableRow>(
+  lookup: Lookup<Row>,
+  key: string,
+  previousRow: Row | undefined,
+  row: Row | undefined,
+): void {
+  const rows = lookup.get(key)?.slice() ?? [];
+  const previousIndex = previousRow ? rows.indexOf(previousRow) : -1;
+  if (row) rows[previousIndex === -1 ? rows.length : previousIndex] = row;
+  else if (previousIndex !== -1) rows.splice(previousIndex, 1);
+
+  if (rows.length > 0) lookup.set(key, rows);
+  else lookup.delete(key);
 }

@@ -1,4 +1,4 @@
-import type { Entry, EntryType, RowByType, User } from '../model';
+import type { Entry, EntryType, RowByType, StockEvent, User } from '../model';
 import { putRows, type LabState } from '../state';
 
 export interface ApplyContext {
@@ -11,12 +11,19 @@ export interface ApplyContext {
   maxEventTime?: string;
 }
 
+export interface Write<Row> {
+  /** Undefined for a new row. */
+  stored: Row | undefined;
+  next: Row;
+}
+
 /** The rows written so far while one change set is applied. */
 export class Transaction {
   state: LabState;
-  private readonly writtenRows = new Map<EntryType, Map<string, Entry['data']>>();
+  private readonly writesByType = new Map<EntryType, Map<string, Write<Entry['data']>>>();
 
   constructor(
+    /** A read of it undoes and redoes the writes to that table, so prefer `getStoredRow`. */
     readonly initialState: LabState,
     readonly author: User,
     readonly context: ApplyContext,
@@ -27,9 +34,16 @@ export class Transaction {
   }
 
   put<Type extends EntryType>(type: Type, row: RowByType[Type]): void {
+    const write = { stored: this.getStoredRow(type, row.id), next: row };
+    const writesById = this.writesByType.get(type) ?? new Map<string, Write<Entry['data']>>();
+    this.writesByType.set(type, writesById.set(row.id, write));
     this.state = putRows(this.state, type, [row]);
-    const rowsById = this.writtenRows.get(type) ?? new Map<string, Entry['data']>();
-    this.writtenRows.set(type, rowsById.set(row.id, row));
+  }
+
+  /** Returns the row as it was before the change set, even if it is soft-deleted. */
+  getStoredRow<Type extends EntryType>(type: Type, id: string): RowByType[Type] | undefined {
+    const write = this.writesByType.get(type)?.get(id);
+    return write ? (write.stored as RowByType[Type] | undefined) : this.state[type].get(id);
   }
 
   /** Returns `updatedAt` and `updatedBy` for a record that this change set writes. */
@@ -38,12 +52,20 @@ export class Transaction {
   }
 
   listWrittenRows<Type extends EntryType>(type: Type): RowByType[Type][] {
-    return [...(this.writtenRows.get(type)?.values() ?? [])] as RowByType[Type][];
+    const rows: RowByType[Type][] = [];
+    this.writesByType.get(type)?.forEach(({ next }) => rows.push(next as RowByType[Type]));
+    return rows;
+  }
+
+  listWrittenStockEvents(): StockEvent[] {
+    return [...this.listWrittenRows('healthEvent'), ...this.listWrittenRows('countEvent')];
   }
 
   listWrittenEntries(): Entry[] {
-    return [...this.writtenRows.keys()].flatMap((type) =>
-      this.listWrittenRows(type).map((data) => ({ type, data }) as Entry),
+    const entries: Entry[] = [];
+    this.writesByType.forEach((writesById, type) =>
+      writesById.forEach(({ next }) => entries.push({ type, data: next } as Entry)),
     );
+    return entries;
   }
 }

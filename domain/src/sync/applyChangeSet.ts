@@ -60,7 +60,7 @@ function writeEntries(transaction: Transaction, { records, events }: ParsedChang
     if (events.length > 0) assertVersionNewer(transaction, edit);
     writeRecord(transaction, edit);
     assertEntryValid(
-      events.length === 0 || !transaction.initialState[edit.type].get(edit.data.id),
+      events.length === 0 || !transaction.getStoredRow(edit.type, edit.data.id),
       `A change set with events cannot edit the existing ${edit.type} ${edit.data.id}`,
     );
   }
@@ -75,7 +75,7 @@ function validateEntry<Type extends EntryType>(
   if ('deleted' in data && data.deleted && rule.isInUse?.(transaction.state, data.id)) {
     throw new RejectionError('recordInUse', `${type} ${data.id} is in use and cannot be deleted`);
   }
-  rule.validate?.({ stored: transaction.initialState[type].get(data.id), next: data }, transaction);
+  rule.validate?.({ stored: transaction.getStoredRow(type, data.id), next: data }, transaction);
 }
 
 function deriveFields(transaction: Transaction): void {

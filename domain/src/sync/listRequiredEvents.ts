@@ -1,9 +1,11 @@
-import { areStockEventsLoaded } from '../counts';
+import { groupBy } from '../collections';
+import { areStockEventsLoaded, canResumeFold } from '../counts';
 import type { Entry, VoidableEventType } from '../model';
 import type { LabState } from '../state';
 import type { ChangeSet } from './changeSet';
 import { parseChangeSet } from './parseChangeSet';
 import { listReferences } from './references';
+import { capEventTime } from './writeEntries';
 
 export interface RequiredEvents {
   /** The stocks whose health and count events must all be loaded. */
@@ -12,22 +14,27 @@ export interface RequiredEvents {
   events: { type: VoidableEventType; id: string; at: string }[];
 }
 
-/** Returns the events that `state` lacks for applying `changeSets` in order. */
+/**
+ * Returns the events that `state` lacks for applying `changeSets` in order. `maxEventTime` must be
+ * that of the `ApplyContext`.
+ */
 export function listRequiredEvents(
   state: LabState,
   changeSets: readonly ChangeSet[],
+  maxEventTime?: string,
 ): RequiredEvents {
   const entries = changeSets.flatMap((changeSet): Entry[] => {
     const result = parseChangeSet(changeSet);
     return result.ok ? [...result.changeSet.records, ...result.changeSet.events] : [];
   });
 
-  const stockIds = new Set<string | null | undefined>();
+  const stockIds = new Set<string | null | undefined>(
+    listRefoldedStockIds(state, entries, maxEventTime),
+  );
   const events: RequiredEvents['events'] = [];
   for (const { type, data } of [...entries, ...listRestorableEntries(state, entries)]) {
     if (type === 'stock') stockIds.add(data.id).add(state.stock.get(data.id)?.sourceStockId);
-    if (type === 'healthEvent' || type === 'countEvent' || type === 'voidEvent')
-      stockIds.add(data.stockId);
+    if (type === 'countEvent' || type === 'voidEvent') stockIds.add(data.stockId);
     if (type === 'voidEvent' && data.stockId === null && !state[data.eventType].get(data.eventId)) {
       events.push({ type: data.eventType, id: data.eventId, at: data.eventAt });
     }
@@ -40,6 +47,23 @@ export function listRequiredEvents(
       .map((stock) => stock.id),
     events,
   };
+}
+
+/** Returns the stocks whose health events in `entries` cannot resume the stored fold. */
+function listRefoldedStockIds(
+  state: LabState,
+  entries: readonly Entry[],
+  maxEventTime?: string,
+): string[] {
+  const healthEvents = entries
+    .filter((entry) => entry.type === 'healthEvent')
+    .map(({ data }) => ({ ...data, at: capEventTime(data.at, maxEventTime) }));
+  return [...groupBy(healthEvents, (event) => event.stockId)]
+    .filter(([stockId, events]) => {
+      const stock = state.stock.get(stockId);
+      return stock && !canResumeFold(state, stock, events);
+    })
+    .map(([stockId]) => stockId);
 }
 
 /** Returns the deleted records that `entries` reference, directly or through one another. */

@@ -1,7 +1,6 @@
 import type { Entry, EntryType, RecordType, RowByType } from '../model';
 import { RejectionError } from './rejections';
 import { entryRules } from './rules';
-import type { Reference } from './rules/ruleTypes';
 import type { Transaction } from './Transaction';
 
 export interface RecordReference {
@@ -14,10 +13,11 @@ export function listReferences<Type extends EntryType>({
   type,
   data,
 }: Entry<Type>): RecordReference[] {
-  const references: Reference[] = entryRules[type].listReferences?.(data) ?? [];
-  return references.flatMap(([referencedType, id]) =>
-    id === null ? [] : [{ type: referencedType, id }],
-  );
+  const references: RecordReference[] = [];
+  entryRules[type].listReferences?.(data).forEach(([referencedType, id]) => {
+    if (id !== null) references.push({ type: referencedType, id });
+  });
+  return references;
 }
 
 export function assertReferencesExist(transaction: Transaction): void {
@@ -34,7 +34,9 @@ export function assertReferencesExist(transaction: Transaction): void {
 
 /** Undeletes the records that the written rows start to use: another device deleted them first. */
 export function restoreReferencedRecords(transaction: Transaction): void {
+  const isDeleted = ({ type, id }: RecordReference) => transaction.state[type].get(id)?.deleted;
   for (const entry of transaction.listWrittenEntries()) {
+    if (!listReferences(entry).some(isDeleted)) continue;
     listNewReferences(transaction, entry).forEach((reference) =>
       restoreRecord(transaction, reference.type, reference.id),
     );
@@ -45,7 +47,7 @@ function listNewReferences<Type extends EntryType>(
   transaction: Transaction,
   { type, data }: Entry<Type>,
 ): RecordReference[] {
-  const stored = transaction.initialState[type].get(data.id);
+  const stored = transaction.getStoredRow(type, data.id);
   const previousIds = new Set(listActiveReferences(type, stored).map((reference) => reference.id));
   return listActiveReferences(type, data).filter((reference) => !previousIds.has(reference.id));
 }

@@ -9,17 +9,16 @@ import {
 import type { RecordEdit } from './parseChangeSet';
 import { assertEntryValid, RejectionError } from './rejections';
 import { entryRules } from './rules';
-import type { Write } from './rules/ruleTypes';
-import type { Transaction } from './Transaction';
+import type { Transaction, Write } from './Transaction';
 
 /** Far above any run of offline edits. It keeps one push from exhausting a record's versions. */
 const MAX_VERSION_INCREASE = 1_000_000;
 
 export function assertVersionNewer<Type extends RecordType>(
-  { initialState }: Transaction,
+  transaction: Transaction,
   { type, data }: RecordEdit<Type>,
 ): void {
-  const stored = initialState[type].get(data.id);
+  const stored = transaction.getStoredRow(type, data.id);
   if (stored && data.version <= stored.version) {
     throw new RejectionError(
       'staleVersion',
@@ -34,7 +33,7 @@ export function writeRecord<Type extends RecordType>(
   edit: RecordEdit<Type>,
 ): void {
   const { type, data, changedFields } = edit;
-  const stored = transaction.initialState[type].get(data.id);
+  const stored = transaction.getStoredRow(type, data.id);
   if (!stored && changedFields && data.version > 1) {
     throw new RejectionError('missingReference', `The edited ${type} ${data.id} does not exist`);
   }
@@ -62,22 +61,24 @@ export function writeRecord<Type extends RecordType>(
   transaction.put(type, next);
 }
 
+export function capEventTime(at: string, maxEventTime = at): string {
+  return at > maxEventTime ? maxEventTime : at;
+}
+
 export function appendEvent<Type extends EventType>(
   transaction: Transaction,
   { type, data }: Entry<Type>,
 ): void {
-  const { maxEventTime = data.at } = transaction.context;
-  const at = data.at > maxEventTime ? maxEventTime : data.at;
+  const at = capEventTime(data.at, transaction.context.maxEventTime);
   const next = authorizeWrite(transaction, type, {
     stored: undefined,
     next: { ...data, at, userId: transaction.author.id },
   });
 
   // An assignment takes the ID of its event, so event IDs are unique across types.
-  const { initialState } = transaction;
   if (
-    EVENT_TYPES.some((eventType) => initialState[eventType].get(data.id)) ||
-    initialState.tankAssignment.get(data.id)
+    EVENT_TYPES.some((eventType) => transaction.getStoredRow(eventType, data.id)) ||
+    transaction.getStoredRow('tankAssignment', data.id)
   ) {
     throw new RejectionError('duplicateEvent', `event ${data.id} already exists`);
   }

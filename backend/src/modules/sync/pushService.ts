@@ -1,8 +1,7 @@
 import { ApiError, type PushRequest, type PushResponse } from '@tankside/domain/api';
 import { EVENT_TYPES, isEventType, type Entry, type User } from '@tankside/domain/model';
 import { applyBatch, formatCursor, listEntryKeys, type EntryKey } from '@tankside/domain/server';
-import type { LabState } from '@tankside/domain/state';
-import { listRequiredEvents, type ChangeSet } from '@tankside/domain/sync';
+import { listRequiredEvents, type ChangeSet, type RequiredEvents } from '@tankside/domain/sync';
 
 import { buildIdCondition } from '../../db/bulkSql';
 import type { Executor } from '../../db/Database';
@@ -65,18 +64,11 @@ async function pushBatch(
     const pulledSequence = await resolveCursor(transaction, labId, cursor, lockedVersion.head);
     const changeSetIds = changeSets.map(({ id }) => id);
     const storedKeys = await selectWrittenKeys(transaction, labId, changeSetIds);
-    const events = await selectRequiredEvents(
-      transaction,
-      labId,
-      lockedVersion.state,
-      changeSets,
-      storedKeys,
-    );
+    const context = { ...createDomainContext(), userId };
+    const required = listRequiredEvents(lockedVersion.state, changeSets, context.now);
+    const events = await selectRequiredEvents(transaction, labId, required, changeSets, storedKeys);
     const version = addEntries(lockedVersion, events);
-    const outcome = applyBatch(version.state, changeSets, storedKeys, {
-      ...createDomainContext(),
-      userId,
-    });
+    const outcome = applyBatch(version.state, changeSets, storedKeys, context);
     return { ...outcome, version, pulledSequence };
   });
   return {
@@ -86,15 +78,14 @@ async function pushBatch(
   };
 }
 
-/** Reads the events that `changeSets` depend on, and the stored events whose IDs they repeat. */
+/** Reads the `required` events, and the stored events whose IDs `changeSets` repeat. */
 async function selectRequiredEvents(
   transaction: Executor,
   labId: string,
-  state: LabState,
+  required: RequiredEvents,
   changeSets: readonly ChangeSet[],
   storedKeys: ReadonlyMap<string, EntryKey[]>,
 ): Promise<Entry[]> {
-  const required = listRequiredEvents(state, changeSets);
   const stockEvents = await selectEntries(
     transaction,
     labId,

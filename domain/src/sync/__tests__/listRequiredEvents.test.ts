@@ -33,11 +33,37 @@ function getApplyOutcome(state, changeSet, context) {
   return code ?? Object.fromEntries(entries.map(({ type, data }) => [`${type}/${data.id}`, data]));
 }
 
-it('names the stock of an event', () => {
+it('names the stock of an event that is not later than its last one', () => {
   const { changeSets } = lab.prepareCommand(logDeath, { tankId: tank.id, count: 1 });
   expect(listRequiredEvents(unloadEvents(lab.state), changeSets)).toEqual({
     stockIds: [stock.id],
     events: [],
+  });
+});
+
+describe('a death later than every event of its stock', () => {
+  const prepareDeath = (count) => {
+    lab.advanceClock(1);
+    return lab.prepareCommand(logDeath, { tankId: tank.id, count }).changeSets[0];
+  };
+
+  it('needs no events', () => {
+    const changeSets = [prepareDeath(1), prepareDeath(9)];
+    expect(listRequiredEvents(unloadEvents(lab.state), changeSets).stockIds).toEqual([]);
+  });
+
+  it('names the stock if an earlier death in the batch empties the tank', () => {
+    const changeSets = [prepareDeath(10), prepareDeath(1)];
+    expect(listRequiredEvents(unloadEvents(lab.state), changeSets).stockIds).toEqual([stock.id]);
+  });
+
+  it('names the stock if maxEventTime dates it back', () => {
+    const required = listRequiredEvents(
+      unloadEvents(lab.state),
+      [prepareDeath(1)],
+      stock.lastEventAt,
+    );
+    expect(required.stockIds).toEqual([stock.id]);
   });
 });
 
@@ -76,7 +102,11 @@ it('makes applyChangeSet throw, not miscount, if the events are not loaded', () 
 
 it('names enough for the same result as with every event loaded', () => {
   const checkPush = ({ previousState, changeSet, context }) => {
-    const { stockIds } = listRequiredEvents(unloadEvents(previousState), [changeSet]);
+    const { stockIds } = listRequiredEvents(
+      unloadEvents(previousState),
+      [changeSet],
+      context.maxEventTime,
+    );
     expect(getApplyOutcome(unloadEvents(previousState, stockIds), changeSet, context)).toEqual(
       getApplyOutcome(previousState, changeSet, context),
     );
@@ -94,15 +124,19 @@ it('names enough for a whole batch', () => {
     const batch = pushes.slice(-batchSize);
     fc.pre(batch.length > 0);
 
-    const { previousState } = batch[0];
+    const { previousState, context } = batch[0];
     const { stockIds } = listRequiredEvents(
       unloadEvents(previousState),
       batch.map((push) => push.changeSet),
+      context.maxEventTime,
     );
     let state = unloadEvents(previousState, stockIds);
-    for (const { changeSet, context, result: expected } of batch) {
+    let completeState = previousState;
+    for (const { changeSet } of batch) {
       const result = applyChangeSet(state, changeSet, context);
+      const expected = applyChangeSet(completeState, changeSet, context);
       expect(result.code).toBe(expected.code);
+      completeState = expected.state ?? completeState;
       state = result.state ?? state;
     }
   };

@@ -1,54 +1,80 @@
+import { groupBy } from '../../collections';
 import {
   areStockEventsLoaded,
+  canResumeFold,
   computeStockCounts,
   listOpenAssignments,
   listStockEvents,
+  resumeStockCounts,
   type StockCounts,
 } from '../../counts';
-import { countEventSchema, type Stock } from '../../model';
+import { countEventSchema, type Stock, type StockEvent, type TankAssignment } from '../../model';
 import { byStockId } from '../../state';
 import { deriveTankState } from '../rules/facilityRules';
 import { listChangedFields } from '../rules/ruleTypes';
 import type { Transaction } from '../Transaction';
 
+interface StockFold {
+  stock: Stock;
+  counts: StockCounts;
+  /** The stored assignments that `counts.assignments` replace. */
+  replacedAssignments: readonly TankAssignment[];
+}
+
 /** Recomputes the counts, assignments and tanks of every stock that the change set affects. */
 export function deriveStockCounts(transaction: Transaction): void {
-  const results = listAffectedStocks(transaction).map((stock) => ({
-    stock,
-    counts: computeCounts(transaction, stock),
-  }));
+  const folds = foldAffectedStocks(transaction);
 
   // One change set can pass a tank from one stock to another, so all releases precede all claims.
-  for (const { stock, counts } of results) releaseTanks(transaction, stock, counts);
-  for (const { stock, counts } of results) {
+  for (const { stock, counts } of folds) releaseTanks(transaction, stock, counts);
+  for (const { stock, counts, replacedAssignments } of folds) {
     const occupiedTankIds = claimTanks(transaction, stock, counts);
     occupiedTankIds.forEach((tankId) => appendDisplacement(transaction, stock, counts, tankId));
     const finalCounts = occupiedTankIds.length === 0 ? counts : computeCounts(transaction, stock);
     writeStockFields(transaction, stock, finalCounts);
-    writeAssignments(transaction, stock, finalCounts);
+    writeAssignments(transaction, { stock, counts: finalCounts, replacedAssignments });
     writeRecountDifferences(transaction, finalCounts);
   }
 }
 
-function listAffectedStocks(transaction: Transaction): Stock[] {
-  const { initialState, state } = transaction;
-  const events = [
-    ...transaction.listWrittenRows('healthEvent'),
-    ...transaction.listWrittenRows('countEvent'),
-  ];
-  const stockIds = new Set(events.map((event) => event.stockId));
-  for (const stock of transaction.listWrittenRows('stock')) {
-    const stored = initialState.stock.get(stock.id);
-    if (stock.initialCount !== stored?.initialCount || stock.deleted !== stored.deleted)
-      stockIds.add(stock.id);
-  }
-  for (const stockId of stockIds) {
-    const stored = initialState.stock.get(stockId);
-    if (stored && !areStockEventsLoaded(initialState, stored)) {
-      throw new Error(`state must contain all ${stored.eventCount} events of stock ${stockId}`);
-    }
-  }
-  return [...stockIds].flatMap((stockId) => state.stock.get(stockId) ?? []);
+function foldAffectedStocks(transaction: Transaction): StockFold[] {
+  const { state } = transaction;
+  const eventsByStockId = groupBy(transaction.listWrittenStockEvents(), (event) => event.stockId);
+  const editedStockIds = transaction
+    .listWrittenRows('stock')
+    .filter((stock) => {
+      const stored = transaction.getStoredRow('stock', stock.id);
+      return stock.initialCount !== stored?.initialCount || stock.deleted !== stored.deleted;
+    })
+    .map((stock) => stock.id);
+
+  return [...new Set([...eventsByStockId.keys(), ...editedStockIds])].map((stockId) => {
+    const stock = state.stock.getOrThrow(stockId);
+    const events = eventsByStockId.get(stockId) ?? [];
+    if (editedStockIds.includes(stockId) || !canResumeFold(state, stock, events))
+      return foldAllEvents(transaction, stock, events);
+    const openAssignments = listOpenAssignments(state, stockId);
+    const counts = resumeStockCounts(stock, openAssignments, events);
+    return { stock, counts, replacedAssignments: openAssignments };
+  });
+}
+
+function foldAllEvents(
+  transaction: Transaction,
+  stock: Stock,
+  writtenEvents: readonly StockEvent[],
+): StockFold {
+  const { state } = transaction;
+  const newEvents = writtenEvents.filter((event) => event.arrivalIndex >= stock.eventCount);
+  if (
+    !areStockEventsLoaded(state, { id: stock.id, eventCount: stock.eventCount + newEvents.length })
+  )
+    throw new Error(`state must contain all ${stock.eventCount} events of stock ${stock.id}`);
+  return {
+    stock,
+    counts: computeCounts(transaction, stock),
+    replacedAssignments: state.tankAssignment.findBy(byStockId, stock.id),
+  };
 }
 
 function computeCounts({ state }: Transaction, stock: Stock): StockCounts {
@@ -65,7 +91,7 @@ function listOpenTankIds({ assignments }: StockCounts): string[] {
 
 function releaseTanks(transaction: Transaction, stock: Stock, counts: StockCounts): void {
   const openTankIds = listOpenTankIds(counts);
-  for (const { tankId } of listOpenAssignments(transaction.initialState, stock.id)) {
+  for (const { tankId } of listOpenAssignments(transaction.state, stock.id)) {
     const tank = transaction.state.tank.get(tankId);
     if (!tank || openTankIds.includes(tankId)) continue;
     transaction.put('tank', { ...tank, stockId: null, state: deriveTankState(tank.state, null) });
@@ -100,7 +126,7 @@ function appendDisplacement(
     kind: 'displace',
     stockId: stock.id,
     tankId,
-    at: counts.ledger.at(-1)?.event.at,
+    at: counts.lastEventAt,
     arrivalIndex: listStockEvents(transaction.state, stock.id).length,
     userId: transaction.author.id,
   });
@@ -108,34 +134,45 @@ function appendDisplacement(
 }
 
 function writeStockFields(transaction: Transaction, stock: Stock, counts: StockCounts): void {
-  const { currentCount, unassignedCount, status, ledger } = counts;
+  const { currentCount, unassignedCount, status, eventCount, firstEventAt, lastEventAt } = counts;
   transaction.put('stock', {
     ...stock,
     currentCount,
     unassignedCount,
     status,
-    eventCount: ledger.length,
-    firstEventAt: ledger.at(0)?.event.at ?? null,
-    lastEventAt: ledger.at(-1)?.event.at ?? null,
+    eventCount,
+    firstEventAt,
+    lastEventAt,
   });
 }
 
 function writeAssignments(
   transaction: Transaction,
-  stock: Stock,
-  { assignments }: StockCounts,
+  { stock, counts: { assignments }, replacedAssignments }: StockFold,
 ): void {
-  const storedAssignments = transaction.initialState.tankAssignment;
-  const syncMeta = { ...transaction.getUpdateFields(), version: 1, deleted: false };
-  for (const assignment of assignments) {
-    const stored = storedAssignments.get(assignment.id);
-    const next = { ...assignment, ...syncMeta, stockId: stock.id };
+  const { updatedAt, updatedBy } = transaction.getUpdateFields();
+  for (const { id, tankId, count, femaleCount, maleCount, from, to } of assignments) {
+    const stored = transaction.getStoredRow('tankAssignment', id);
+    const next = {
+      id,
+      version: 1,
+      deleted: false,
+      updatedAt,
+      updatedBy,
+      stockId: stock.id,
+      tankId,
+      count,
+      femaleCount,
+      maleCount,
+      from,
+      to,
+    };
     if (!stored || listChangedFields(stored, next).length > 0)
       transaction.put('tankAssignment', next);
   }
-  for (const stored of storedAssignments.findBy(byStockId, stock.id)) {
+  for (const stored of replacedAssignments) {
     if (assignments.some((assignment) => assignment.id === stored.id)) continue;
-    transaction.put('tankAssignment', { ...stored, ...syncMeta, deleted: true });
+    transaction.put('tankAssignment', { ...stored, updatedAt, updatedBy, deleted: true });
   }
 }
 

@@ -8,8 +8,9 @@ const POSITION_FIELDS = ['rackId', 'row', 'col', 'columnSpan'] as const;
 export function resolveTankConflicts(transaction: Transaction): void {
   // In reverse, so that of two conflicting tanks in one change set, the first keeps its claim.
   for (const tank of transaction.listWrittenRows('tank').reverse()) {
-    const { state, initialState } = transaction;
-    const stored = initialState.tank.getUndeleted(tank.id);
+    const { state } = transaction;
+    const storedRow = transaction.getStoredRow('tank', tank.id);
+    const stored = storedRow?.deleted ? undefined : storedRow;
     let resolvedTank = tank;
 
     if (

@@ -1,13 +1,7 @@
 import type { BioTool, Cross, Experiment } from '../../model';
 import { canEditCreatedRecord } from '../../permissions';
-import type { Transaction } from '../Transaction';
-import {
-  assignCreator,
-  permitEveryMember,
-  type EntryRule,
-  type Reference,
-  type Write,
-} from './ruleTypes';
+import type { Transaction, Write } from '../Transaction';
+import { assignCreator, permitEveryMember, type EntryRule, type Reference } from './ruleTypes';
 
 function permitCreator({ next }: Write<{ createdBy: string }>, { author }: Transaction): boolean {
   return canEditCreatedRecord(author, next);

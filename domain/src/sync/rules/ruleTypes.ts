@@ -3,16 +3,10 @@ import isEqual from 'fast-deep-equal';
 import type { RecordType } from '../../model';
 import { canManageFacility } from '../../permissions';
 import type { LabState } from '../../state';
-import type { Transaction } from '../Transaction';
+import type { Transaction, Write } from '../Transaction';
 
 /** A null `id` is an optional reference that is not set. */
 export type Reference = [type: RecordType, id: string | null];
-
-export interface Write<Row> {
-  /** Undefined for a new record and for an event. */
-  stored: Row | undefined;
-  next: Row;
-}
 
 /** How `applyChangeSet` treats one entry type. */
 export interface EntryRule<Row> {

@@ -1,13 +1,16 @@
-import { listStockEvents } from '../../counts';
 import type { CountEvent, HealthEvent, StockEvent } from '../../model';
 import { canEditStock, canManageFacility } from '../../permissions';
 import { assertEntryValid } from '../rejections';
-import type { Transaction } from '../Transaction';
-import { permitEveryMember, type EntryRule, type Write } from './ruleTypes';
+import type { Transaction, Write } from '../Transaction';
+import { permitEveryMember, type EntryRule } from './ruleTypes';
 
-function getStockEventFields(event: StockEvent, { state }: Transaction) {
+function getStockEventFields(event: StockEvent, transaction: Transaction) {
+  const storedEventCount = transaction.getStoredRow('stock', event.stockId)?.eventCount ?? 0;
+  const writtenEvents = transaction
+    .listWrittenStockEvents()
+    .filter(({ stockId }) => stockId === event.stockId);
   return {
-    arrivalIndex: listStockEvents(state, event.stockId).length,
+    arrivalIndex: storedEventCount + writtenEvents.length,
     voidedAt: null,
     voidedBy: null,
   };
@@ -25,14 +28,12 @@ export const healthEventRule: EntryRule<HealthEvent> = {
   ],
 };
 
-function isCountEventPermitted(
-  { next }: Write<CountEvent>,
-  { initialState, author }: Transaction,
-): boolean {
+function isCountEventPermitted({ next }: Write<CountEvent>, transaction: Transaction): boolean {
+  const { author } = transaction;
   if (next.kind === 'recount') return true;
   if (next.kind === 'export') return canManageFacility(author);
   // The stock rule has already checked a stock that this change set creates.
-  const stock = initialState.stock.get(next.stockId);
+  const stock = transaction.getStoredRow('stock', next.stockId);
   return stock === undefined || canEditStock(author, stock);
 }
 

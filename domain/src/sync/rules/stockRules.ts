@@ -7,8 +7,8 @@ import {
 } from '../../model';
 import { canEditStock, canManageFacility } from '../../permissions';
 import { assertEntryValid, RejectionError } from '../rejections';
-import type { Transaction } from '../Transaction';
-import { assignCreator, permitManagers, type EntryRule, type Write } from './ruleTypes';
+import type { Transaction, Write } from '../Transaction';
+import { assignCreator, permitManagers, type EntryRule } from './ruleTypes';
 
 export const strainRule: EntryRule<Strain> = {
   getAssignedFields: assignCreator,
@@ -89,12 +89,12 @@ export const stockRule: EntryRule<Stock> = {
 };
 
 /** Skips the walk for a new stock whose parents and source are stored and unchanged. */
-function canCloseCycle({ stored, next }: Write<Stock>, { initialState }: Transaction): boolean {
+function canCloseCycle({ stored, next }: Write<Stock>, transaction: Transaction): boolean {
   if (stored)
     return (
       next.femaleParentId !== stored.femaleParentId || next.maleParentId !== stored.maleParentId
     );
   return [next.femaleParentId, next.maleParentId, next.sourceStockId].some(
-    (id) => id !== null && !initialState.stock.get(id),
+    (id) => id !== null && !transaction.getStoredRow('stock', id),
   );
 }

@@ -175,7 +175,7 @@ export class LabReplica {
   /** Returns those of `changes` that would apply, in order, to the visible state. */
   listApplicableChanges(changes: readonly LoggedChange[]): Promise<LoggedChange[]> {
     return this.runOperation(async () => {
-      await this.loadEventsFor(changes);
+      await this.loadEventsFor(changes, this.visibleState);
       return this.replayChanges(this.visibleState, changes).appliedChanges;
     });
   }
@@ -232,9 +232,8 @@ export class LabReplica {
     );
   }
 
-  private loadEventsFor(changes: readonly LoggedChange[]): Promise<void> {
+  private loadEventsFor(changes: readonly LoggedChange[], state: LabState): Promise<void> {
     const changeSets = changes.map((change) => change.changeSet);
-    const state = this.getConfirmedState();
     return this.loadEvents(listRequiredEvents(state, changeSets), state);
   }
 
@@ -247,7 +246,7 @@ export class LabReplica {
 
   private async replayOutbox(): Promise<void> {
     const changes = this.syncData.outbox.filter((change) => change.status !== 'rejected');
-    await this.loadEventsFor(changes);
+    await this.loadEventsFor(changes, this.getConfirmedState());
     this.visibleState = this.replayChanges(this.getConfirmedState(), changes).state;
     await this.loadVoidedSeries();
   }
