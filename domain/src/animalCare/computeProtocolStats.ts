@@ -1,29 +1,58 @@
-import type { ProtocolStats } from '../api';
+import type { PeriodTotals, ProtocolStats } from '../api';
 import { sumDisplayCounts } from '../counts';
 import { getDayStart, getTimeRange, type DateRange } from '../dates';
 import { getProtocolUsage, listAnimalProtocols, listLiveProtocolStocks } from '../protocols';
 import { getLab, type LabState } from '../state';
-import { listEventSums, type EventSums } from './eventSums';
+import { listEventSums, type DividedPeriod } from './eventSums';
 import { getIntervalUnit, splitDateRange } from './intervals';
 import { addTotals, createPeriodTotals, sumTotals } from './periodTotals';
 
-/** The animal-care statistics, on the server and on the device. The events of `range` must be loaded. */
-export function computeProtocolStats(state: LabState, range: DateRange): ProtocolStats {
-  const { timeZone } = getLab(state);
-  const intervalUnit = getIntervalUnit(range);
-  const intervalRanges = splitDateRange(range, intervalUnit);
-  const partialSums = listEventSums(state, {
+/** The deaths and recounts of a period, listed twice. A key can occur several times. */
+export interface PeriodSums {
+  byProtocolId: readonly (readonly [protocolId: string | null, totals: PeriodTotals])[];
+  byIntervalIndex: readonly (readonly [intervalIndex: number, totals: PeriodTotals])[];
+}
+
+export function dividePeriod(range: DateRange, timeZone: string): DividedPeriod {
+  const intervalRanges = splitDateRange(range, getIntervalUnit(range));
+  return {
     ...getTimeRange(range, timeZone),
     intervalStarts: intervalRanges.map(({ from }) => getDayStart(from, timeZone)),
-  });
-  const intervals = intervalRanges.map((intervalRange, index) => ({
+  };
+}
+
+/** The animal-care statistics from the events of `range`, which must be loaded. */
+export function computeProtocolStats(state: LabState, range: DateRange): ProtocolStats {
+  const partialSums = listEventSums(state, dividePeriod(range, getLab(state).timeZone));
+  const byProtocolId: [string | null, PeriodTotals][] = [];
+  for (const { byStockId } of partialSums) {
+    byStockId.forEach((totals, stockId) =>
+      byProtocolId.push([state.stock.get(stockId)?.protocolId ?? null, totals]),
+    );
+  }
+  const byIntervalIndex = partialSums.flatMap((sums) => [...sums.byIntervalIndex]);
+  return buildProtocolStats(state, range, { byProtocolId, byIntervalIndex });
+}
+
+/** The animal-care statistics from `sums`, whose intervals are those of `dividePeriod`. */
+export function buildProtocolStats(
+  state: LabState,
+  range: DateRange,
+  sums: PeriodSums,
+): ProtocolStats {
+  const intervalUnit = getIntervalUnit(range);
+  const intervals = splitDateRange(range, intervalUnit).map((intervalRange) => ({
     ...intervalRange,
-    ...sumTotals(partialSums.flatMap((sums) => sums.byIntervalIndex.get(index) ?? [])),
+    ...createPeriodTotals(),
   }));
+  for (const [intervalIndex, totals] of sums.byIntervalIndex) {
+    const interval = intervals[intervalIndex];
+    if (interval) addTotals(interval, totals);
+  }
   return {
     from: range.from,
     to: range.to,
-    ...sumByProtocol(state, partialSums),
+    ...sumByProtocol(state, sums),
     total: sumTotals(intervals),
     intervalUnit,
     intervals,
@@ -34,7 +63,7 @@ export function countLiveFish(state: LabState, protocolId: string | null): numbe
   return sumDisplayCounts(listLiveProtocolStocks(state, protocolId));
 }
 
-function sumByProtocol(state: LabState, partialSums: readonly EventSums[]) {
+function sumByProtocol(state: LabState, sums: PeriodSums) {
   const protocols = listAnimalProtocols(state).map((protocol) => ({
     protocolId: protocol.id,
     ...getProtocolUsage(state, protocol),
@@ -44,11 +73,7 @@ function sumByProtocol(state: LabState, partialSums: readonly EventSums[]) {
   const withoutProtocol = { liveCount: countLiveFish(state, null), ...createPeriodTotals() };
 
   const totalsByProtocolId = new Map(protocols.map((totals) => [totals.protocolId, totals]));
-  for (const { byStockId } of partialSums) {
-    byStockId.forEach((stockTotals, stockId) => {
-      const protocolTotals = totalsByProtocolId.get(state.stock.get(stockId)?.protocolId ?? '');
-      addTotals(protocolTotals ?? withoutProtocol, stockTotals);
-    });
-  }
+  for (const [protocolId, totals] of sums.byProtocolId)
+    addTotals(totalsByProtocolId.get(protocolId ?? '') ?? withoutProtocol, totals);
   return { protocols, withoutProtocol };
 }

@@ -7,7 +7,7 @@ import { addEventToTotals, createPeriodTotals } from './periodTotals';
 
 const MAX_CACHED_PERIOD_COUNT = 4;
 
-interface DividedPeriod extends TimeRange {
+export interface DividedPeriod extends TimeRange {
   /** Ascending timestamps; the first equals `start`. */
   intervalStarts: readonly string[];
 }

@@ -1,5 +1,6 @@
 export * from './computeProtocolStats';
+export type { DividedPeriod } from './eventSums';
 export * from './moveToProtocol';
 export { listProtocolEvents } from './periodEvents';
-export { sumPeriodEvents } from './periodTotals';
+export { sumPeriodEvents, type EventAmount } from './periodTotals';
 export * from './resolveStatsRange';

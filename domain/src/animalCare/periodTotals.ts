@@ -1,5 +1,9 @@
 import type { PeriodTotals } from '../api';
-import { DEATH_CAUSES, type StockEvent } from '../model';
+import { DEATH_CAUSES, type CountEvent, type HealthEvent } from '../model';
+
+/** An event, or the sum of events of one kind and cause. */
+export type EventAmount =
+  Pick<HealthEvent, 'kind' | 'cause' | 'count'> | Pick<CountEvent, 'kind' | 'recountDifference'>;
 
 export function createPeriodTotals(): PeriodTotals {
   return {
@@ -9,7 +13,7 @@ export function createPeriodTotals(): PeriodTotals {
   };
 }
 
-export function addEventToTotals(totals: PeriodTotals, event: StockEvent): void {
+export function addEventToTotals(totals: PeriodTotals, event: EventAmount): void {
   if (event.kind === 'recount') totals.recountDifference += event.recountDifference;
   if (event.kind === 'death') {
     totals.deathCount += event.count;
@@ -24,7 +28,7 @@ export function addTotals(target: PeriodTotals, added: PeriodTotals): void {
     target.deathCountsByCause[cause] += added.deathCountsByCause[cause];
 }
 
-export function sumPeriodEvents(events: readonly StockEvent[]): PeriodTotals {
+export function sumPeriodEvents(events: readonly EventAmount[]): PeriodTotals {
   const totals = createPeriodTotals();
   events.forEach((event) => addEventToTotals(totals, event));
   return totals;

@@ -1,6 +1,8 @@
 import { addDays, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
+import { memoizeByText } from '../collections';
+
 /** Calendar dates; both ends are included. */
 export interface DateRange {
   from: string;
@@ -16,16 +18,7 @@ export interface TimeRange {
 const EPOCH_DATE = parseISO('1970-01-01');
 
 /** Lists compute an age per row, and a lab has few distinct dates. */
-const epochDayCache = new Map<string, number>();
-
-function getEpochDay(date: string): number {
-  let epochDay = epochDayCache.get(date);
-  if (epochDay === undefined) {
-    epochDay = differenceInCalendarDays(parseISO(date), EPOCH_DATE);
-    epochDayCache.set(date, epochDay);
-  }
-  return epochDay;
-}
+const getEpochDay = memoizeByText((date) => differenceInCalendarDays(parseISO(date), EPOCH_DATE));
 
 /** Returns the number of calendar days from `startDate` to `endDate`; an age, for a birth date. */
 export function countDaysBetween(startDate: string, endDate: string): number {
@@ -41,8 +34,17 @@ export function getCalendarDate(timestamp: string, timeZone: string): string {
   return formatInTimeZone(timestamp, timeZone, 'yyyy-MM-dd');
 }
 
+/** A time zone conversion is slow, and screens ask for the same few days after every save. */
+const getDayStartLookup = memoizeByText((timeZone) =>
+  memoizeByText((date) => computeDayStart(date, timeZone)),
+);
+
 /** Returns the first timestamp of `date` in `timeZone`. */
 export function getDayStart(date: string, timeZone: string): string {
+  return getDayStartLookup(timeZone)(date);
+}
+
+function computeDayStart(date: string, timeZone: string): string {
   const midnight = fromZonedTime(`${date}T00:00:00`, timeZone).toISOString();
   if (getCalendarDate(midnight, timeZone) === date) return midnight;
   // Daylight saving time skips midnight on this date.
