@@ -10,14 +10,14 @@ import {
   getChunkType,
   getMonthlyChunkName,
   getPeriod,
-  getStockEventChunkName,
+  getStockHistoryChunkName,
   isPeriodInTimeRange,
   listEventPeriods,
 } from '../storage/chunks';
 import type { Chunk, LabStorage } from '../storage/LabStorage';
 
 const RECENT_EVENT_DAYS = 35;
-const STOCK_EVENT_TYPES = ['healthEvent', 'countEvent'] as const;
+const STOCK_HISTORY_TYPES = ['healthEvent', 'countEvent', 'tankAssignment'] as const;
 
 /** The confirmed rows in memory. They always include the rows of the journal. */
 export interface ConfirmedData {
@@ -28,7 +28,7 @@ export interface ConfirmedData {
   loadedSeriesKeys: readonly string[];
 }
 
-/** Reads every record and the recent events. */
+/** Reads the records, apart from older closed assignments, and the recent events. */
 export async function readRecentData(storage: LabStorage, now: string): Promise<ConfirmedData> {
   const firstPeriod = getPeriod(subDays(now, RECENT_EVENT_DAYS).toISOString());
   const chunkNames = storage.listChunkNames();
@@ -63,7 +63,7 @@ export async function readReadingSeries(
   return chunks.map(({ type, rows }) => ({ type, rows: rows.filter(isInSeries) }));
 }
 
-/** Returns only the required events, although their chunks also hold others. */
+/** Returns only the required events and the stocks' closed assignments; their chunks hold more. */
 export async function readRequiredEvents(
   storage: LabStorage,
   confirmed: ConfirmedData,
@@ -109,6 +109,6 @@ function listStockChunkNames({ state, unloadedPeriods }: ConfirmedData, stockId:
   return unloadedPeriods
     .filter((period) => isPeriodInTimeRange(period, { start, end }))
     .flatMap((period) =>
-      STOCK_EVENT_TYPES.map((type) => getStockEventChunkName(type, period, stockId)),
+      STOCK_HISTORY_TYPES.map((type) => getStockHistoryChunkName(type, period, stockId)),
     );
 }

@@ -1,5 +1,10 @@
 import type { TimeRange } from '@tankside/domain/dates';
-import { isEventEntry, type Entry, type EntryType } from '@tankside/domain/model';
+import {
+  isEventEntry,
+  type Entry,
+  type EntryType,
+  type TankAssignment,
+} from '@tankside/domain/model';
 
 /*
  * A chunk holds rows of one type. Its name is `TYPE/PERIOD/BUCKET`, such as `stock/current/7` or
@@ -28,13 +33,31 @@ export function isPeriodInTimeRange(period: string, { start, end }: TimeRange): 
 export function getChunkName(entry: Entry): string {
   const { type, data } = entry;
   if (type === 'healthEvent' || type === 'countEvent') {
-    return getStockEventChunkName(type, getPeriod(data.at), data.stockId);
+    return getStockHistoryChunkName(type, getPeriod(data.at), data.stockId);
   }
   if (isEventEntry(entry)) return getMonthlyChunkName(type, entry.data.at);
-  return `${type}/${CURRENT_PERIOD}/${BUCKETED_RECORD_TYPES.has(type) ? getBucket(data.id) : 0}`;
+  // A closed assignment has count 0, unless it is a discrepancy. Only a full fold reads it.
+  if (type === 'tankAssignment' && data.count === 0) return getClosedAssignmentChunkName(data);
+  return getRecordChunkName(type, data.id);
 }
 
-export function getStockEventChunkName(type: EntryType, period: string, stockId: string): string {
+/** Returns every chunk that a version of the row can be in. */
+export function listPossibleChunkNames(entry: Entry): string[] {
+  const { type, data } = entry;
+  if (type !== 'tankAssignment') return [getChunkName(entry)];
+  return [getRecordChunkName(type, data.id), getClosedAssignmentChunkName(data)];
+}
+
+function getRecordChunkName(type: EntryType, id: string): string {
+  return `${type}/${CURRENT_PERIOD}/${BUCKETED_RECORD_TYPES.has(type) ? getBucket(id) : 0}`;
+}
+
+/** It has the period and the bucket of the event that opened the assignment, so both load together. */
+function getClosedAssignmentChunkName({ from, stockId }: TankAssignment): string {
+  return getStockHistoryChunkName('tankAssignment', getPeriod(from), stockId);
+}
+
+export function getStockHistoryChunkName(type: EntryType, period: string, stockId: string): string {
   return `${type}/${period}/${getBucket(stockId)}`;
 }
 

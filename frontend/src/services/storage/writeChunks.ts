@@ -1,7 +1,12 @@
 import { groupBy } from '@tankside/domain/collections';
 import type { Entry } from '@tankside/domain/model';
 
-import { getChunkName, getChunkType, getRetainedEventChunkName } from './chunks';
+import {
+  getChunkName,
+  getChunkType,
+  getRetainedEventChunkName,
+  listPossibleChunkNames,
+} from './chunks';
 import type { JsonStorage } from './JsonStorage';
 import { listRetainedEvents, RETAINED_EVENT_TYPES } from './retainedEvents';
 
@@ -28,31 +33,51 @@ export async function writeChunks(
   entries: readonly Entry[],
   generation: number,
 ): Promise<ChunkGenerations> {
-  const entriesByChunkName: Map<string, Entry[]> = groupBy(entries, getChunkName);
-  for (const chunkName of RETAINED_CHUNK_NAMES) {
-    const type = getChunkType(chunkName);
-    const events = entries.filter((entry) => entry.type === type);
-    if (events.length > 0) entriesByChunkName.set(chunkName, events);
-  }
-
   const generations = { ...storedGenerations };
-  for (const [chunkName, chunkEntries] of entriesByChunkName) {
+  for (const [chunkName, chunkEntries] of groupByAffectedChunk(entries)) {
     const [storedRows = []] = await storage.readValues<Entry['data'][]>(
       listChunkValueNames(storedGenerations, [chunkName]),
     );
-    const rowsById = new Map(storedRows.map((row) => [row.id, row]));
-    chunkEntries.forEach(({ data }) => rowsById.set(data.id, data));
-    const rows = [...rowsById.values()];
-
-    await storage.writeValue(
-      getChunkValueName(chunkName, generation),
-      RETAINED_CHUNK_NAMES.includes(chunkName)
-        ? listRetainedEvents(getChunkType(chunkName), rows)
-        : rows,
-    );
+    const rows = mergeRows(chunkName, storedRows, chunkEntries);
+    if (rows.length === storedRows.length && rows.every((row, index) => row === storedRows[index]))
+      continue;
+    await storage.writeValue(getChunkValueName(chunkName, generation), rows);
     generations[chunkName] = generation;
   }
   return generations;
+}
+
+function groupByAffectedChunk(entries: readonly Entry[]): Map<string, Entry[]> {
+  const entriesByChunkName = new Map<string, Entry[]>();
+  for (const entry of entries) {
+    for (const chunkName of listPossibleChunkNames(entry)) {
+      const chunkEntries = entriesByChunkName.get(chunkName);
+      if (chunkEntries) chunkEntries.push(entry);
+      else entriesByChunkName.set(chunkName, [entry]);
+    }
+  }
+  for (const type of RETAINED_EVENT_TYPES) {
+    const events = entries.filter((entry) => entry.type === type);
+    if (events.length > 0) entriesByChunkName.set(getRetainedEventChunkName(type), events);
+  }
+  return entriesByChunkName;
+}
+
+/** Returns the rows of a chunk after `entries`. A row that now belongs to another chunk leaves it. */
+function mergeRows(
+  chunkName: string,
+  storedRows: readonly Entry['data'][],
+  entries: readonly Entry[],
+): Entry['data'][] {
+  const isRetainedChunk = RETAINED_CHUNK_NAMES.includes(chunkName);
+  const rowsById = new Map(storedRows.map((row) => [row.id, row]));
+  for (const entry of entries) {
+    if (isRetainedChunk || getChunkName(entry) === chunkName)
+      rowsById.set(entry.data.id, entry.data);
+    else rowsById.delete(entry.data.id);
+  }
+  const rows = [...rowsById.values()];
+  return isRetainedChunk ? listRetainedEvents(getChunkType(chunkName), rows) : rows;
 }
 
 function getChunkValueName(chunkName: string, generation: number): string {
