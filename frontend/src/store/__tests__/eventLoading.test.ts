@@ -1,7 +1,10 @@
 import { MemoryServer } from '@tankside/dev/memoryServer';
 import { createTestDevice } from '@tankside/dev/testing/headless';
 import { voidEvents } from '@tankside/domain/commands';
+import { listOpenAssignments } from '@tankside/domain/counts';
 import { logDeath } from '@tankside/domain/health';
+import { createStrain } from '@tankside/domain/strains';
+import { recountFish } from '@tankside/domain/tanks';
 
 import { loadEventRange, loadStockEvents } from '..';
 import { createHistoryFixture, OLD_TIME_RANGE } from './fixtures';
@@ -36,23 +39,23 @@ it('loads the events of a time range on demand', async () => {
 });
 
 it('counts the older events of a stock in a save', async () => {
-  const { device, death, getFishCount } = await createSoloHistory();
+  const { device, death } = await createSoloHistory();
 
-  await device.runCommand(logDeath, death);
+  const { eventId } = await device.runCommand(recountFish, { tankId: death.tankId, count: 7 });
 
-  expect(getFishCount(device)).toBe(7);
+  expect(device.state.countEvent.get(eventId).recountDifference).toBe(-1);
 });
 
 it('counts the older events of a stock when a pending change is replayed', async () => {
-  const { lab, death, getFishCount } = createHistoryFixture('server');
+  const { lab, death } = createHistoryFixture('server');
   const server = new MemoryServer(lab);
   const device = await createTestDevice({ server, user: lab.member });
   server.setFailure('unreachable');
-  await device.runCommand(logDeath, death);
+  const { eventId } = await device.runCommand(recountFish, { tankId: death.tankId, count: 7 });
 
   await device.restart();
 
-  expect(getFishCount(device)).toBe(7);
+  expect(device.state.countEvent.get(eventId).recountDifference).toBe(-1);
 });
 
 it('does not replace a voided event with its older stored version', async () => {
@@ -64,4 +67,38 @@ it('does not replace a voided event with its older stored version', async () => 
   await device.dispatch(loadEventRange(OLD_TIME_RANGE));
 
   expect(device.state.healthEvent.get(oldEventId).voidedAt).not.toBeNull();
+});
+
+describe('an assignment that closed after it was stored', () => {
+  async function createClosedAssignment() {
+    const { device, stock, death, getFishCount } = await createSoloHistory();
+    const [{ id: assignmentId }] = listOpenAssignments(device.state, stock.id);
+    const { eventId } = await device.runCommand(logDeath, { ...death, count: getFishCount(device) });
+    // Enough saves for a compaction.
+    for (let index = 0; index < 200; index++) await device.runCommand(createStrain, { name: `Line ${index}` });
+    await device.restart();
+    return { device, stock, assignmentId, eventId };
+  }
+
+  it('is not loaded at start-up', async () => {
+    const { device, assignmentId } = await createClosedAssignment();
+
+    expect(device.state.tankAssignment.get(assignmentId)).toBeUndefined();
+  });
+
+  it('is loaded with the events of its stock', async () => {
+    const { device, stock, assignmentId } = await createClosedAssignment();
+
+    await device.dispatch(loadStockEvents([stock.id]));
+
+    expect(device.state.tankAssignment.get(assignmentId).count).toBe(0);
+  });
+
+  it('opens again when its last death is voided', async () => {
+    const { device, assignmentId, eventId } = await createClosedAssignment();
+
+    await device.runCommand(voidEvents, { eventType: 'healthEvent', eventIds: [eventId] });
+
+    expect(device.state.tankAssignment.get(assignmentId)).toMatchObject({ count: 8, to: null });
+  });
 });
