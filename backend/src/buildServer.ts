@@ -12,6 +12,7 @@ import type { App } from './http/App';
 import { registerAuthentication } from './http/authentication';
 import { sendErrorResponse, serializeError } from './http/errorHandling';
 import { registerLifecycle } from './http/lifecycle';
+import { registerRequestLimits, type RequestLimits } from './http/requestLimits';
 import { registerHealthRoute, registerOpenApi } from './http/systemRoutes';
 import type { Mailer } from './mail/Mailer';
 import { registerAuthRoutes } from './modules/auth/authRoutes';
@@ -37,6 +38,7 @@ export interface ServerOptions {
   trustedProxies?: string;
   /** The browser origins that may call the API. The app needs none. */
   corsOrigins?: (string | RegExp)[];
+  requestLimits?: RequestLimits;
   logLevel: string;
   /** The default is standard output. */
   logStream?: { write(line: string): void };
@@ -93,6 +95,7 @@ export async function buildServer(options: ServerOptions): Promise<App> {
   };
   registerLifecycle(app, context);
   registerAuthentication(app, context);
+  await registerRequestLimits(app, options.requestLimits);
   registerHealthRoute(app, context);
   registerAuthRoutes(app, context);
   registerInvitationRoutes(app, context);

@@ -13,9 +13,10 @@ import { routeRequest, type MemoryRequest, type MemoryResponse } from './routes'
 /**
  * - `unreachable`: the request never arrives.
  * - `serverError`: the request is answered with 503 and has no effect.
+ * - `rateLimited`: likewise, with 429.
  * - `lostResponse`: the request takes effect, but its response never arrives.
  */
-export type Failure = 'unreachable' | 'serverError' | 'lostResponse';
+export type Failure = 'unreachable' | 'serverError' | 'rateLimited' | 'lostResponse';
 
 export interface MemoryServerOptions {
   /** The server's clock. The default is the system's. */
@@ -122,8 +123,10 @@ export class MemoryServer {
 }
 
 function getFailureResponse(failure: Failure): MemoryResponse | null {
-  if (failure !== 'serverError') return null;
-  return { status: 503, body: { code: 'unavailable', message: 'The failure switch is on' } };
+  const message = 'The failure switch is on';
+  if (failure === 'serverError') return { status: 503, body: { code: 'unavailable', message } };
+  if (failure === 'rateLimited') return { status: 429, body: { code: 'rateLimited', message } };
+  return null;
 }
 
 /** Ends early when `signal` aborts, or when the callback that it adds to `waiters` is called. */

@@ -39,6 +39,7 @@ export function getRequestErrorCode(error: unknown): RequestErrorCode {
   const body = errorResponseSchema.safeParse(data);
   if (body.success) return body.data.code;
   if (status === 413) return 'payloadTooLarge';
+  if (status === 429) return 'rateLimited';
   // The error body of a file download arrives as bytes.
   if (status === 404 && error.config?.responseType === 'arraybuffer') return 'notFound';
   return GATEWAY_STATUSES.includes(status) ? 'serverUnreachable' : 'unexpectedResponse';

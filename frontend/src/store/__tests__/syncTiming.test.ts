@@ -9,8 +9,8 @@ afterAll(() => jest.useRealTimers());
 async function createOfflineFixture() {
   const fixture = await createServerFixture();
   fixture.server.setFailure('unreachable');
-  await fixture.device.runCommand(logDeath, fixture.death);
   await jest.advanceTimersByTimeAsync(0);
+  await fixture.device.runCommand(logDeath, fixture.death);
   return fixture;
 }
 
@@ -38,6 +38,23 @@ it('pushes at once when the network returns', async () => {
   expect(getFishCount(server)).toBe(9);
   expect(device.select(selectSyncSummary)).toMatchObject({ connection: 'online', pendingCount: 0 });
 });
+
+it.each(['/sync/push', '/auth/refresh'])(
+  'pushes after the backoff if %s gets 429',
+  async (path) => {
+    const { server, device, death, getFishCount } = await createServerFixture();
+    await jest.advanceTimersByTimeAsync(0);
+    server.sessions.expireAccessTokens();
+    server.failNextRequest('rateLimited', path);
+
+    await device.runCommand(logDeath, death);
+    await jest.advanceTimersByTimeAsync(4_999);
+    expect(getFishCount(server)).toBe(10);
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(getFishCount(server)).toBe(9);
+  },
+);
 
 it('does not pull while its push fails', async () => {
   const { server } = await createOfflineFixture();
