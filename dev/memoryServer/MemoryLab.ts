@@ -2,6 +2,8 @@ import type {
   HistoryParams,
   HistoryQuery,
   HistoryResponse,
+  LookupRequest,
+  LookupResponse,
   PullQuery,
   PullResponse,
   PushRequest,
@@ -75,6 +77,13 @@ export class MemoryLab {
     };
   }
 
+  lookUpChangeSets({ changeSetIds, cursor }: LookupRequest): LookupResponse {
+    return {
+      storedIds: changeSetIds.filter((id) => this.keysByChangeSetId.has(id)),
+      cursor: formatCursor({ ...this.head, sequence: this.resolveCursor(cursor) }),
+    };
+  }
+
   readPage({ since, pageSize }: PullQuery): PullResponse {
     const records: Entry[] = [];
     let sequence = this.resolveCursor(since);
@@ -93,6 +102,10 @@ export class MemoryLab {
       .filter((row) => row.recordType === recordType && row.recordId === recordId)
       .filter((row) => before === undefined || row.sequence < Number(before));
     return createHistoryResponse(rows.reverse());
+  }
+
+  listFileIds(): string[] {
+    return [...this.filesById.keys()];
   }
 
   storeFile(id: string, bytes: Uint8Array): void {

@@ -63,7 +63,8 @@ function encodeBody(body: unknown, { responseType }: InternalAxiosRequestConfig)
   return responseType === 'arraybuffer' ? new TextEncoder().encode(text).buffer : text;
 }
 
-function settleResponse(
+/** Returns the response, or throws the error that axios gives for its status. */
+export function settleResponse(
   config: InternalAxiosRequestConfig,
   { status, body }: MemoryResponse,
 ): AxiosResponse {

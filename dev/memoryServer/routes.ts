@@ -73,6 +73,8 @@ const memberRoutes: Routes<MemberRequest> = {
   },
   'POST /sync/push': (host, { user, body }) =>
     host.pushChangeSets(user, parseInput(api.pushRequestSchema, body)),
+  'POST /sync/lookup': ({ lab }, { body }) =>
+    lab.lookUpChangeSets(parseInput(api.lookupRequestSchema, body)),
   'GET /sync/pull': (host, { query, signal }) =>
     host.pullChanges(parseInput(api.pullQuerySchema, query), signal),
   'GET /stats/protocols': (host, request) => {
@@ -88,6 +90,7 @@ const memberRoutes: Routes<MemberRequest> = {
       parseInput(api.historyParamsSchema, params),
       parseInput(api.historyQuerySchema, query),
     ),
+  'GET /files': ({ lab }) => ({ fileIds: lab.listFileIds() }),
   'PUT /files/:id': ({ lab }, { user, params, body }) => {
     assertManager(user);
     assertPdf(body);

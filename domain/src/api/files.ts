@@ -14,6 +14,9 @@ const PDF_SIGNATURE = '%PDF-';
  */
 export const fileParamsSchema = z.object({ id: idSchema });
 
+/** `GET /files`. */
+export const fileListResponseSchema = z.object({ fileIds: z.array(idSchema) });
+
 export function hasPdfSignature(bytes: Uint8Array): boolean {
   return String.fromCharCode(...bytes.subarray(0, PDF_SIGNATURE.length)) === PDF_SIGNATURE;
 }

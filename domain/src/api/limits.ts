@@ -3,8 +3,8 @@ const MEBIBYTE = 1024 * 1024;
 export const MAX_PUSH_CHANGE_SET_COUNT = 1_000;
 /** The UTF-8 length of a push's JSON body. */
 export const MAX_PUSH_BODY_BYTES = 8 * MEBIBYTE;
-/** The UTF-8 length of any other JSON body. */
-export const MAX_JSON_BODY_BYTES = 16 * 1024;
+/** The UTF-8 length of any other JSON body. The largest is a full lookup. */
+export const MAX_JSON_BODY_BYTES = 64 * 1024;
 export const MAX_FILE_BYTES = 25 * MEBIBYTE;
 
 export const MAX_PULL_PAGE_SIZE = 5_000;

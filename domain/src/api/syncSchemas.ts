@@ -55,6 +55,21 @@ export const pushResponseSchema = z.object({
 });
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 
+/** `POST /sync/lookup`. It writes nothing. Error: `unknownCursor`. */
+export const lookupRequestSchema = z.object({
+  changeSetIds: z.array(idSchema).max(MAX_PUSH_CHANGE_SET_COUNT),
+  cursor: cursorSchema,
+});
+export type LookupRequest = z.infer<typeof lookupRequestSchema>;
+
+export const lookupResponseSchema = z.object({
+  /** Those of `changeSetIds` that the server has accepted. */
+  storedIds: z.array(idSchema),
+  /** Replaces the request's cursor, as that of a push does. */
+  cursor: cursorSchema,
+});
+export type LookupResponse = z.infer<typeof lookupResponseSchema>;
+
 /** `GET /sync/pull`. Error: `unknownCursor`. */
 export const pullQuerySchema = z.object({
   since: cursorSchema.optional(),

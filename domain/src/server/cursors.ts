@@ -23,7 +23,7 @@ export function formatCursor({ commitId, sequence }: Cursor): string {
 export function createUnknownCursorError(): ApiError {
   return new ApiError(
     'unknownCursor',
-    'The cursor is unknown: push the retained change sets without it, then pull from the start',
+    'The cursor is unknown: pull from the start, and push the retained change sets again',
   );
 }
 

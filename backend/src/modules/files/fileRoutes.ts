@@ -1,14 +1,26 @@
-import { fileParamsSchema, MAX_FILE_BYTES, PDF_MEDIA_TYPE } from '@tankside/domain/api';
+import {
+  fileListResponseSchema,
+  fileParamsSchema,
+  MAX_FILE_BYTES,
+  PDF_MEDIA_TYPE,
+} from '@tankside/domain/api';
 import { assertManager, assertPdf } from '@tankside/domain/server';
 
 import { NO_CONTENT_RESPONSE, type App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
-import { readFile, storeFile } from './fileService';
+import { listFileIds, readFile, storeFile } from './fileService';
 
 export function registerFileRoutes(app: App, { database }: ServerContext): void {
   app.addContentTypeParser(PDF_MEDIA_TYPE, { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
   );
+
+  app.get('/files', {
+    schema: { summary: "List the lab's files", response: { 200: fileListResponseSchema } },
+    handler: async ({ caller }) => ({
+      fileIds: await listFileIds(database.executor, caller.user.labId),
+    }),
+  });
 
   app.put('/files/:id', {
     bodyLimit: MAX_FILE_BYTES,

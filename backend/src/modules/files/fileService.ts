@@ -40,3 +40,8 @@ export async function readFile(executor: Executor, labId: string, id: string): P
   if (!stored) throw createFileNotFoundError(id);
   return stored.content;
 }
+
+export async function listFileIds(executor: Executor, labId: string): Promise<string[]> {
+  const rows = await executor.select({ id: files.id }).from(files).where(eq(files.labId, labId));
+  return rows.map(({ id }) => id);
+}

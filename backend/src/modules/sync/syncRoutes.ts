@@ -1,4 +1,6 @@
 import {
+  lookupRequestSchema,
+  lookupResponseSchema,
   MAX_PUSH_BODY_BYTES,
   pullQuerySchema,
   pullResponseSchema,
@@ -8,6 +10,7 @@ import {
 
 import type { App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
+import { lookUpChangeSets } from './lookupService';
 import { pullChanges } from './pullService';
 import { pushChangeSets } from './pushService';
 
@@ -20,6 +23,15 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
       response: { 200: pushResponseSchema },
     },
     handler: ({ caller, body }) => pushChangeSets(context, caller.user, body),
+  });
+
+  app.post('/sync/lookup', {
+    schema: {
+      summary: 'Tell which change sets have been accepted',
+      body: lookupRequestSchema,
+      response: { 200: lookupResponseSchema },
+    },
+    handler: ({ caller, body }) => lookUpChangeSets(context, caller.user.labId, body),
   });
 
   app.get('/sync/pull', {

@@ -26,6 +26,14 @@ export function describeFiles(createLab) {
     expect(await downloadFile()).toEqual(PDF_BYTES);
   });
 
+  it('lists an uploaded file', async () => {
+    await uploadFile(manager, PDF_BYTES);
+
+    const { data } = await member.http.get('/files');
+
+    expect(data.fileIds.map((id) => `/files/${id}`)).toEqual([path]);
+  });
+
   it('accepts a repeated upload', async () => {
     await uploadFile(manager, PDF_BYTES);
 

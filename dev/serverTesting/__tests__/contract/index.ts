@@ -4,6 +4,7 @@ import { ContractLab } from './ContractLab';
 import { describeFiles } from './files';
 import { describeHistory } from './history';
 import { describeInvitations } from './invitations';
+import { describeLookup } from './lookup';
 import { describePull } from './pull';
 import { describePush } from './push';
 import { describeRoles } from './roles';
@@ -16,6 +17,7 @@ export function describeContract(serveLab) {
   describe('invitations', () => describeInvitations(createLab));
   describe('push', () => describePush(createLab));
   describe('pull', () => describePull(createLab));
+  describe('lookup', () => describeLookup(createLab));
   describe('concurrent offline work', () => describeConflicts(createLab));
   describe('roles', () => describeRoles(createLab));
   describe('files', () => describeFiles(createLab));

@@ -1,10 +1,10 @@
-import { hasPdfSignature, PDF_MEDIA_TYPE } from '@tankside/domain/api';
+import { fileListResponseSchema, hasPdfSignature, PDF_MEDIA_TYPE } from '@tankside/domain/api';
 import { canManageFacility } from '@tankside/domain/permissions';
 import type { LabState } from '@tankside/domain/state';
 import type { AxiosRequestConfig } from 'axios';
 
 import type { ApiClient } from '../api/ApiClient';
-import { RequestError } from '../api/requestErrors';
+import { parseResponse, RequestError } from '../api/requestErrors';
 import type { ReplicaPool } from '../replica/ReplicaPool';
 import type { Account, DeviceStorage } from '../storage/DeviceStorage';
 import { ignoreStorageError } from '../storage/errors';
@@ -13,6 +13,7 @@ import type { DocumentFiles } from './DocumentFiles';
 
 /** Enough for the largest file at 1 Mbit/s. */
 const FILE_TIMEOUT_MS = 300_000;
+const RECEIPT_CHECK_INTERVAL_MS = 900_000;
 
 export type UploadStatus = 'uploading' | 'uploaded' | 'failed';
 
@@ -31,6 +32,7 @@ export class DocumentSync {
   /** By `fileRef`, for the uploads attempted since start-up. */
   uploadStatuses: Readonly<Record<string, UploadStatus>> = {};
   private readonly failures = new Map<string, { count: number; retryTime: number }>();
+  private lastReceiptCheck: { accountId: string; time: number } | undefined;
   private abortController = new AbortController();
   private isPassDue = false;
   private completion: Promise<void> | undefined;
@@ -80,8 +82,33 @@ export class DocumentSync {
       this.isPassDue = false;
       const account = device.findSessionAccount();
       const replica = account && replicas.find(account.labId);
-      if (replica) await this.syncFiles(account, replica.visibleState).catch(ignoreStorageError);
+      if (!replica) continue;
+      await this.checkReceipts(account);
+      await this.syncFiles(account, replica.visibleState).catch(ignoreStorageError);
     }
+  }
+
+  /** A restore can lose an upload and no change set, and then the cursor stays valid. */
+  private async checkReceipts({ id: accountId, labId }: Account): Promise<void> {
+    const time = Date.now();
+    const last = this.lastReceiptCheck;
+    if (last?.accountId === accountId && time - last.time < RECEIPT_CHECK_INTERVAL_MS) return;
+    try {
+      const receipts = await this.files.listReceipts(labId);
+      const fileIds = receipts.length > 0 ? await this.fetchFileIds(accountId) : [];
+      for (const lostFileRef of receipts.filter((fileRef) => !fileIds.includes(fileRef))) {
+        await this.files.deleteReceipt(labId, lostFileRef);
+      }
+      this.lastReceiptCheck = { accountId, time };
+    } catch {
+      // The next pass repeats the check.
+    }
+  }
+
+  private async fetchFileIds(accountId: string): Promise<string[]> {
+    const config = { url: '/files', signal: this.abortController.signal };
+    const body = await this.context.api.sendAuthenticatedRequest(accountId, config);
+    return parseResponse(fileListResponseSchema, body).fileIds;
   }
 
   private async syncFiles(account: Account, state: LabState): Promise<void> {

@@ -1,6 +1,7 @@
 import { getRequestErrorCode, hasResponseStatus } from '../api/requestErrors';
 import type { Account } from '../storage/DeviceStorage';
 import { commitPull } from './commitPull';
+import { OrphanLookup } from './OrphanLookup';
 import { requeueLog } from './outboxEdits';
 import { PagedPull } from './PagedPull';
 import { listPushableChanges, pushNextBatch } from './pushChanges';
@@ -12,15 +13,19 @@ import { SyncLoop, type CycleOptions, type CycleOutcome } from './SyncLoop';
 export class LabSync {
   status = INITIAL_SYNC_STATUS;
   readonly loop = new SyncLoop((options) => this.runCycle(options));
+  private readonly orphanLookup: OrphanLookup;
   private unfinishedPull: PagedPull | null = null;
 
   constructor(
     private readonly context: SyncContext,
     private readonly onChange: () => void,
-  ) {}
+  ) {
+    this.orphanLookup = new OrphanLookup(context);
+  }
 
   /** Forgets the outcome of earlier attempts, and starts a new one. */
   restart(): void {
+    this.orphanLookup.forgetAnswers();
     this.updateStatus({ connection: 'syncing', errorCode: null });
     void this.loop.syncNow();
   }
@@ -40,6 +45,7 @@ export class LabSync {
   private async pushAndPull({ stopSignal, wakeSignal }: CycleOptions): Promise<CycleOutcome> {
     const { context } = this;
     const { device } = context;
+    await this.obtainCursor(stopSignal);
     const hasChanges = listPushableChanges(context).length > 0;
     // An offline device stays offline until a request succeeds.
     if (this.status.connection === 'online' && (hasChanges || !wakeSignal)) {
@@ -52,6 +58,7 @@ export class LabSync {
 
     const account = device.findSessionAccount();
     if (account?.labId !== context.labId) return 'finished';
+    await this.orphanLookup.acceptStoredChanges(account.id, stopSignal);
     const isUploading = isSoloUploadRunning(device.data.session?.soloUploadStatus);
     const canWait = this.status.connection === 'online' && !isUploading;
     const outcome = await this.pull(account, {
@@ -61,6 +68,15 @@ export class LabSync {
     if (!isUploading) return outcome;
     await advanceSoloUpload(context, account, stopSignal);
     return this.pushAndPull({ stopSignal, wakeSignal: null });
+  }
+
+  /** A push needs a cursor: without one, a restore that loses the push would go unnoticed. */
+  private async obtainCursor(stopSignal: AbortSignal): Promise<void> {
+    const { device, replica, labId } = this.context;
+    const { cursor, outbox } = replica.syncData;
+    if (cursor !== null || outbox.length === 0) return;
+    const newestAccount = device.data.accounts.filter((account) => account.labId === labId).at(-1);
+    if (newestAccount) await this.pull(newestAccount, { stopSignal, wakeSignal: null });
   }
 
   private async pull(
@@ -104,6 +120,7 @@ export class LabSync {
     if (!hasResponseStatus(error, 410)) throw error;
     const { replica, documents, labId } = this.context;
     this.unfinishedPull = null;
+    this.orphanLookup.forgetAnswers();
     await documents.deleteReceipts(labId);
     const log = await replica.readLog();
     await replica.commitSyncData(() => requeueLog(log, replica.syncData.outbox));

@@ -42,9 +42,15 @@ export async function advanceSoloUpload(
     return setUploadStatus(context, account, 'uploading');
   }
   const claim = createClaim(context, account, sourceLab);
+  // It is logged like any change, so that it is pushed again after a server restore.
+  await replica.commitSyncData(() => ({
+    appendedChanges: [{ changeSet: claim, userId: user.id, actionId: claim.id, status: 'pending' }],
+  }));
   const [result] = await pushChangeSets(context, account, [claim], signal);
-  // After an acceptance or a concurrent edit of the lab, the next pull decides.
-  if (result && result.status !== 200 && result.code !== 'staleVersion') {
+  if (!result || result.status === 200) return;
+  await replica.commitSyncData(() => ({ removedChangeSetIds: [claim.id] }));
+  // After a concurrent edit of the lab, the next pull decides.
+  if (result.code !== 'staleVersion') {
     await setUploadStatus(context, account, result.status === 403 ? 'forbidden' : 'labNotEmpty');
   }
 }

@@ -53,6 +53,18 @@ it('uploads the thresholds of the solo lab, but not its name or its user', async
   expect(server.state.user.get(serverLab.admin.id).displayName).toBe('Lab Admin');
 });
 
+it('uploads the thresholds again after a server restore', async () => {
+  const { soloLab, serverLab, server, device } = await createUploadFixture();
+  const snapshot = server.createSnapshot();
+  await device.runCommand(updateRecord, { type: 'lab', id: soloLab.admin.labId, crossRestDays: 9 });
+  await device.signIn(serverLab.admin);
+
+  server.restoreSnapshot(snapshot);
+  await device.syncNow();
+
+  expect(getLab(server.state).crossRestDays).toBe(9);
+});
+
 it('resumes after an interruption at each write', async () => {
   let isInterrupted = true;
   // The first write stores the session.

@@ -1,8 +1,13 @@
-import { execFileSync } from 'node:child_process';
 import { setTimeout } from 'node:timers/promises';
 
 import { getDatabaseName, runMaintenanceStatement } from '@tankside/dev/server';
-import { connectApiClient, runQuery, startTestServer } from '@tankside/dev/serverTesting';
+import {
+  connectApiClient,
+  dumpDatabase,
+  restoreDatabase,
+  runQuery,
+  startTestServer,
+} from '@tankside/dev/serverTesting';
 import { logDeath } from '@tankside/domain/health';
 import { createLabState } from '@tankside/domain/state';
 import { TestLab } from '@tankside/domain/testing';
@@ -77,25 +82,14 @@ it('rejects only the change set that violates a database constraint', async () =
 describe('after a restore from pg_dump', () => {
   let dump;
 
-  beforeEach(() => {
-    dump = execFileSync('pg_dump', ['--format=custom', server.databaseUrl]);
+  beforeEach(async () => {
+    dump = await dumpDatabase(server.databaseUrl);
   });
 
-  const restoreDump = () =>
-    execFileSync(
-      'pg_restore',
-      [
-        '--clean',
-        '--if-exists',
-        '--no-owner',
-        '--single-transaction',
-        `--dbname=${server.databaseUrl}`,
-      ],
-      { input: dump },
-    );
+  const restoreDump = () => restoreDatabase(server.databaseUrl, dump);
 
   it('keeps a cursor from before the dump valid', async () => {
-    restoreDump();
+    await restoreDump();
 
     expect(await getPullStatus(client.cursor)).toBe(200);
   });
@@ -105,7 +99,7 @@ describe('after a restore from pg_dump', () => {
     await client.pushChangeSets([death]);
     await client.pullState();
 
-    restoreDump();
+    await restoreDump();
     await client.pushChangeSets([death]);
 
     expect(await getPullStatus(client.cursor)).toBe(410);
@@ -117,7 +111,7 @@ describe('after a restore from pg_dump', () => {
       cursor: client.cursor,
     });
 
-    restoreDump();
+    await restoreDump();
 
     expect(await getPullStatus(data.cursor)).toBe(410);
   });
@@ -126,7 +120,7 @@ describe('after a restore from pg_dump', () => {
     const [repeatedDeath, lostDeath] = [buildDeath(1), buildDeath(5)];
     await client.pushChangeSets([repeatedDeath, lostDeath]);
 
-    restoreDump();
+    await restoreDump();
 
     expect(getFishCount(await client.pushChangeSets([repeatedDeath]))).toBe(29);
   });
