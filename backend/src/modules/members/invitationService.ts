@@ -13,6 +13,7 @@ import {
   createServerCommit,
 } from '@tankside/domain/server';
 import { createLabState, getLab, putEntries } from '@tankside/domain/state';
+import { v5 as deriveUuid } from 'uuid';
 
 import type { Executor } from '../../db/Database';
 import { isConstraintViolation } from '../../db/databaseErrors';
@@ -72,7 +73,12 @@ export async function acceptInvitation(
   if (!invitation) throw createAccountError('invalidCode');
 
   const { labId, email, role } = invitation;
-  const user = buildInvitedUser({ labId, email, role, displayName }, createDomainContext());
+  // An account that a restore removed gets its former ID back, so that its changes apply again.
+  const generateId = () => deriveUuid(email, labId);
+  const user = buildInvitedUser(
+    { labId, email, role, displayName },
+    { ...createDomainContext(), generateId },
+  );
   try {
     await createAccount(context, invitation.id, user, await hashPassword(password));
   } catch (error) {
