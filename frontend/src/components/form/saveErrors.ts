@@ -23,6 +23,7 @@ export const SAVE_ERROR_MESSAGES: Record<SaveErrorCode, string> = {
   tanksOutsideRack: 'Some tanks would be outside the rack.',
   labNotEmpty: 'This lab already has records.',
   lastAdmin: 'The lab needs at least one active admin.',
+  changeTooLarge: 'This involves too many tanks to save at once. Split it into smaller parts.',
   invalidEntry: 'One of the values is not valid.',
   missingReference: 'It refers to something that is not in this lab.',
   ancestryCycle: 'A stock cannot be its own ancestor.',

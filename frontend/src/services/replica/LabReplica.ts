@@ -1,4 +1,3 @@
-import { MAX_PUSH_BODY_BYTES } from '@tankside/domain/api';
 import { createFailure, type Command } from '@tankside/domain/commands';
 import type { TimeRange } from '@tankside/domain/dates';
 import type { Entry } from '@tankside/domain/model';
@@ -18,7 +17,7 @@ import { ignoreStorageError } from '../storage/errors';
 import type { JournalItem, LoggedChange, SyncData } from '../storage/journal';
 import { LabStorage, type Chunk, type LabStorageOptions } from '../storage/LabStorage';
 import { RETAINED_EVENT_COUNT } from '../storage/retainedEvents';
-import { getPushByteCount } from '../sync/pushBatches';
+import { isChangeSetTooLarge } from '../sync/pushBatches';
 import type { Checkpoint } from '../timeSlicing';
 import {
   putMissingRows,
@@ -98,9 +97,7 @@ export class LabReplica {
       const { changeSets, value } = result;
       const actionId = changeSets[0]?.id;
       if (actionId === undefined) return { ok: true, value };
-      if (changeSets.some((changeSet) => getPushByteCount(changeSet) > MAX_PUSH_BODY_BYTES)) {
-        return createFailure('invalidEntry');
-      }
+      if (changeSets.some(isChangeSetTooLarge)) return createFailure('changeTooLarge');
 
       await this.loadEvents(listRequiredEvents(this.visibleState, changeSets));
       let state = this.visibleState;

@@ -1,5 +1,5 @@
-import { MAX_PUSH_CHANGE_SET_COUNT } from '@tankside/domain/api';
-import type { ChangeSet } from '@tankside/domain/sync';
+import { MAX_PUSH_BODY_BYTES, MAX_PUSH_CHANGE_SET_COUNT } from '@tankside/domain/api';
+import { MAX_CHANGE_SET_ENTRY_COUNT, type ChangeSet } from '@tankside/domain/sync';
 
 import type { LoggedChange } from '../storage/journal';
 
@@ -9,8 +9,15 @@ const TARGET_BATCH_BYTES = 1_000_000;
 const ENVELOPE_BYTES = 256;
 
 /** Returns an upper bound of the size of a push body that holds only `changeSet`. */
-export function getPushByteCount(changeSet: ChangeSet): number {
+function getPushByteCount(changeSet: ChangeSet): number {
   return new TextEncoder().encode(JSON.stringify(changeSet)).length + ENVELOPE_BYTES;
+}
+
+export function isChangeSetTooLarge(changeSet: ChangeSet): boolean {
+  const entryCount = changeSet.records.length + changeSet.events.length;
+  return (
+    entryCount > MAX_CHANGE_SET_ENTRY_COUNT || getPushByteCount(changeSet) > MAX_PUSH_BODY_BYTES
+  );
 }
 
 /** Returns the longest prefix of `changes` that has one author and fits in one push. */
