@@ -48,3 +48,15 @@ textarea:focus,
 [tabindex='-1']:focus {
   outline: none;
 }
+
+/*
+ * On a device a covered screen keeps its layout. In a browser react-native-screens removes it, and
+ * a virtualized list whose rows have no height then renders all of them.
+ */
+div[style*='display: none'] {
+  display: flex !important;
+}
+div[style*='display: none'],
+div[style*='display: none'] [style*='visibility: visible'] {
+  visibility: hidden !important;
+}
