@@ -60,7 +60,9 @@ export function findClutchError(
   return cross.outcome === 'eggs' ? undefined : 'crossHasNoEggs';
 }
 
-function isStockLive(state: LabState, stockId: string): boolean {
+/** The parents of `cross` were live when it was set up, so they may be archived by now. */
+function canBeParent(state: LabState, stockId: string, cross: Cross | undefined): boolean {
+  if (stockId === cross?.femaleStockId || stockId === cross?.maleStockId) return true;
   return state.stock.getUndeleted(stockId)?.status === 'live';
 }
 
@@ -82,8 +84,8 @@ export function spawnStock(
   const cross = state.cross.getUndeleted(crossId);
   const clutchError = crossId === undefined ? undefined : findClutchError(state, cross);
   if (clutchError) return createFailure(clutchError);
-  if (!isStockLive(state, input.femaleParentId)) return createFailure('femaleParentNotLive');
-  if (!isStockLive(state, input.maleParentId)) return createFailure('maleParentNotLive');
+  if (!canBeParent(state, input.femaleParentId, cross)) return createFailure('femaleParentNotLive');
+  if (!canBeParent(state, input.maleParentId, cross)) return createFailure('maleParentNotLive');
 
   const stockId = cross?.offspringStockId ?? context.generateId();
   const stock = { ...fields, id: stockId, ownerId, protocolId, initialCount: count };

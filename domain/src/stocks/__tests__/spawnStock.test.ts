@@ -1,4 +1,5 @@
-import { getSpawnDefaults, spawnStock } from '..';
+import { deleteStock, getSpawnDefaults, spawnStock } from '..';
+import { setRecordDeleted } from '../../commands';
 import { logDeath } from '../../health';
 import { TestLab } from '../../testing';
 
@@ -103,6 +104,26 @@ describe('from a cross', () => {
   it('uses the ID that the cross allocated', () => {
     const cross = addCross();
     expect(spawnAndGetStock({ crossId: cross.id }).id).toBe(cross.offspringStockId);
+  });
+
+  it.each([
+    ['female', () => female],
+    ['male', () => male],
+  ])('raises a clutch whose %s parent was archived after the spawn', (_sex, getParent) => {
+    const crossId = addCross().id;
+    lab.runCommand(logDeath, { tankId: getParent().tank.id, count: 10 });
+    expect(spawnAndGetStock({ crossId }).currentCount).toBe(200);
+  });
+
+  it('restores a deleted clutch without a tank if another stock has taken it', () => {
+    const target = { tankId: lab.addTank().id };
+    const { id } = spawnAndGetStock({ crossId: addCross().id, target });
+    lab.runCommand(deleteStock, { stockId: id });
+    spawnAndGetStock({ target });
+
+    lab.runCommand(setRecordDeleted, { type: 'stock', id, isDeleted: false });
+
+    expect(lab.getRow('stock', id)).toMatchObject({ status: 'live', unassignedCount: 200 });
   });
 
   it('refuses a cross without eggs', () => {
