@@ -33,13 +33,22 @@ export interface TankRest {
   isRested: boolean;
 }
 
-/** Returns undefined if the stock that is now in the tank has never been crossed from it. */
+/** Follows `sourceStockId`, since fish that move to a protocol become a new stock in the same tank. */
+function findLastCross(state: LabState, tankId: string): Cross | undefined {
+  let stock = state.stock.get(state.tank.get(tankId)?.stockId);
+  while (stock) {
+    const lastCross = listStockCrosses(state, stock.id).find(
+      (cross) => cross.femaleTankId === tankId || cross.maleTankId === tankId,
+    );
+    if (lastCross) return lastCross;
+    stock = state.stock.get(stock.sourceStockId);
+  }
+  return undefined;
+}
+
+/** Returns undefined if the fish that are now in the tank have never been crossed from it. */
 export function getTankRest(state: LabState, tankId: string, today: string): TankRest | undefined {
-  const stockId = state.tank.get(tankId)?.stockId;
-  if (!stockId) return undefined;
-  const lastCross = listStockCrosses(state, stockId).find(
-    (cross) => cross.femaleTankId === tankId || cross.maleTankId === tankId,
-  );
+  const lastCross = findLastCross(state, tankId);
   if (!lastCross) return undefined;
   const daysSinceLastCross = countDaysBetween(lastCross.setupDate, today);
   return { daysSinceLastCross, isRested: daysSinceLastCross >= getLab(state).crossRestDays };

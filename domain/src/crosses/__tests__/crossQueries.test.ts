@@ -8,6 +8,7 @@ import {
   searchCrosses,
   setUpCross,
 } from '..';
+import { moveToProtocol } from '../../animalCare';
 import { setRecordDeleted } from '../../commands';
 import { logDeath } from '../../health';
 import { deleteStock } from '../../stocks';
@@ -38,6 +39,15 @@ describe('getTankRest', () => {
       daysSinceLastCross: daysAgo,
       isRested,
     });
+  });
+
+  it('keeps the latest cross of fish that moved to another protocol', () => {
+    const { lab, protocol, male, addCross } = createCrossFixture();
+    addCross({ daysAgo: 2 });
+
+    lab.runCommand(moveToProtocol, { stockIds: [male.stock.id], protocolId: protocol.id });
+
+    expect(getTankRest(lab.state, male.tank.id, lab.getDate()).daysSinceLastCross).toBe(2);
   });
 
   it('ignores the crosses of a stock that was in the tank before', () => {
