@@ -9,6 +9,7 @@ import {
 import { computeStockCounts, listStockEvents } from '../counts';
 import { isOwnAncestor } from '../integrity';
 import { getDefaultStockCode, type Stock } from '../model';
+import { canEditStock } from '../permissions';
 import { stocksByParentId, stocksBySourceStockId, type LabState } from '../state';
 import { getInheritedFields, listChangedFields } from '../sync';
 import { findBirthDateError, isStockCodeTaken, type StockFieldErrorCode } from './stockValidation';
@@ -48,9 +49,25 @@ export function editStock(
 
   const errorCode = findEditError(state, stored, edited, context);
   if (errorCode) return createFailure(errorCode);
+  const { protocolId } = edited;
+  const user = state.user.get(context.userId);
+  const protocolEdits = listDistributedStocksOnProtocol(state, stored)
+    .filter((stock) => user && canEditStock(user, stock))
+    .map((stock) => editRecord('stock', stock, { protocolId }));
   return createSuccess([
-    createChangeSet(context, { records: [editRecord('stock', stored, edited)] }),
+    createChangeSet(context, { records: [editRecord('stock', stored, edited), ...protocolEdits] }),
   ]);
+}
+
+/**
+ * Returns the stocks that took their `protocolId` from `source`. A correction applies to them too:
+ * left on the wrong protocol, their fish would count on both.
+ */
+function listDistributedStocksOnProtocol(state: LabState, source: Stock): Stock[] {
+  return state.stock
+    .findBy(stocksBySourceStockId, source.id)
+    .filter((stock) => stock.protocolId === source.protocolId)
+    .flatMap((stock) => [stock, ...listDistributedStocksOnProtocol(state, stock)]);
 }
 
 /** Checks only what changed, so that a duplicate code from offline work blocks no other edit. */
