@@ -21,6 +21,13 @@ export function canEditStock(user: Actor, stock: Pick<Stock, 'ownerId'>): boolea
   return isUserOrManager(user, stock.ownerId);
 }
 
+/** Deleting or restoring a distributed stock moves its fish, so across protocols it needs a manager. */
+export function canDeleteStock(state: Pick<LabState, 'stock'>, user: Actor, stock: Stock): boolean {
+  const source = state.stock.get(stock.sourceStockId);
+  if (source && source.protocolId !== stock.protocolId) return canManageFacility(user);
+  return canEditStock(user, stock);
+}
+
 /** Moving, resizing, retiring and ending a quarantine. Anyone labels a tank or starts a quarantine. */
 export function canEditTank(state: Pick<LabState, 'stock'>, user: Actor, tank: Tank): boolean {
   const stock = state.stock.get(tank.stockId);

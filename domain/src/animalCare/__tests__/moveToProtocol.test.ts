@@ -1,6 +1,7 @@
 import { findDiscrepancies } from '../../attention';
 import { logDeath } from '../../health';
 import { getProtocolUsage, listLiveProtocolStocks } from '../../protocols';
+import { deleteStock } from '../../stocks';
 import { getTankContents, moveFish, setQuarantine } from '../../tanks';
 import { TestLab } from '../../testing';
 import { countFishNewToProtocol, moveToProtocol } from '..';
@@ -94,4 +95,21 @@ it('refuses an expired protocol', () => {
 
 it('is forbidden to the member who owns the stock', () => {
   expect(() => lab.runCommand(moveToProtocol, input, lab.member)).toThrow('forbidden');
+});
+
+describe('deleting the moved stock', () => {
+  function moveAndDelete(user) {
+    lab.runCommand(moveToProtocol, input);
+    lab.runCommand(deleteStock, { stockId: lab.getRow('tank', tank.id).stockId }, user);
+  }
+
+  it('takes its fish off the new protocol', () => {
+    moveAndDelete(lab.manager);
+
+    expect(listUsedCounts()).toEqual([30, 0]);
+  });
+
+  it('is forbidden to the member who owns it', () => {
+    expect(() => moveAndDelete(lab.member)).toThrow('forbidden');
+  });
 });

@@ -5,7 +5,7 @@ import {
   type Stock,
   type Strain,
 } from '../../model';
-import { canEditStock, canManageFacility } from '../../permissions';
+import { canDeleteStock, canEditStock, canManageFacility } from '../../permissions';
 import { assertEntryValid, RejectionError } from '../rejections';
 import type { Transaction, Write } from '../Transaction';
 import { assignCreator, permitManagers, type EntryRule } from './ruleTypes';
@@ -27,6 +27,7 @@ function isStockWritePermitted(
 ): boolean {
   if (canManageFacility(author)) return true;
   if (stored) {
+    if (next.deleted !== stored.deleted && !canDeleteStock(state, author, stored)) return false;
     const isProtocolReplaced = stored.protocolId !== null && next.protocolId !== stored.protocolId;
     return (
       canEditStock(author, stored) &&

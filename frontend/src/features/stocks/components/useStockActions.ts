@@ -1,7 +1,7 @@
 import { setRecordDeleted } from '@tankside/domain/commands';
 import { isStockInUse } from '@tankside/domain/integrity';
 import type { Stock } from '@tankside/domain/model';
-import { canEditStock, canManageFacility } from '@tankside/domain/permissions';
+import { canDeleteStock, canEditStock, canManageFacility } from '@tankside/domain/permissions';
 import { deleteStock } from '@tankside/domain/stocks';
 
 import { useCommandAction } from '@/components/form';
@@ -71,6 +71,7 @@ export function useStockMenuActions(stock: Stock, onHandOver: () => void): (Menu
   const hasMembers = useLab().mode === 'server';
   const confirmDeletion = useStockDeletion(stock);
   const canEdit = canEditStock(user, stock);
+  const canDelete = canDeleteStock(useLabState(), user, stock);
   const stockId = stock.id;
 
   return [
@@ -99,7 +100,7 @@ export function useStockMenuActions(stock: Stock, onHandOver: () => void): (Menu
       onPress: () =>
         navigation.navigate('ChangeHistory', { recordType: 'stock', recordId: stockId }),
     },
-    canEdit && {
+    canDelete && {
       label: 'Delete stock',
       description: 'If it was entered by mistake',
       icon: 'trash-outline',
