@@ -13,6 +13,6 @@ export function createExperimentFixture(labOptions: TestLabOptions = {}) {
     stockIds: [stock.id],
     notes: 'Image daily',
   };
-  const { experimentId } = lab.runCommand(saveExperiment, input, lab.member);
+  const { id: experimentId } = lab.runCommand(saveExperiment, input, lab.member);
   return { lab, protocol, stock, input, experimentId };
 }

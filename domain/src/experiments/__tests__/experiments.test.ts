@@ -5,7 +5,7 @@ import { createExperimentFixture } from '../../testing';
 it('edits an experiment in place', () => {
   const { lab, input, experimentId } = createExperimentFixture();
 
-  lab.runCommand(saveExperiment, { ...input, experimentId, title: 'Renamed' }, lab.manager);
+  lab.runCommand(saveExperiment, { ...input, id: experimentId, title: 'Renamed' }, lab.manager);
 
   expect(listExperiments(lab.state)).toMatchObject([
     { title: 'Renamed', createdBy: lab.member.id },
@@ -16,7 +16,7 @@ it('refuses to edit a deleted experiment', () => {
   const { lab, input, experimentId } = createExperimentFixture();
   lab.runCommand(setRecordDeleted, { type: 'experiment', id: experimentId, isDeleted: true });
 
-  expect(lab.getErrorCode(saveExperiment, { ...input, experimentId })).toBe('experimentNotFound');
+  expect(lab.getErrorCode(saveExperiment, { ...input, id: experimentId })).toBe('recordNotFound');
 });
 
 it('lists the experiments of a protocol, latest start first', () => {

@@ -40,8 +40,7 @@ export function BioToolFormScreen({ route, navigation }: ScreenProps<'BioToolFor
   const state = useLabState();
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
-  const tool = state.bioTool.get(bioToolId);
-  const [initialTool] = useState(tool);
+  const [tool] = useState(() => state.bioTool.get(bioToolId));
 
   const form = useSaveForm({
     schema,
@@ -53,13 +52,8 @@ export function BioToolFormScreen({ route, navigation }: ScreenProps<'BioToolFor
       notes: '',
     },
     save: (values) =>
-      runCommand(
-        saveBioTool,
-        initialTool
-          ? { bioToolId: initialTool.id, ...pickChangedValues(initialTool, values) }
-          : values,
-      ),
-    errorMessages: { bioToolNotFound: { message: 'This tool was deleted.' } },
+      runCommand(saveBioTool, tool ? { id: tool.id, ...pickChangedValues(tool, values) } : values),
+    errorMessages: { recordNotFound: { message: 'This tool was deleted.' } },
     onSaved: () => {
       navigation.goBack();
       showSnackbar('Tool saved');

@@ -40,8 +40,7 @@ export function ExperimentFormScreen({ route, navigation }: ScreenProps<'Experim
   const { isPhone } = useLayout();
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
-  const experiment = state.experiment.get(experimentId);
-  const [initialExperiment] = useState(experiment);
+  const [experiment] = useState(() => state.experiment.get(experimentId));
 
   const form = useSaveForm({
     schema,
@@ -55,11 +54,9 @@ export function ExperimentFormScreen({ route, navigation }: ScreenProps<'Experim
     save: (values) =>
       runCommand(
         saveExperiment,
-        initialExperiment
-          ? { experimentId: initialExperiment.id, ...pickChangedValues(initialExperiment, values) }
-          : values,
+        experiment ? { id: experiment.id, ...pickChangedValues(experiment, values) } : values,
       ),
-    errorMessages: { experimentNotFound: { message: 'This experiment was deleted.' } },
+    errorMessages: { recordNotFound: { message: 'This experiment was deleted.' } },
     onSaved: () => {
       navigation.goBack();
       showSnackbar('Experiment saved');
