@@ -1,3 +1,4 @@
 export * from './accountActions';
 export * from './headless';
 export * from './renderApp';
+export * from './syncRemoteCommand';

@@ -4,7 +4,7 @@ import type { TestLab } from '@tankside/domain/testing';
 import {
   cancelTransfer,
   receiveImport,
-  saveTransfer,
+  createTransfer,
   shipExport,
   type TransferLineInput,
 } from '@tankside/domain/transfers';
@@ -40,7 +40,7 @@ export const scheduleTransfers: DemoStep = (builder, random) => {
     builder.scheduleAction({ daysAgo, hour: 10.5 }, () => {
       const isImport = strainNames.length > 0;
       const { transferId } = lab.runCommand(
-        saveTransfer,
+        createTransfer,
         {
           direction: isImport ? 'import' : 'export',
           institution,

@@ -15,31 +15,38 @@ export type ProtocolErrorCode = 'protocolNotFound' | 'protocolInUse';
 
 type OptionalField = 'approvedFishLimit' | 'validUntil' | 'body' | 'fileRef' | 'fileName';
 
-export interface ProtocolInput
-  extends Pick<Protocol, 'title' | 'kind'>, Partial<Pick<Protocol, OptionalField>> {
-  /** The document to edit. Without it, a new one is created. */
-  protocolId?: string;
+type ProtocolFields = Pick<Protocol, 'title' | 'kind'> & Partial<Pick<Protocol, OptionalField>>;
+
+/** The fields of a new document, or the changed fields of a stored one. */
+export type ProtocolInput =
+  | (ProtocolFields & { protocolId?: undefined })
+  | (Partial<ProtocolFields> & { protocolId: string });
+
+export function saveProtocol(
+  state: LabState,
+  input: ProtocolInput,
+  context: CommandContext,
+): CommandResult<ProtocolErrorCode, { protocolId: string }> {
+  if (input.protocolId === undefined) {
+    const id = context.generateId();
+    const records = [createRecord('protocol', { ...input, ...getClearedFields(input.kind), id })];
+    return createSuccess([createChangeSet(context, { records })], { protocolId: id });
+  }
+
+  const { protocolId, ...changes } = input;
+  const stored = state.protocol.getUndeleted(protocolId);
+  if (!stored) return createFailure('protocolNotFound');
+  const { kind = stored.kind } = changes;
+  if (kind !== 'animalProtocol' && isProtocolReferenced(state, protocolId))
+    return createFailure('protocolInUse');
+
+  const records = [editRecord('protocol', stored, { ...changes, ...getClearedFields(kind) })];
+  return createSuccess([createChangeSet(context, { records })], { protocolId });
 }
 
 /** Only an animal protocol keeps `approvedFishLimit` and `validUntil`. */
-export function saveProtocol(
-  state: LabState,
-  { protocolId, ...input }: ProtocolInput,
-  context: CommandContext,
-): CommandResult<ProtocolErrorCode, { protocolId: string }> {
-  const stored = state.protocol.getUndeleted(protocolId);
-  if (protocolId !== undefined && !stored) return createFailure('protocolNotFound');
-
-  const isAnimalProtocol = input.kind === 'animalProtocol';
-  if (stored && !isAnimalProtocol && isProtocolReferenced(state, stored.id))
-    return createFailure('protocolInUse');
-
-  const fields = isAnimalProtocol ? input : { ...input, approvedFishLimit: null, validUntil: null };
-  const id = stored?.id ?? context.generateId();
-  const record = stored
-    ? editRecord('protocol', stored, fields)
-    : createRecord('protocol', { ...fields, id });
-  return createSuccess([createChangeSet(context, { records: [record] })], { protocolId: id });
+function getClearedFields(kind: Protocol['kind']): Partial<Pick<Protocol, OptionalField>> {
+  return kind === 'animalProtocol' ? {} : { approvedFishLimit: null, validUntil: null };
 }
 
 export function deleteProtocol(

@@ -1,10 +1,10 @@
-import { saveTransfer, type TransferInput, type TransferLineInput } from '../transfers';
+import { createTransfer, type TransferInput, type TransferLineInput } from '../transfers';
 import type { TestLab } from './TestLab';
 
 /** Adds a pending transfer of one line with "Stock Centre". */
 function addTransfer(lab: TestLab, direction: TransferInput['direction'], line: TransferLineInput) {
   const details = { direction, institution: 'Stock Centre', permitNo: 'P-1', date: lab.getDate() };
-  return lab.runCommand(saveTransfer, { ...details, lines: [line] }).transferId;
+  return lab.runCommand(createTransfer, { ...details, lines: [line] }).transferId;
 }
 
 /** Adds a pending import: by default 50 casper fish, 100 days old. */

@@ -3,7 +3,8 @@ export * from './shipExport';
 export * from './suggestArrivalTargets';
 export {
   cancelTransfer,
-  saveTransfer,
+  createTransfer,
+  editTransfer,
   type TransferInput,
   type TransferLineErrorCode,
   type TransferLineInput,

@@ -15,51 +15,72 @@ import type { UnparsedEntry } from '../sync';
 import { countExportableFish } from './transferQueries';
 
 /** An export line needs `stockId`. An import line needs `strainId`, and keeps `stockId` when edited. */
-export type TransferLineInput = Pick<TransferLine, 'count'> & Partial<TransferLine>;
+export interface TransferLineInput extends Partial<Omit<TransferLine, 'stockId'>> {
+  stockId?: string | null;
+  count: number;
+}
 
 export interface TransferInput extends Pick<
   Transfer,
   'direction' | 'institution' | 'permitNo' | 'date'
 > {
-  /** The transfer to edit. Without it, a new one is created. */
-  transferId?: string;
   notes?: string;
-  /** Omit it to keep the lines, which a completed or cancelled transfer must. */
-  lines?: readonly TransferLineInput[];
+  lines: readonly TransferLineInput[];
 }
 
 export type TransferLineErrorCode = 'linesIncomplete' | 'stockListedTwice' | 'countExceedsStock';
 
+type TransferResult = CommandResult<
+  TransferLineErrorCode | 'transferClosed',
+  { transferId: string }
+>;
+
 const LINE_DEFAULTS = transferLineSchema.omit({ stockId: true, count: true }).parse({});
 
-export function saveTransfer(
+export function createTransfer(
   state: LabState,
-  { transferId, lines: lineInputs, ...details }: TransferInput,
+  { lines, ...details }: TransferInput,
   context: CommandContext,
-): CommandResult<TransferLineErrorCode | 'transferClosed', { transferId: string }> {
-  const stored = state.transfer.getUndeleted(transferId);
-  const id = stored?.id ?? context.generateId();
-  const saveRecord = (record: UnparsedEntry) =>
-    createSuccess([createChangeSet(context, { records: [record] })], { transferId: id });
-
-  if (stored && !lineInputs) return saveRecord(editRecord('transfer', stored, details));
-  if (transferId !== undefined && stored?.state !== 'pending')
-    return createFailure('transferClosed');
-
-  const lines = (lineInputs ?? []).map(({ count, stockId = context.generateId(), ...fields }) => ({
-    ...LINE_DEFAULTS,
-    ...fields,
-    stockId,
-    count,
-  }));
-  const lineError = findLineError(state, details.direction, lines);
+): TransferResult {
+  const transferId = context.generateId();
+  const lineFields = buildLineFields(lines, context);
+  const lineError = findLineError(state, details.direction, lineFields.lines);
   if (lineError) return createFailure(lineError);
 
-  const stockIds = lines.map((line) => line.stockId);
-  const fields = { ...details, lines, stockIds, fishCount: sumFishCounts(lines) };
-  return saveRecord(
-    stored ? editRecord('transfer', stored, fields) : createRecord('transfer', { ...fields, id }),
-  );
+  const records = [createRecord('transfer', { ...details, ...lineFields, id: transferId })];
+  return createSuccess([createChangeSet(context, { records })], { transferId });
+}
+
+/** Changes the fields given. `lines` can change only while the transfer is pending. */
+export function editTransfer(
+  state: LabState,
+  {
+    transferId,
+    lines,
+    ...details
+  }: { transferId: string } & Partial<Omit<TransferInput, 'direction'>>,
+  context: CommandContext,
+): TransferResult {
+  const stored = state.transfer.getUndeleted(transferId);
+  if (!stored || (lines && stored.state !== 'pending')) return createFailure('transferClosed');
+  const lineFields = lines && buildLineFields(lines, context);
+  const lineError = lineFields && findLineError(state, stored.direction, lineFields.lines);
+  if (lineError) return createFailure(lineError);
+
+  const records = [editRecord('transfer', stored, { ...details, ...lineFields })];
+  return createSuccess([createChangeSet(context, { records })], { transferId });
+}
+
+function buildLineFields(
+  lineInputs: readonly TransferLineInput[],
+  context: CommandContext,
+): Pick<Transfer, 'lines' | 'stockIds' | 'fishCount'> {
+  const lines = lineInputs.map((line) => ({
+    ...LINE_DEFAULTS,
+    ...line,
+    stockId: line.stockId ?? context.generateId(),
+  }));
+  return { lines, stockIds: lines.map((line) => line.stockId), fishCount: sumFishCounts(lines) };
 }
 
 export function cancelTransfer(

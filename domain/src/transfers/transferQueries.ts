@@ -8,6 +8,16 @@ export function countExportableFish(state: LabState, stockId: string): number {
   return stock ? sumFishCounts(listStockLocations(state, stock)) : 0;
 }
 
+/** Returns the pending exports that list one of `stocks`, the next one due first. */
+export function listPendingExports(state: LabState, stocks: readonly Stock[]): Transfer[] {
+  const stockIds = new Set(stocks.map((stock) => stock.id));
+  return state.transfer
+    .getAll()
+    .filter((transfer) => transfer.direction === 'export' && transfer.state === 'pending')
+    .filter((transfer) => transfer.stockIds.some((stockId) => stockIds.has(stockId)))
+    .sort(compareTransfers);
+}
+
 export interface TransferLineDetail {
   line: TransferLine;
   /** Undefined for an import that is not completed, or of which this line did not arrive. */

@@ -2,7 +2,7 @@ import { logDeath } from '../../health';
 import { listStockLocations } from '../../stocks';
 import { moveFish } from '../../tanks';
 import { addPendingExport, TestLab } from '../../testing';
-import { saveTransfer, shipExport } from '..';
+import { createTransfer, shipExport } from '..';
 
 let lab, tank, stockId;
 
@@ -18,7 +18,7 @@ function getStock() {
   return lab.getRow('stock', stockId);
 }
 
-describe('saveTransfer', () => {
+describe('createTransfer', () => {
   it('leaves the count unchanged while the export is pending', () => {
     addPendingExport(lab, stockId, 12);
 
@@ -39,7 +39,7 @@ describe('saveTransfer', () => {
       lines,
     };
 
-    expect(lab.getErrorCode(saveTransfer, input)).toBe(expectedErrorCode);
+    expect(lab.getErrorCode(createTransfer, input)).toBe(expectedErrorCode);
   });
 });
 

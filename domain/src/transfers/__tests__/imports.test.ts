@@ -4,7 +4,7 @@ import {
   cancelTransfer,
   getTransferDetail,
   receiveImport,
-  saveTransfer,
+  editTransfer,
   suggestArrivalTargets,
 } from '..';
 
@@ -88,22 +88,13 @@ describe('receiveImport', () => {
   });
 });
 
-describe('saveTransfer after completion', () => {
-  let details;
-
+describe('editTransfer after completion', () => {
   beforeEach(() => {
     lab.runCommand(receiveImport, createInput());
-    details = {
-      transferId,
-      direction: 'import',
-      institution: 'Stock Centre',
-      permitNo: 'P-2',
-      date: lab.getDate(),
-    };
   });
 
   it('corrects the permit number', () => {
-    lab.runCommand(saveTransfer, details);
+    lab.runCommand(editTransfer, { transferId, permitNo: 'P-2' });
 
     expect(lab.getRow('transfer', transferId)).toMatchObject({ permitNo: 'P-2', fishCount: 50 });
   });
@@ -111,7 +102,7 @@ describe('saveTransfer after completion', () => {
   it('refuses other lines', () => {
     const lines = [{ strainId: lab.addStrain('AB').id, count: 5 }];
 
-    expect(lab.getErrorCode(saveTransfer, { ...details, lines })).toBe('transferClosed');
+    expect(lab.getErrorCode(editTransfer, { transferId, lines })).toBe('transferClosed');
   });
 });
 

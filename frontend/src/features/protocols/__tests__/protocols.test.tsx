@@ -1,3 +1,4 @@
+import { syncRemoteCommand } from '@tankside/dev/testing';
 import {
   chooseRadio,
   fillField,
@@ -7,7 +8,8 @@ import {
   pressButton,
   pressLink,
 } from '@tankside/dev/userActions';
-import { TestLab } from '@tankside/domain/testing';
+import { saveProtocol } from '@tankside/domain/protocols';
+import { addPendingExport, TestLab } from '@tankside/domain/testing';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -66,6 +68,18 @@ describe('the form', () => {
     expect(screen.getByText('Valid until 14 Mar 2028')).toBeOnTheScreen();
   });
 
+  it('keeps a limit that another device changed while the form was open', async () => {
+    const { id: protocolId } = addDocument(lab, { kind: 'animalProtocol', approvedFishLimit: 400 });
+    const app = await openProtocols(lab, { size: 'tablet' });
+    await pressButton('Edit');
+    await syncRemoteCommand(app, saveProtocol, { protocolId, approvedFishLimit: 900 }, lab.admin);
+
+    await fillField('Title', 'Colony');
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText('Usage of Colony')).toHaveTextContent(/0 of 900 fish used/);
+  });
+
   it('starts from a template', async () => {
     await openNewDocument();
 
@@ -118,10 +132,15 @@ describe('the text reader', () => {
 });
 
 describe('Move to protocol', () => {
-  async function chooseRenewal(approvedFishLimit) {
+  let stocks;
+
+  beforeEach(() => {
     const source = addDocument(lab, { title: 'Colony', kind: 'animalProtocol' });
+    stocks = [10, 15].map((count) => lab.addStockedTank({ protocolId: source.id, count }).stock);
+  });
+
+  async function chooseRenewal(approvedFishLimit) {
     addDocument(lab, { title: 'Renewal', kind: 'animalProtocol', approvedFishLimit });
-    [10, 15].forEach((count) => lab.addStockedTank({ protocolId: source.id, count }));
     await openProtocols(lab);
     await pressButton('Colony');
     await pressButton('More actions');
@@ -137,6 +156,15 @@ describe('Move to protocol', () => {
     await pressButton('Move');
 
     expect(await screen.findByText('25 fish in 2 stocks')).toBeOnTheScreen();
+  });
+
+  it('points to a pending export of a stock that it would archive', async () => {
+    addPendingExport(lab, stocks[1].id, 5);
+    await chooseRenewal(100);
+
+    await pressButton('Open export');
+
+    expect(await screen.findByRole('button', { name: 'Mark as shipped' })).toBeOnTheScreen();
   });
 
   it('states the excess over the limit of the new protocol', async () => {

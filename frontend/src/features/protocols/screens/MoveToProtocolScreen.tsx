@@ -24,6 +24,7 @@ import { useLabState, useRunCommand } from '@/hooks';
 import type { LabRoutes, ScreenProps } from '@/navigation/routes';
 import { formatCount, formatFishCount } from '@/utils';
 
+import { PendingExportNotices } from '../components/PendingExportNotices';
 import { ProtocolLimitNotice } from '../components/ProtocolLimitNotice';
 
 const schema = z.object({ protocolId: createRequiredSchema(idSchema) });
@@ -83,6 +84,7 @@ export function MoveToProtocolScreen({ route, navigation }: ScreenProps<'MoveToP
       subtitle="For a renewal or a new study"
       submitLabel={`Move ${fishText}`}
     >
+      <PendingExportNotices stocks={stocks} />
       <Panel padding="rows">
         <DividedRows>
           <PropertyRow label="From" value={source?.title ?? 'No protocol'} />

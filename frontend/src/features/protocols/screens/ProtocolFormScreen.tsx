@@ -7,6 +7,7 @@ import {
   type Protocol,
 } from '@tankside/domain/model';
 import type { DocumentTemplate, ProtocolInput } from '@tankside/domain/protocols';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -17,6 +18,7 @@ import {
   FormPage,
   listChoices,
   NumberEntry,
+  pickChangedValues,
   SegmentInput,
   TextEntry,
   useSaveForm,
@@ -63,7 +65,7 @@ function getFileFields(pdf: AttachedPdf | null): Pick<ProtocolInput, 'fileRef' |
 
 export function ProtocolFormScreen({ route, navigation }: ScreenProps<'ProtocolForm'>) {
   const { protocolId, kind: initialKind = 'SOP' } = route.params;
-  const protocol = useLabState().protocol.get(protocolId);
+  const [protocol] = useState(useLabState().protocol.get(protocolId));
   const dispatch = useAppDispatch();
   const { showSnackbar, requestConfirmation } = useFeedback();
   const { isPhone } = useLayout();
@@ -71,8 +73,13 @@ export function ProtocolFormScreen({ route, navigation }: ScreenProps<'ProtocolF
   const form = useSaveForm({
     schema,
     defaultValues: getDefaultValues(protocol, initialKind),
-    save: ({ pdf, ...fields }) =>
-      dispatch(saveDocument({ protocolId, ...fields, ...getFileFields(pdf) }, pdf?.pickedFile)),
+    save: ({ pdf, ...values }) => {
+      const fields = { ...values, ...getFileFields(pdf) };
+      const input = protocol
+        ? { protocolId: protocol.id, ...pickChangedValues(protocol, fields) }
+        : fields;
+      return dispatch(saveDocument(input, pdf?.pickedFile));
+    },
     errorMessages: PROTOCOL_ERROR_MESSAGES,
     onSaved: (saved) => {
       if (protocol) navigation.goBack();

@@ -1,4 +1,4 @@
-import { renderApp } from '@tankside/dev/testing';
+import { renderApp, syncRemoteCommand } from '@tankside/dev/testing';
 import {
   chooseRadio,
   fillField,
@@ -8,6 +8,7 @@ import {
 } from '@tankside/dev/userActions';
 import { logDeath } from '@tankside/domain/health';
 import { addPendingExport, addPendingImport, TestLab } from '@tankside/domain/testing';
+import { editTransfer } from '@tankside/domain/transfers';
 import { screen, waitFor } from '@testing-library/react-native';
 
 let lab, tank, stock;
@@ -115,6 +116,50 @@ it('keeps the stock ID of an import line through an edit', async () => {
   await waitFor(() =>
     expect(server.state.transfer.get(transferId).lines).toMatchObject([{ stockId, count: 60 }]),
   );
+});
+
+it('keeps the lines that another device changed while the form was open', async () => {
+  const { transferId } = addPendingExport(lab, stock.id, 10);
+  const app = await openTransfers({ size: 'tablet' });
+  await pressButton('Edit');
+  const lines = [{ stockId: stock.id, count: 20 }];
+  await syncRemoteCommand(app, editTransfer, { transferId, lines }, lab.admin);
+
+  await fillField('Permit number', 'EXP-9');
+  await pressButton('Save export');
+
+  await waitFor(() =>
+    expect(app.server.state.transfer.get(transferId)).toMatchObject({
+      permitNo: 'EXP-9',
+      fishCount: 20,
+    }),
+  );
+});
+
+it('warns when the fish that arrived exceed the limit of their protocol', async () => {
+  const protocol = lab.insertRecord('protocol', {
+    title: 'Colony',
+    kind: 'animalProtocol',
+    approvedFishLimit: 55,
+  });
+  addPendingImport(lab, { count: 50, protocolId: protocol.id });
+  await openTransfers({ size: 'tablet' });
+  await pressButton('Mark as received');
+
+  await fillField('Fish alive', '60');
+
+  expect(await screen.findByText(/Colony would be 5 fish above/)).toBeOnTheScreen();
+});
+
+it('marks a tank that has fewer fish than are shipped from it', async () => {
+  addPendingExport(lab, stock.id, 30);
+  await openTransfers({ size: 'tablet' });
+  await pressButton('Mark as shipped');
+
+  await fillField(/^Rack 1 · A1/, '31');
+  await pressButton('Complete export');
+
+  expect(await screen.findByText('Count exceeds fish in tank')).toBeOnTheScreen();
 });
 
 it('cancels a transfer after asking', async () => {

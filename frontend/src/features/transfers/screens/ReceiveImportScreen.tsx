@@ -2,8 +2,16 @@ import type { Transfer } from '@tankside/domain/model';
 import { sumFishCounts } from '@tankside/domain/stocks';
 import { receiveImport, type ReceiveErrorCode } from '@tankside/domain/transfers';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
-import { Field, FormPage, SwitchInput, useSaveForm, type ErrorMessages } from '@/components/form';
+import {
+  Field,
+  FormPage,
+  isFormEditing,
+  SwitchInput,
+  useSaveForm,
+  type ErrorMessages,
+} from '@/components/form';
 import { MissingRecordPage } from '@/components/layout';
 import { Panel, useFeedback } from '@/components/ui';
 import { useLabState, useRunCommand } from '@/hooks';
@@ -12,7 +20,11 @@ import { formatFishCount } from '@/utils';
 
 import { ArrivalFields } from '../components/ArrivalFields';
 import { ImportLimitNotices } from '../components/TransferView';
-import { getReceiveFormValues, receiveFormSchema } from '../services/receiveFormSchema';
+import {
+  getReceiveFormValues,
+  listArrivedLines,
+  receiveFormSchema,
+} from '../services/receiveFormSchema';
 
 const ERROR_MESSAGES: ErrorMessages<ReceiveErrorCode> = {
   targetNotFound: { message: 'One of the tanks is no longer in use.' },
@@ -54,6 +66,8 @@ function ReceiveForm({ transfer }: { transfer: Transfer }) {
     },
   });
 
+  const arrivals = useWatch({ control: form.control, name: 'arrivals' });
+
   return (
     <FormPage
       form={form}
@@ -61,7 +75,7 @@ function ReceiveForm({ transfer }: { transfer: Transfer }) {
       subtitle={transfer.institution}
       submitLabel="Complete import"
     >
-      <ImportLimitNotices lines={transfer.lines} />
+      {isFormEditing(form) && <ImportLimitNotices lines={listArrivedLines(transfer, arrivals)} />}
       <Panel padding="rows">
         <Field control={form.control} name="isQuarantined">
           {(field) => (

@@ -1,9 +1,11 @@
 import { fishCountSchema, type Transfer, type TransferLine } from '@tankside/domain/model';
+import type { LabState } from '@tankside/domain/state';
 import { findLocatedFish } from '@tankside/domain/tanks';
 import {
   countExportableFish,
   shipExport,
   suggestRemovals,
+  type Removal,
   type ShipErrorCode,
 } from '@tankside/domain/transfers';
 import { useState, type ReactNode } from 'react';
@@ -27,19 +29,29 @@ import { formatFishCount } from '@/utils';
 import { TransferProperties } from '../components/TransferView';
 import { LINE_ERROR_MESSAGES } from '../services/transferText';
 
-const schema = z.object({
-  removals: z.array(
-    z.object({
+const COUNT_EXCEEDS_TANK_MESSAGE = 'Count exceeds fish in tank';
+
+function countLocatedFish(state: LabState, removal: Removal): number {
+  return findLocatedFish(state, removal)?.count ?? 0;
+}
+
+function createSchema(state: LabState) {
+  const removalSchema = z
+    .object({
       stockId: z.string(),
       tankId: z.string().nullable(),
       count: createNumberTextSchema(fishCountSchema),
-    }),
-  ),
-});
+    })
+    .refine((removal) => removal.count <= countLocatedFish(state, removal), {
+      path: ['count'],
+      error: COUNT_EXCEEDS_TANK_MESSAGE,
+    });
+  return z.object({ removals: z.array(removalSchema) });
+}
 
 const ERROR_MESSAGES: ErrorMessages<ShipErrorCode> = {
   ...LINE_ERROR_MESSAGES,
-  countExceedsTank: { message: 'Count exceeds fish in tank' },
+  countExceedsTank: { message: COUNT_EXCEEDS_TANK_MESSAGE },
   removalsMismatch: {
     message:
       'Each stock’s tanks must add up to the number to ship. To ship another number, edit the export.',
@@ -59,7 +71,7 @@ function ShipForm({ transfer }: { transfer: Transfer }) {
   const [removals] = useState(() => suggestRemovals(state, transfer));
 
   const form = useSaveForm({
-    schema,
+    schema: createSchema(state),
     defaultValues: {
       removals: removals.map((removal) => ({ ...removal, count: String(removal.count) })),
     },
@@ -92,7 +104,7 @@ function ShipForm({ transfer }: { transfer: Transfer }) {
                     <NumberEntry
                       {...field}
                       label={formatTankLocation(state, removal.tankId)}
-                      unit={`of ${formatFishCount(findLocatedFish(state, removal)?.count ?? 0)}`}
+                      unit={`of ${formatFishCount(countLocatedFish(state, removal))}`}
                       isInteger
                     />
                   )}

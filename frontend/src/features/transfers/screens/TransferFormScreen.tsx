@@ -1,8 +1,17 @@
 import { MAX_TRANSFER_LINE_COUNT } from '@tankside/domain/model';
-import { saveTransfer } from '@tankside/domain/transfers';
+import { createTransfer, editTransfer } from '@tankside/domain/transfers';
+import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
-import { CodeEntry, DateInput, Field, FormPage, TextEntry, useSaveForm } from '@/components/form';
+import {
+  CodeEntry,
+  DateInput,
+  Field,
+  FormPage,
+  pickChangedValues,
+  TextEntry,
+  useSaveForm,
+} from '@/components/form';
 import { ActionButton, Grid, IconAction, Panel, useFeedback } from '@/components/ui';
 import { useLabState, useRunCommand, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
@@ -23,22 +32,20 @@ export function TransferFormScreen({ route, navigation }: ScreenProps<'TransferF
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
   const { isPhone } = useLayout();
-  const transfer = state.transfer.get(transferId);
+  const [transfer] = useState(() => state.transfer.get(transferId));
   const { label, institutionLabel, dateLabel } = DIRECTIONS[direction];
   const LineFields = direction === 'import' ? ImportLineFields : ExportLineFields;
 
   const form = useSaveForm({
     schema: createTransferFormSchema(state, direction),
     defaultValues: getTransferFormValues(transfer, today),
-    save: (values) => {
-      const lines = values.lines.map((line) => ({ ...line, stockId: line.stockId ?? undefined }));
-      return runCommand(saveTransfer, {
-        ...values,
-        transferId,
-        direction,
-        lines: lines.length > 0 ? lines : undefined,
-      });
-    },
+    save: (values) =>
+      transfer
+        ? runCommand(editTransfer, {
+            transferId: transfer.id,
+            ...pickChangedValues(transfer, values),
+          })
+        : runCommand(createTransfer, { ...values, direction }),
     errorMessages: LINE_ERROR_MESSAGES,
     onSaved: (saved) => {
       if (transfer) navigation.goBack();

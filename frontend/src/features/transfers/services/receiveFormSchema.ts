@@ -4,7 +4,7 @@ import { suggestArrivalTargets, type Arrival } from '@tankside/domain/transfers'
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import { createNumberTextSchema } from '@/components/form';
+import { createNumberTextSchema, parseNumberText } from '@/components/form';
 import { requiredTankTargetSchema } from '@/components/lab';
 
 const placementSchema = z.object({
@@ -54,4 +54,16 @@ export function getReceiveFormValues(state: LabState, { lines }: Transfer): Rece
       placements: [{ target: targets[index] ?? null, count: String(count) }],
     })),
   };
+}
+
+/** Returns the transfer's lines with the counts typed so far. Text that is not a number counts as 0. */
+export function listArrivedLines(
+  { lines }: Transfer,
+  arrivals: ReceiveFormValues['arrivals'],
+): Transfer['lines'] {
+  return lines.map((line, index) => {
+    const placements = arrivals[index]?.placements ?? [];
+    const count = placements.reduce((sum, { count }) => sum + (parseNumberText(count) ?? 0), 0);
+    return { ...line, count };
+  });
 }
