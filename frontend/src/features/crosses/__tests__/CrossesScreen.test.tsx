@@ -2,7 +2,7 @@ import { renderApp } from '@tankside/dev/testing';
 import { chooseRadio, fillField, openSection, pressButton } from '@tankside/dev/userActions';
 import { deleteStock } from '@tankside/domain/stocks';
 import { createCrossFixture } from '@tankside/domain/testing';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 async function renderCross(fields = {}) {
   const { lab, addCross } = createCrossFixture({ mode: 'solo' });
@@ -48,6 +48,20 @@ it('undoes "No eggs"', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByText('Waiting')).toBeOnTheScreen();
+});
+
+it('ignores the second tap of a double tap on "No eggs", which lands on the next button', async () => {
+  await renderCross();
+  const firstButton = await screen.findByRole('button', { name: /^No eggs:/ });
+  const tapTime = Date.now();
+  await fireEventAsync.press(firstButton);
+
+  const nextButton = screen.getByRole('button', { name: /^Parents returned:/ });
+  jest.setSystemTime(tapTime + 200);
+  await fireEventAsync.press(nextButton);
+
+  expect(await screen.findByText('No eggs · casper × AB')).toBeOnTheScreen();
+  expect(screen.getByText('1 due today')).toBeOnTheScreen();
 });
 
 it('finishes a cross with one tap on "Parents returned"', async () => {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { RecordRowProps } from '@/components/layout';
 import { InitialsDisc, Panel } from '@/components/ui';
-import { useLab, useLabState, useToday } from '@/hooks';
+import { useLab, useLabState, useToday, type DoubleTapGuard } from '@/hooks';
 import { colors, spacing } from '@/theme';
 
 import { CrossButtons } from './CrossButtons';
@@ -13,13 +13,22 @@ import { useCrossActions } from './useCrossActions';
 
 interface CrossCardProps extends RecordRowProps {
   cross: Cross;
+  /** Shared by the list, since a finished card leaves its position to the next one. */
+  tapGuard: DoubleTapGuard;
   onRecordEggs: () => void;
 }
 
-export function CrossCard({ cross, onRecordEggs, query, isSelected, onPress }: CrossCardProps) {
+export function CrossCard({
+  cross,
+  tapGuard,
+  onRecordEggs,
+  query,
+  isSelected,
+  onPress,
+}: CrossCardProps) {
   const state = useLabState();
   const stage = getCrossStage(state, cross, useToday());
-  const actions = useCrossActions(cross, onRecordEggs);
+  const actions = useCrossActions(cross, onRecordEggs, tapGuard);
   const hasActions = actions.length > 0 && (stage === 'due' || stage === 'incubating');
   const creator = state.user.get(cross.createdBy);
   const hasMembers = useLab().mode === 'server';

@@ -6,7 +6,7 @@ import { useDeleteRecord } from '@/components/form';
 import { RecordDetail } from '@/components/layout';
 import { NotesSection, Notice, Pill } from '@/components/ui';
 import { InbreedingNotice } from '@/features/genealogy';
-import { useCurrentUser, useLabState } from '@/hooks';
+import { useCurrentUser, useDoubleTapGuard, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { formatDate } from '@/utils';
 
@@ -28,7 +28,7 @@ export function CrossDetail({ cross, pageTitle, onDeleted }: CrossDetailProps) {
   const confirmAndDelete = useDeleteRecord();
   const canEdit = canEditCreatedRecord(useCurrentUser(), cross);
   const [sheetOutcome, setSheetOutcome] = useState<Cross['outcome']>();
-  const actions = useCrossActions(cross, () => setSheetOutcome('eggs'));
+  const actions = useCrossActions(cross, () => setSheetOutcome('eggs'), useDoubleTapGuard());
   const name = formatCrossName(state, cross);
 
   async function deleteCross() {

@@ -4,7 +4,7 @@ import { canEditCreatedRecord } from '@tankside/domain/permissions';
 
 import { useCommandAction } from '@/components/form';
 import type { ActionButtonProps } from '@/components/ui';
-import { useCurrentUser, useLabState } from '@/hooks';
+import { useCurrentUser, useLabState, type DoubleTapGuard } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { joinDetails } from '@/utils';
 
@@ -15,7 +15,11 @@ import { useCrossUndo } from './useCrossUndo';
 type CrossChanges = Omit<UpdateCrossInput, 'crossId'>;
 
 /** Returns a button for each step that is left and permitted. Any member can raise a clutch. */
-export function useCrossActions(cross: Cross, onRecordEggs: () => void): ActionButtonProps[] {
+export function useCrossActions(
+  cross: Cross,
+  onRecordEggs: () => void,
+  tapGuard: DoubleTapGuard,
+): ActionButtonProps[] {
   const state = useLabState();
   const navigation = useLabNavigation();
   const runAction = useCommandAction();
@@ -30,7 +34,11 @@ export function useCrossActions(cross: Cross, onRecordEggs: () => void): ActionB
       successMessage: joinDetails(label, crossName),
       onUndo: () => restoreCross({ crossId, ...undoChanges }),
     };
-    return { label, onPress: () => void runAction(updateCross, { crossId, ...changes }, options) };
+    function onPress() {
+      tapGuard.startInterval();
+      void runAction(updateCross, { crossId, ...changes }, options);
+    }
+    return { label, onPress };
   }
 
   const actions: ActionButtonProps[] = [];
@@ -58,5 +66,8 @@ export function useCrossActions(cross: Cross, onRecordEggs: () => void): ActionB
   return actions.map((action) => ({
     ...action,
     accessibilityLabel: `${action.label}: ${crossName}`,
+    onPress() {
+      if (!tapGuard.isWithinInterval()) action.onPress();
+    },
   }));
 }

@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { formatStockName } from '@/components/lab';
 import { RecordListPage } from '@/components/layout';
 import { EmptyView, SegmentPicker } from '@/components/ui';
-import { useCurrentUser, useLab, useLabState, useToday } from '@/hooks';
+import { useCurrentUser, useDoubleTapGuard, useLab, useLabState, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatNumber } from '@/utils';
 
@@ -20,6 +20,7 @@ export function CrossesScreen({ route, navigation }: ScreenProps<'Crosses'>) {
   const today = useToday();
   const user = useCurrentUser();
   const hasMembers = useLab().mode === 'server';
+  const tapGuard = useDoubleTapGuard();
   const [createdBy, setCreatedBy] = useState<string>();
   // Held here, since the list reuses its rows for other crosses.
   const [editedCrossId, setEditedCrossId] = useState<string>();
@@ -56,7 +57,12 @@ export function CrossesScreen({ route, navigation }: ScreenProps<'Crosses'>) {
         listItems={(query) => searchCrosses(state, crosses, query)}
         getSectionLabel={(cross) => STAGE_LABELS[getCrossStage(state, cross, today)]}
         renderRow={(cross, rowProps) => (
-          <CrossCard {...rowProps} cross={cross} onRecordEggs={() => setEditedCrossId(cross.id)} />
+          <CrossCard
+            {...rowProps}
+            cross={cross}
+            tapGuard={tapGuard}
+            onRecordEggs={() => setEditedCrossId(cross.id)}
+          />
         )}
         renderPane={(cross) => <CrossDetail cross={cross} />}
         onOpen={({ id }) => navigation.navigate('CrossDetail', { crossId: id })}
