@@ -21,6 +21,7 @@ export * from './NotesSection';
 export * from './Notice';
 export * from './OptionSheet';
 export * from './Overlay';
+export * from './PagedRows';
 export * from './Panel';
 export * from './Pill';
 export * from './PropertyRow';

@@ -8,9 +8,9 @@ import {
   ListRow,
   NotesSection,
   Pill,
+  PagedRows,
   PropertyRow,
   SectionLabel,
-  Typography,
 } from '@/components/ui';
 import { useLabCalendar, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
@@ -58,9 +58,9 @@ export function BioToolDetail({ tool, pageTitle, onDeleted }: BioToolDetailProps
       <NotesSection notes={tool.notes} />
       <Column gap="xs">
         <SectionLabel>Linked strains</SectionLabel>
-        {strains.length === 0 && <Typography color="muted">No linked strains.</Typography>}
-        <DividedRows>
-          {strains.map((strain) => (
+        <PagedRows
+          items={strains}
+          renderRow={(strain) => (
             <ListRow
               key={strain.id}
               icon="git-branch-outline"
@@ -68,8 +68,9 @@ export function BioToolDetail({ tool, pageTitle, onDeleted }: BioToolDetailProps
               subtitle={joinDetails(...strain.alleles)}
               onPress={() => navigation.navigate('StrainDetail', { strainId: strain.id })}
             />
-          ))}
-        </DividedRows>
+          )}
+          emptyMessage="No linked strains."
+        />
       </Column>
     </RecordDetail>
   );

@@ -8,9 +8,9 @@ import {
   Column,
   DividedRows,
   NotesSection,
+  PagedRows,
   PropertyRow,
   SectionLabel,
-  Typography,
 } from '@/components/ui';
 import { useCurrentUser, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
@@ -62,12 +62,11 @@ export function ExperimentDetail({ experiment, pageTitle, onDeleted }: Experimen
       <NotesSection notes={experiment.notes} />
       <Column gap="xs">
         <SectionLabel>Stocks</SectionLabel>
-        {stocks.length === 0 && <Typography color="muted">No stocks yet.</Typography>}
-        <DividedRows>
-          {stocks.map((stock) => (
-            <StockRow key={stock.id} stock={stock} />
-          ))}
-        </DividedRows>
+        <PagedRows
+          items={stocks}
+          renderRow={(stock) => <StockRow key={stock.id} stock={stock} />}
+          emptyMessage="No stocks yet."
+        />
       </Column>
     </RecordDetail>
   );
