@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../dates';
 import type { Stock } from '../model';
-import { memoizeByObject, stocksByStatus, type LabState, type Table } from '../state';
+import { memoizeByObject, stocksByStatus, type LabState } from '../state';
 import { getLifeStage, type LifeStage } from './lifeStage';
 import { sortStocks } from './stockSearch';
 
@@ -12,26 +12,23 @@ export interface StockFilter {
   lifeStage: LifeStage | null;
 }
 
-// Sorted per status, so that the default list never sorts the archive.
-const sortLiveStocks = memoizeByObject((stocks: Table<Stock>) =>
-  sortStocks(stocks.findBy(stocksByStatus, 'live')),
-);
-const sortArchivedStocks = memoizeByObject((stocks: Table<Stock>) =>
-  sortStocks(stocks.findBy(stocksByStatus, 'archived')),
-);
+// Cached per status, so that a save on a live stock does not sort the archive again.
+const sortStatusGroup = memoizeByObject(sortStocks);
 
-/** Returns the stocks that match `filter`, the live ones first, then youngest first. */
+/** Returns the live stocks, then the archived ones, each youngest first. A null `status` lists both. */
+export function listSortedStocks(state: LabState, status: StockFilter['status']): readonly Stock[] {
+  if (status === null)
+    return listSortedStocks(state, 'live').concat(listSortedStocks(state, 'archived'));
+  return sortStatusGroup(state.stock.findBy(stocksByStatus, status));
+}
+
+/** Returns the stocks that match `filter`, in the order of `listSortedStocks`. */
 export function filterStocks(state: LabState, filter: StockFilter, today: string): Stock[] {
   const { status, strainId, ownerId, lifeStage } = filter;
-  const liveStocks = status === 'archived' ? [] : sortLiveStocks(state.stock);
-  const archivedStocks = status === 'live' ? [] : sortArchivedStocks(state.stock);
-  return liveStocks
-    .concat(archivedStocks)
-    .filter(
-      (stock) =>
-        (strainId === null || stock.strainId === strainId) &&
-        (ownerId === null || stock.ownerId === ownerId) &&
-        (lifeStage === null ||
-          getLifeStage(countDaysBetween(stock.birthDate, today)) === lifeStage),
-    );
+  return listSortedStocks(state, status).filter(
+    (stock) =>
+      (strainId === null || stock.strainId === strainId) &&
+      (ownerId === null || stock.ownerId === ownerId) &&
+      (lifeStage === null || getLifeStage(countDaysBetween(stock.birthDate, today)) === lifeStage),
+  );
 }

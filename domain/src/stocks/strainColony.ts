@@ -1,4 +1,4 @@
-import { getDisplayCount, listOpenAssignments } from '../counts';
+import { listOpenAssignments, sumDisplayCounts } from '../counts';
 import type { Stock } from '../model';
 import type { LabState } from '../state';
 import { listStrainStocks } from '../strains';
@@ -13,16 +13,12 @@ export interface StrainColony {
   tankCount: number;
 }
 
-export function countStockFish(stocks: readonly Stock[]): number {
-  return stocks.reduce((sum, stock) => sum + getDisplayCount(stock), 0);
-}
-
 export function getStrainColony(state: LabState, strainId: string): StrainColony {
   const liveStocks = sortStocks(listStrainStocks(state, strainId, 'live'));
   return {
     liveStocks,
     archivedStockCount: listStrainStocks(state, strainId, 'archived').length,
-    fishCount: countStockFish(liveStocks),
+    fishCount: sumDisplayCounts(liveStocks),
     tankCount: liveStocks.flatMap((stock) => listOpenAssignments(state, stock.id)).length,
   };
 }

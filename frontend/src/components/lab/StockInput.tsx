@@ -1,7 +1,7 @@
-import { getDisplayCount, listLiveStocks, listOpenAssignments } from '@tankside/domain/counts';
+import { getDisplayCount, listOpenAssignments } from '@tankside/domain/counts';
 import type { Stock } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
-import { searchStocks, sortStocks } from '@tankside/domain/stocks';
+import { listSortedStocks, searchStocks } from '@tankside/domain/stocks';
 import { useState } from 'react';
 
 import { PickerInput, type SelectProps } from '@/components/form';
@@ -54,10 +54,6 @@ export function StockInput({
   );
 }
 
-function listSortedStocks(state: LabState, includesArchived: boolean): Stock[] {
-  return sortStocks(includesArchived ? state.stock.getAll() : listLiveStocks(state));
-}
-
 /** Returns `12 fish` or `Archived`. */
 export function formatStockStatus(stock: Stock): string {
   return stock.status === 'live' ? formatFishCount(getDisplayCount(stock)) : 'Archived';
@@ -86,7 +82,7 @@ export function StockSheet({
   onClose,
 }: RecordSheetProps & StockScope) {
   const state = useLabState();
-  const stocks = useLabQuery(listSortedStocks, includesArchived).filter(isOffered);
+  const stocks = useLabQuery(listSortedStocks, includesArchived ? null : 'live').filter(isOffered);
   const [isScanning, setIsScanning] = useState(false);
 
   function pickStock(stockId: string | null | undefined) {

@@ -1,11 +1,6 @@
-import { listLiveStocks } from '@tankside/domain/counts';
+import { listLiveStocks, sumDisplayCounts } from '@tankside/domain/counts';
 import { canManageFacility } from '@tankside/domain/permissions';
-import {
-  countStockFish,
-  filterStocks,
-  searchStocks,
-  type StockFilter,
-} from '@tankside/domain/stocks';
+import { filterStocks, searchStocks, type StockFilter } from '@tankside/domain/stocks';
 import { useDeferredValue, useState } from 'react';
 
 import { Page } from '@/components/layout';
@@ -107,7 +102,7 @@ export function StocksScreen({ route, navigation }: ScreenProps<'Stocks'>) {
           <SectionLabel>
             {joinDetails(
               formatCount(stocks.length, 'stock'),
-              formatFishCount(countStockFish(stocks)),
+              formatFishCount(sumDisplayCounts(stocks)),
             )}
           </SectionLabel>
           <StockList
