@@ -10,7 +10,7 @@ import { formatCoefficient } from '../services/genealogyText';
 const LABEL = 'Inbreeding (F)';
 
 export function InbreedingTile({ stockId }: { stockId: string }) {
-  const { isWide } = useLayout();
+  const { isPhone } = useLayout();
   const { femaleParentId = null, maleParentId = null } = useLabState().stock.get(stockId) ?? {};
   const { coefficient, generationCount } = useLabQuery(
     estimateInbreeding,
@@ -23,7 +23,7 @@ export function InbreedingTile({ stockId }: { stockId: string }) {
     <StatTile
       label={LABEL}
       value={formatCoefficient(coefficient)}
-      caption={isWide ? `estimate, ${formatCount(generationCount, 'generation')}` : 'estimate'}
+      caption={isPhone ? 'estimate' : `estimate, ${formatCount(generationCount, 'generation')}`}
     />
   );
 }

@@ -22,8 +22,8 @@ interface TreeViewportProps {
 
 /** Draws `graph` under column headings that follow it sideways. */
 export function TreeViewport({ graph, accessory }: TreeViewportProps) {
-  const { isPhone } = useLayout();
-  const metrics = getTreeMetrics(isPhone, useWindowDimensions().fontScale);
+  const layout = useLayout();
+  const metrics = getTreeMetrics(layout, useWindowDimensions().fontScale);
   const { nodeWidth, columnGap, padding } = metrics;
   const rowHeight = metrics.nodeHeight + metrics.rowGap;
   const columnWidth = nodeWidth + columnGap;
@@ -83,7 +83,11 @@ export function TreeViewport({ graph, accessory }: TreeViewportProps) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <Row justify="space-between" wrap style={{ padding: isPhone ? spacing.sm : spacing.md }}>
+      <Row
+        justify="space-between"
+        wrap
+        style={{ padding: layout.isPhone ? spacing.sm : spacing.md }}
+      >
         <Row gap="none" style={panelStyle}>
           <IconAction label="Zoom out" icon="remove" color="primary" onPress={zoomOut} />
           <IconAction label="Zoom in" icon="add" color="primary" onPress={zoomIn} />

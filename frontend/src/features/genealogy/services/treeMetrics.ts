@@ -1,5 +1,5 @@
 export interface TreeMetrics {
-  /** Narrow nodes, so that a phone shows parents, stock and offspring side by side. */
+  /** Narrow nodes, so that a phone shows three generations side by side, and a portrait tablet five. */
   isCompact: boolean;
   nodeWidth: number;
   nodeHeight: number;
@@ -10,7 +10,7 @@ export interface TreeMetrics {
   minInitialScale: number;
 }
 
-const REGULAR_METRICS: TreeMetrics = {
+const LANDSCAPE_METRICS: TreeMetrics = {
   isCompact: false,
   nodeWidth: 224,
   nodeHeight: 68,
@@ -20,7 +20,17 @@ const REGULAR_METRICS: TreeMetrics = {
   minInitialScale: 0.8,
 };
 
-const COMPACT_METRICS: TreeMetrics = {
+const PORTRAIT_METRICS: TreeMetrics = {
+  isCompact: true,
+  nodeWidth: 110,
+  nodeHeight: 72,
+  columnGap: 24,
+  rowGap: 24,
+  padding: 12,
+  minInitialScale: 1,
+};
+
+const PHONE_METRICS: TreeMetrics = {
   isCompact: true,
   nodeWidth: 98,
   nodeHeight: 62,
@@ -33,8 +43,12 @@ const COMPACT_METRICS: TreeMetrics = {
 /** Text in the tree grows with the system's text size up to this factor; zooming enlarges it further. */
 export const MAX_FONT_SCALE = 1.3;
 
-export function getTreeMetrics(isPhone: boolean, fontScale: number): TreeMetrics {
-  const metrics = isPhone ? COMPACT_METRICS : REGULAR_METRICS;
+export function getTreeMetrics(
+  { isPhone, isWide }: { isPhone: boolean; isWide: boolean },
+  fontScale: number,
+): TreeMetrics {
+  const tabletMetrics = isWide ? LANDSCAPE_METRICS : PORTRAIT_METRICS;
+  const metrics = isPhone ? PHONE_METRICS : tabletMetrics;
   const growth = Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
   return {
     ...metrics,

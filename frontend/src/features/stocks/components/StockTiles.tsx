@@ -13,7 +13,7 @@ import { useTabNavigation } from './useTabNavigation';
 
 export function StockTiles({ stock }: { stock: Stock }) {
   const tabNavigation = useTabNavigation();
-  const { isPhone } = useLayout();
+  const { isPhone, isWide } = useLayout();
   const ageDays = countDaysBetween(stock.birthDate, useToday());
   const tankCount = useLabQuery(listOpenAssignments, stock.id).length;
   const { status } = useStockEvents(stock.id);
@@ -21,7 +21,7 @@ export function StockTiles({ stock }: { stock: Stock }) {
   const survivalPercent = status === 'ready' ? getSurvivalPercent(ledger) : undefined;
 
   return (
-    <Grid columnCount={isPhone ? 2 : 4} gap={isPhone ? 'sm' : 'md'}>
+    <Grid columnCount={isWide ? 4 : 2} gap={isPhone ? 'sm' : 'md'}>
       <StatTile
         tone={stock.status === 'live' ? 'success' : 'neutral'}
         label="Live fish"
