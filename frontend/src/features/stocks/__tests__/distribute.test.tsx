@@ -116,3 +116,14 @@ it('withdraws the offer of labels when the distribution is undone', async () => 
   await screen.findByLabelText('Live fish: 20 in 2 tanks');
   expect(screen.queryByRole('button', { name: 'Print their labels' })).toBeNull();
 });
+
+it('offers a member no Undo for fish that now have another owner', async () => {
+  await renderDistribution(['B1']);
+  await openPicker('Owner');
+  await pressButton('Researcher Two');
+
+  await pressButton('Distribute fish');
+
+  await screen.findByText('Distributed 20 fish to 1 tank');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});

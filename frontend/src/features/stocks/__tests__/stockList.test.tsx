@@ -59,3 +59,17 @@ it('adds the first stock from the empty list', async () => {
 
   expect(await screen.findByText('S-1 · Rack 1 · B2')).toBeOnTheScreen();
 });
+
+it('warns that an added stock exceeds the limit of its protocol', async () => {
+  const lab = new TestLab({ mode: 'solo' });
+  lab.insertRecord('protocol', { title: 'Colony', kind: 'animalProtocol', approvedFishLimit: 20 });
+  await renderApp({ lab });
+  await openSection('Stocks');
+  await pressButton('Add a stock');
+
+  await fillField('Number of fish', '25');
+  await openPicker('Protocol');
+  await pressButton('Colony');
+
+  expect(await screen.findByText(/Colony would be 5 fish above/)).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import type { Stock } from '@tankside/domain/model';
+import { canEditStock } from '@tankside/domain/permissions';
 import {
   distributeStock,
   listDistributionSources,
@@ -11,7 +12,7 @@ import { useWatch } from 'react-hook-form';
 
 import { useCommandAction, useSaveForm } from '@/components/form';
 import { useFeedback } from '@/components/ui';
-import { useLabState, useRunCommand } from '@/hooks';
+import { useCurrentUser, useLabState, useRunCommand } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { formatCount, formatFishCount } from '@/utils';
 
@@ -27,6 +28,7 @@ import { DISTRIBUTE_ERROR_MESSAGES as errorMessages } from '../services/errorMes
 /** The state of Distribute: the sources, one group per target, and the edits that rebalance them. */
 export function useDistributionForm(stock: Stock) {
   const state = useLabState();
+  const user = useCurrentUser();
   const navigation = useLabNavigation();
   const runCommand = useRunCommand();
   const runAction = useCommandAction();
@@ -40,17 +42,20 @@ export function useDistributionForm(stock: Stock) {
     errorMessages,
     onSaved: (distribution, values) => {
       const { tankIds } = distribution;
+      // Undo deletes the new stocks, which a member cannot do once they have another owner.
+      const canUndo = values.groups.every((group) => canEditStock(user, group));
+      const undoAction = {
+        label: 'Undo',
+        onPress: () =>
+          void runAction(undoDistribution, distribution, {
+            errorMessages,
+            successMessage: 'Undone',
+          }),
+      };
       navigation.popTo('StockDetail', { stockId: stock.id, filledTankIds: tankIds });
       showSnackbar(
         `Distributed ${formatFishCount(sumFishCounts(values.groups))} to ${formatCount(tankIds.length, 'tank')}`,
-        {
-          label: 'Undo',
-          onPress: () =>
-            void runAction(undoDistribution, distribution, {
-              errorMessages,
-              successMessage: 'Undone',
-            }),
-        },
+        canUndo ? undoAction : undefined,
       );
     },
   });

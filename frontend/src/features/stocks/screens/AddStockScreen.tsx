@@ -1,9 +1,16 @@
 import { idSchema } from '@tankside/domain/model';
 import { addStock } from '@tankside/domain/stocks';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Field, FormPage, NumberEntry, useSaveForm } from '@/components/form';
+import {
+  Field,
+  FormPage,
+  isFormEditing,
+  NumberEntry,
+  parseNumberText,
+  useSaveForm,
+} from '@/components/form';
 import {
   ProtocolInput,
   SEX_COUNT_ERROR_MESSAGES,
@@ -13,6 +20,7 @@ import {
   TankTargetInput,
 } from '@/components/lab';
 import { Grid, Panel, useFeedback } from '@/components/ui';
+import { ProtocolLimitNotice } from '@/features/protocols';
 import { useCurrentUser, useRunCommand } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { useLayout } from '@/theme';
@@ -72,6 +80,7 @@ export function AddStockScreen({ route, navigation }: ScreenProps<'AddStock'>) {
     },
   });
   const { control } = form;
+  const [protocolId, countText] = useWatch({ control, name: ['protocolId', 'count'] });
 
   return (
     <FormProvider {...form}>
@@ -80,6 +89,14 @@ export function AddStockScreen({ route, navigation }: ScreenProps<'AddStock'>) {
         title="Add a stock"
         subtitle="Fish that you already have"
         submitLabel="Add stock"
+        summary={
+          isFormEditing(form) && (
+            <ProtocolLimitNotice
+              protocolId={protocolId}
+              addedCount={parseNumberText(countText) ?? 0}
+            />
+          )
+        }
       >
         <Panel title="The fish">
           <StrainAndBirthFields />
