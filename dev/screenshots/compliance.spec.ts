@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 import { saveProtocol } from '@tankside/domain/protocols';
-import { TestLab } from '@tankside/domain/testing';
+import { addPendingExport, TestLab } from '@tankside/domain/testing';
 
 import { fillField, fillSearch, getButton, openSection, pressButton } from '../browser/userActions';
 import { test } from './fixtures';
-
-/** Leaves a detail screen. On a landscape tablet the detail is a pane beside the list. */
-async function returnToList(page: Page): Promise<void> {
-  if (await getButton(page, 'Back').isVisible()) await pressButton(page, 'Back');
-}
+import { returnToList } from './returnToList';
 
 async function choosePdf(page: Page, buffer: Buffer): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
@@ -106,6 +102,25 @@ test('writing protocols', async ({ page, context, openLab, captureScreen }) => {
   // The browser's PDF viewer does not report when it has drawn the page.
   await page.waitForTimeout(4_000);
   await captureScreen('protocol-pdf-waiting');
+});
+
+test('protocol warnings', async ({ page, openLab, captureScreen }) => {
+  const lab = new TestLab({ now: new Date().toISOString() });
+  lab.runCommand(saveProtocol, { title: 'Colony', kind: 'animalProtocol', approvedFishLimit: 20 });
+  addPendingExport(lab, lab.addStockedTank({ code: 'S-1' }).stock.id, 5);
+  await openLab('manager', lab);
+  await openSection(page, 'Stocks');
+  await pressButton(page, /S-1/);
+  await pressButton(page, 'More actions');
+  await pressButton(page, /Move to protocol/);
+  await captureScreen('protocol-move-pending-export');
+  await pressButton(page, 'Back');
+  await returnToList(page);
+  await pressButton(page, 'Add a stock');
+  await fillField(page, 'Number of fish', '25');
+  await pressButton(page, /^Protocol:/);
+  await pressButton(page, 'Colony');
+  await captureScreen('add-stock-over-limit');
 });
 
 test('transfers', async ({ page, openLab, captureScreen }) => {

@@ -1,16 +1,10 @@
-import type { Page } from '@playwright/test';
 import { getTankRest } from '@tankside/domain/crosses';
-import { TestLab } from '@tankside/domain/testing';
+import { deleteStock } from '@tankside/domain/stocks';
+import { createCrossFixture, TestLab } from '@tankside/domain/testing';
 
-import { fillField, fillSearch, getButton, openSection, pressButton } from '../browser/userActions';
-import { waitForStablePage } from '../browser/waitForStablePage';
+import { fillField, fillSearch, openSection, pressButton } from '../browser/userActions';
 import { test } from './fixtures';
-
-/** A detail is a screen of its own, except on a landscape tablet. */
-async function returnToList(page: Page): Promise<void> {
-  await waitForStablePage(page);
-  if (await getButton(page, 'Back').isVisible()) await pressButton(page, 'Back');
-}
+import { returnToList } from './returnToList';
 
 test('crosses', async ({ page, demoLab, openLab, scanLabel, captureScreen }) => {
   const findLabel = (isRested: boolean) =>
@@ -42,6 +36,23 @@ test('crosses', async ({ page, demoLab, openLab, scanLabel, captureScreen }) => 
   await fillField(page, 'Tank ID', findLabel(false));
   await pressButton(page, 'Use tank');
   await captureScreen('cross-new-both-tanks');
+});
+
+test('raising a clutch', async ({ page, openLab, captureScreen }) => {
+  const { lab, addCross, raiseClutch } = createCrossFixture({ now: new Date().toISOString() });
+  addCross({ outcome: 'eggs', eggCount: 180, viableEmbryoCount: 164 });
+  lab.runCommand(deleteStock, {
+    stockId: raiseClutch(addCross({ outcome: 'eggs', eggCount: 60 })),
+  });
+  await openLab('manager', lab);
+  await openSection(page, 'Crosses');
+  await pressButton(page, /^Raise clutch:/);
+  await captureScreen('cross-raise');
+  await pressButton(page, 'Back');
+  await pressButton(page, /60 eggs/);
+  await captureScreen('cross-stock-deleted');
+  await pressButton(page, 'Restore it');
+  await captureScreen('cross-stock-restore');
 });
 
 test('experiments and tools', async ({ page, openLab, captureScreen }) => {
