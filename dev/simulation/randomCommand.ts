@@ -106,7 +106,7 @@ const FISH_COMMANDS = [
 ];
 
 const TRANSFER_COMMANDS = [
-  defineCommand(1, transfers.saveTransfer, (picker) => {
+  defineCommand(1, transfers.createTransfer, (picker) => {
     const { stockId, count } = picker.pickFish();
     const details = { institution: picker.pickName(), permitNo: 'P-2', date: picker.today };
     return { ...details, direction: 'export' as const, lines: [{ stockId, count }] };

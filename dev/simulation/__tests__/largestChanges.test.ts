@@ -15,7 +15,7 @@ import { distributeStock, MAX_DISTRIBUTION_TARGET_COUNT } from '@tankside/domain
 import { MAX_CHANGE_SET_ENTRY_COUNT } from '@tankside/domain/sync';
 import { listRackShelves } from '@tankside/domain/tanks';
 import { addPendingImport, TestLab } from '@tankside/domain/testing';
-import { receiveImport, saveTransfer, shipExport } from '@tankside/domain/transfers';
+import { createTransfer, receiveImport, shipExport } from '@tankside/domain/transfers';
 
 import { runCommand, selectSyncSummary } from '@/store';
 
@@ -133,7 +133,7 @@ it('syncs the receipt and the shipment of the longest transfer, in six tanks a l
 
   const state = await syncChanges(async (device) => {
     const saveLines = (direction) =>
-      device.runCommand(saveTransfer, { ...details, direction, lines });
+      device.runCommand(createTransfer, { ...details, direction, lines });
     await device.runCommand(receiveImport, { ...(await saveLines('import')), arrivals });
     await device.runCommand(shipExport, await saveLines('export'));
   });
