@@ -1,22 +1,20 @@
 import type { Rack } from '@tankside/domain/model';
 import { findNextRackId, listTodaysChecks, signRack } from '@tankside/domain/rounds';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useCommandAction } from '@/components/form';
 import { useVoidEvents } from '@/components/lab';
-import { useLabQuery, useToday } from '@/hooks';
+import { useDoubleTapGuard, useLabQuery, useToday } from '@/hooks';
 
 import { CHECK_APPEARANCES } from '../services/roundText';
-
-/** The next rack appears under the same button, so a double tap would sign it unseen. */
-const MIN_ADVANCE_INTERVAL_MS = 500;
 
 /** Today's checks and the rack that the user is at. `currentCheck` is undefined once all are signed. */
 export function useDailyRound(initialRackId: string | undefined) {
   const checks = useLabQuery(listTodaysChecks, useToday());
   const runAction = useCommandAction();
   const { createUndoAction } = useVoidEvents();
-  const lastAdvanceTimeRef = useRef(0);
+  // The next rack appears under the same button, so a double tap would sign it unseen.
+  const tapGuard = useDoubleTapGuard();
   // In state, so that the rack on screen does not change when another device signs it.
   const [rackId, setRackId] = useState(initialRackId);
 
@@ -25,12 +23,12 @@ export function useDailyRound(initialRackId: string | undefined) {
   if (!currentCheck && firstUnsignedRackId !== undefined) setRackId(firstUnsignedRackId);
 
   function openNextRack() {
-    lastAdvanceTimeRef.current = Date.now();
+    tapGuard.startInterval();
     setRackId(findNextRackId(checks, rackId));
   }
 
   async function signAndAdvance(rack: Rack, isFed: boolean) {
-    if (Math.abs(Date.now() - lastAdvanceTimeRef.current) < MIN_ADVANCE_INTERVAL_MS) return;
+    if (tapGuard.isWithinInterval()) return;
     const { label } = CHECK_APPEARANCES[isFed ? 'fed' : 'notFed'];
     const isSaved = await runAction(
       signRack,
