@@ -25,7 +25,10 @@ export type FishErrorCode =
   | 'sexCountsExceedCount'
   | 'targetIsSource';
 
-/** Sets the count of a tank to what was counted in it. */
+/**
+ * Sets the count of a tank to what was counted in it. Unchanged sex counts may exceed `count`, as they
+ * may after a death, since the caller does not know which fish are gone.
+ */
 export function recountFish(
   state: LabState,
   input: FishLocation & CountInput,
@@ -34,7 +37,10 @@ export function recountFish(
   const { tankId, count, femaleCount, maleCount } = input;
   const fish = findLocatedFish(state, input);
   if (!fish) return createFailure('stockNotFound');
-  if (doSexCountsExceedCount(input)) return createFailure('sexCountsExceedCount');
+  const areSexCountsChanged =
+    femaleCount !== fish.assignment?.femaleCount || maleCount !== fish.assignment?.maleCount;
+  if (areSexCountsChanged && doSexCountsExceedCount(input))
+    return createFailure('sexCountsExceedCount');
   const occupantId = state.tank.get(tankId)?.stockId ?? fish.stock.id;
   if (count > 0 && occupantId !== fish.stock.id) return createFailure('targetOccupied');
 

@@ -1,5 +1,5 @@
 import { findOpenAssignment } from '../counts';
-import type { Stock } from '../model';
+import type { Stock, TankAssignment } from '../model';
 import type { LabState } from '../state';
 
 /**
@@ -14,6 +14,8 @@ export interface FishLocation {
 export interface LocatedFish {
   stock: Stock;
   count: number;
+  /** Undefined unless the fish are in a tank. */
+  assignment?: TankAssignment;
 }
 
 export function findLocatedFish(
@@ -24,5 +26,6 @@ export function findLocatedFish(
   const stock = state.stock.getUndeleted(stockId ?? assignment?.stockId);
   if (!stock) return undefined;
   if (tankId === null) return { stock, count: Math.max(0, stock.unassignedCount) };
-  return { stock, count: assignment?.stockId === stock.id ? assignment.count : 0 };
+  if (assignment?.stockId !== stock.id) return { stock, count: 0 };
+  return { stock, count: assignment.count, assignment };
 }

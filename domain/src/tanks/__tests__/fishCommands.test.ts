@@ -29,6 +29,13 @@ describe('recountFish', () => {
     ).toBe('sexCountsExceedCount');
   });
 
+  it('keeps unchanged sex counts that exceed a lower count', () => {
+    const sexCounts = { femaleCount: 6, maleCount: 4 };
+    lab.runCommand(recountFish, { tankId: tank.id, count: 10, ...sexCounts });
+    lab.runCommand(recountFish, { tankId: tank.id, count: 8, ...sexCounts });
+    expect(findOpenAssignment(lab.state, tank.id)).toMatchObject({ count: 8, ...sexCounts });
+  });
+
   it('refuses an empty tank', () => {
     expect(lab.getErrorCode(recountFish, { tankId: lab.addTank().id, count: 5 })).toBe(
       'stockNotFound',

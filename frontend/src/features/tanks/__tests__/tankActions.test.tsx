@@ -1,6 +1,6 @@
 import { renderApp } from '@tankside/dev/testing';
 import { fillField, openPicker, openTank, pressButton } from '@tankside/dev/userActions';
-import { moveFish } from '@tankside/domain/tanks';
+import { moveFish, recountFish } from '@tankside/domain/tanks';
 import { TestLab } from '@tankside/domain/testing';
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -45,6 +45,20 @@ it('recounts with sex counts', async () => {
 
   expect(await findCell('Tank A1, AB, 8 fish')).toBeOnTheScreen();
   expect(screen.getByText(/^5 ♀.* · 3 ♂/)).toBeOnTheScreen();
+});
+
+it('shows the earlier sex counts as approximate after a recount to a lower total', async () => {
+  const fixture = createRackFixture();
+  const counts = { count: 10, femaleCount: 6, maleCount: 4 };
+  fixture.lab.runCommand(recountFish, { tankId: fixture.tank.id, ...counts });
+  await renderTankPane('A1', fixture);
+  await pressButton('More');
+  await pressButton(/Recount/);
+
+  await fillField('Fish counted', '8');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/^About 6 ♀.* · 4 ♂/)).toBeOnTheScreen();
 });
 
 it('splits fish into a new tank in an empty slot', async () => {

@@ -1,4 +1,3 @@
-import { doSexCountsExceedCount, listOpenAssignments } from '@tankside/domain/counts';
 import { fishCountSchema } from '@tankside/domain/model';
 import { recountFish } from '@tankside/domain/tanks';
 import { z } from 'zod';
@@ -12,7 +11,7 @@ import {
 } from '@/components/form';
 import { SexCountFields, sexCountSchemas, useVoidEvents } from '@/components/lab';
 import { useFeedback } from '@/components/ui';
-import { useLabQuery, useRunCommand } from '@/hooks';
+import { useRunCommand } from '@/hooks';
 import { formatFishCount, joinDetails } from '@/utils';
 
 import { FISH_ERROR_MESSAGES } from '../services/errorMessages';
@@ -25,11 +24,7 @@ export function RecountSheet({
   hint = 'Any difference is kept in the stock’s history.',
   onClose,
 }: FishSheetProps & { hint?: string }) {
-  const { fishCount, tankName, subtitle } = useFishSheet(location);
-  const assignment = useLabQuery(listOpenAssignments, location.stockId).find(
-    ({ tankId }) => tankId === location.tankId,
-  );
-  const sexCounts = assignment && !doSexCountsExceedCount(assignment) ? assignment : undefined;
+  const { fishCount, assignment, tankName, subtitle } = useFishSheet(location);
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
   const { createUndoAction } = useVoidEvents();
@@ -38,8 +33,8 @@ export function RecountSheet({
     schema,
     defaultValues: {
       count: String(fishCount),
-      femaleCount: String(sexCounts?.femaleCount ?? ''),
-      maleCount: String(sexCounts?.maleCount ?? ''),
+      femaleCount: String(assignment?.femaleCount ?? ''),
+      maleCount: String(assignment?.maleCount ?? ''),
     },
     save: (values) => runCommand(recountFish, { ...location, ...values }),
     errorMessages: FISH_ERROR_MESSAGES,

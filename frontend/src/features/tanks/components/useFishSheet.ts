@@ -14,7 +14,13 @@ export interface FishSheetProps {
 export function useFishSheet(location: FishLocation) {
   const state = useLabState();
   const tank = state.tank.get(location.tankId);
-  const fishCount = findLocatedFish(state, location)?.count ?? 0;
+  const fish = findLocatedFish(state, location);
+  const fishCount = fish?.count ?? 0;
   const tankName = tank ? formatTankName(tank) : 'Without a tank';
-  return { fishCount, tankName, subtitle: joinDetails(tankName, formatFishCount(fishCount)) };
+  return {
+    fishCount,
+    assignment: fish?.assignment,
+    tankName,
+    subtitle: joinDetails(tankName, formatFishCount(fishCount)),
+  };
 }
