@@ -2,7 +2,8 @@ import { findOpenAssignment } from '../counts';
 import { comparePositions, formatPosition } from '../facility';
 import { isTankPositioned, listRackTanks, type PositionedTank } from '../integrity';
 import type { Protocol, Rack, Stock, Strain, Tank, TankAssignment, User } from '../model';
-import type { LabState, TableIndex } from '../state';
+import { compareStrings } from '../search';
+import { byTankId, type LabState, type TableIndex } from '../state';
 
 export interface TankContents {
   assignment: TankAssignment;
@@ -40,6 +41,16 @@ export function getTankDetail(state: LabState, tankId: string): TankDetail | und
     position: isPositioned ? formatPosition(tank) : undefined,
     contents: getTankContents(state, tankId),
   };
+}
+
+/** Returns the stock that most recently died out in `tankId`, or left it. */
+export function findPreviousStock(state: LabState, tankId: string): Stock | undefined {
+  const lastAssignment = state.tankAssignment
+    .findBy(byTankId, tankId)
+    .filter((assignment) => assignment.to !== null)
+    .sort((first, second) => compareStrings(first.from, second.from))
+    .at(-1);
+  return state.stock.getUndeleted(lastAssignment?.stockId);
 }
 
 export interface AdjacentTanks {

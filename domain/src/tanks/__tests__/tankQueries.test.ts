@@ -1,10 +1,13 @@
 import {
   countRackFish,
+  findPreviousStock,
   getAdjacentTanks,
   getTankDetail,
   listRackShelves,
+  moveFish,
   suggestLabelCode,
 } from '..';
+import { logDeath } from '../../health';
 import { generateTestId, TestLab } from '../../testing';
 
 it('describes a tank with its position and contents', () => {
@@ -14,6 +17,16 @@ it('describes a tank with its position and contents', () => {
     position: 'A1',
     contents: { stock, owner: lab.member, strain: { name: 'AB' } },
   });
+});
+
+it('finds the later of two stocks that an empty tank has held', () => {
+  const lab = new TestLab();
+  const { tank } = lab.addStockedTank();
+  const later = lab.addStockedTank();
+  lab.runCommand(logDeath, { tankId: tank.id, count: 10 });
+  lab.runCommand(moveFish, { tankId: later.tank.id, count: 10, target: { tankId: tank.id } });
+  lab.runCommand(logDeath, { tankId: tank.id, count: 10 });
+  expect(findPreviousStock(lab.state, tank.id).id).toBe(later.stock.id);
 });
 
 it('finds adjacent tanks across free slots and shelves', () => {

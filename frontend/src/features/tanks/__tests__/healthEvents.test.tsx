@@ -79,6 +79,20 @@ it('returns the stock to its tank when the death of its last fish is undone', as
   expect(await findFishCount(10)).toBeOnTheScreen();
 });
 
+it('voids the death of the last fish from the emptied tank', async () => {
+  const lab = new TestLab({ mode: 'solo' });
+  const { tank } = lab.addStockedTank({ count: 10 });
+  lab.runCommand(logDeath, { tankId: tank.id, count: 10 });
+  await renderApp({ lab });
+  await openTank(tank.labelCode);
+
+  await pressButton(/10 deaths/);
+  await pressButton('Void this entry');
+  await pressButton('Void entry');
+
+  expect(await findFishCount(10)).toBeOnTheScreen();
+});
+
 it('records the cause and an earlier time', async () => {
   await renderStockedTank();
   await pressButton('Log death');

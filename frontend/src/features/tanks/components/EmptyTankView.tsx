@@ -1,15 +1,49 @@
 import type { Tank } from '@tankside/domain/model';
+import { findPreviousStock } from '@tankside/domain/tanks';
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyView } from '@/components/ui';
+import { formatStockName } from '@/components/lab';
+import { Column, EmptyView, Panel, PropertyRow } from '@/components/ui';
+import { useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
+import { sizes, spacing } from '@/theme';
 
 import { PlaceLabelSheet } from './PlaceLabelSheet';
+import { TankEvents } from './TankEvents';
 
-/** What Tank Detail shows for a tank without fish. */
+/** Tank Detail without fish. It lists the previous stock's events, so that they can be voided. */
 export function EmptyTankView({ tank }: { tank: Tank }) {
   const navigation = useLabNavigation();
-  if (tank.state === 'retired') return <RetiredTankView labelCode={tank.labelCode} />;
+  const state = useLabState();
+  const stock = findPreviousStock(state, tank.id);
+  const statusView =
+    tank.state === 'retired' ? (
+      <RetiredTankView labelCode={tank.labelCode} />
+    ) : (
+      <AvailableTankView tank={tank} />
+    );
+  if (!stock) return statusView;
+
+  return (
+    <ScrollView key={tank.id}>
+      {statusView}
+      <Column style={styles.previousStock}>
+        <Panel gap="sm" style={styles.panel}>
+          <PropertyRow
+            label="Last stock"
+            value={formatStockName(state, stock)}
+            onPress={() => navigation.navigate('StockDetail', { stockId: stock.id })}
+          />
+          <TankEvents tankId={tank.id} stockId={stock.id} />
+        </Panel>
+      </Column>
+    </ScrollView>
+  );
+}
+
+function AvailableTankView({ tank }: { tank: Tank }) {
+  const navigation = useLabNavigation();
   const isQuarantined = tank.state === 'quarantine';
   return (
     <EmptyView
@@ -45,3 +79,14 @@ function RetiredTankView({ labelCode }: Pick<Tank, 'labelCode'>) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  previousStock: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  panel: { paddingTop: spacing.xs },
+});
