@@ -1,4 +1,4 @@
-import { getDisplayCount, listLiveStocks } from '../counts';
+import { listLiveStocks, sumDisplayCounts } from '../counts';
 import { getTimeRange, type DateRange } from '../dates';
 import { listRackTanks } from '../integrity';
 import type { Rack } from '../model';
@@ -29,7 +29,7 @@ export interface FacilityTotals extends Occupancy {
 export function getFacilityTotals(state: LabState): FacilityTotals {
   const stocks = listLiveStocks(state);
   return {
-    fishCount: stocks.reduce((sum, stock) => sum + getDisplayCount(stock), 0),
+    fishCount: sumDisplayCounts(stocks),
     stockCount: stocks.length,
     ...getOccupancy(state, state.rack.getAll()),
   };

@@ -24,7 +24,12 @@ export interface RackInput extends RackLayout {
 }
 
 export type RackErrorCode =
-  'soloRackLimit' | 'rackNotFound' | 'rackNameTaken' | 'tanksOutsideLayout' | 'rackHasFish';
+  | 'soloRackLimit'
+  | 'rackNotFound'
+  | 'rackNameTaken'
+  | 'tanksOutsideRows'
+  | 'tanksOutsideColumns'
+  | 'rackHasFish';
 
 export function isRackLimitReached(state: LabState): boolean {
   return getLab(state).mode === 'solo' && state.rack.getAll().length > 0;
@@ -37,8 +42,7 @@ export function addRack(
 ): CommandResult<RackErrorCode, { rackId: string }> {
   if (isRackLimitReached(state)) return createFailure('soloRackLimit');
   const { roomId, records } = resolveRoom(state, room, context);
-  if (isNameTaken(state.rack.findBy(racksByRoomId, roomId), fields.name))
-    return createFailure('rackNameTaken');
+  if (isRackNameTaken(state, roomId, fields.name)) return createFailure('rackNameTaken');
 
   const rackId = context.generateId();
   records.push(
@@ -47,21 +51,26 @@ export function addRack(
   return createSuccess([createChangeSet(context, { records })], { rackId });
 }
 
+/** An omitted field keeps its stored value. */
 export function editRack(
   state: LabState,
-  { rackId, room, ...fields }: RackInput & { rackId: string },
+  { rackId, room, ...fields }: Partial<RackInput> & { rackId: string },
   context: CommandContext,
 ): CommandResult<RackErrorCode, { rackId: string }> {
   const rack = state.rack.getUndeleted(rackId);
   if (!rack) return createFailure('rackNotFound');
-  if (listRackTanks(state, rackId).some((tank) => !isInsideRack(fields, tank)))
-    return createFailure('tanksOutsideLayout');
-  const { roomId, records } = resolveRoom(state, room, context);
-  if (isNameTaken(state.rack.findBy(racksByRoomId, roomId), fields.name, rackId))
+  const { roomId, records } = resolveRoom(state, room ?? { id: rack.roomId }, context);
+  const cell = roomId === rack.roomId ? {} : findFreeCell(state, roomId);
+  const editedRack = { ...rack, ...fields, ...cell };
+  const excludedTank = listRackTanks(state, rackId).find((tank) => !isInsideRack(editedRack, tank));
+  if (excludedTank)
+    return createFailure(
+      excludedTank.row > editedRack.rows ? 'tanksOutsideRows' : 'tanksOutsideColumns',
+    );
+  if (isRackNameTaken(state, roomId, editedRack.name, rackId))
     return createFailure('rackNameTaken');
 
-  const cell = roomId === rack.roomId ? {} : findFreeCell(state, roomId);
-  records.push(editRecord('rack', rack, { ...fields, ...cell }));
+  records.push(editRecord('rack', rack, editedRack));
   return createSuccess([createChangeSet(context, { records })], { rackId });
 }
 
@@ -79,10 +88,17 @@ export function moveRack(
       .find((cell) => cell.rack === rack);
   if (!rack || !source) return createFailure('rackNotFound');
 
-  const records = [editRecord('rack', rack, target)];
   const occupant = listRoomRows(state, target.roomId)
     .flat()
     .find((cell) => isEqual(cell.position, target))?.rack;
+  if (target.roomId !== rack.roomId) {
+    const hasNameConflict =
+      isRackNameTaken(state, target.roomId, rack.name, occupant?.id) ||
+      (occupant && isRackNameTaken(state, rack.roomId, occupant.name, rackId));
+    if (hasNameConflict) return createFailure('rackNameTaken');
+  }
+
+  const records = [editRecord('rack', rack, target)];
   if (occupant && occupant !== rack) records.push(editRecord('rack', occupant, source.position));
   return createSuccess([createChangeSet(context, { records })]);
 }
@@ -105,6 +121,15 @@ export function deleteRack(
 
 export function hasRackFish(state: LabState, rackId: string): boolean {
   return listRackTanks(state, rackId).some((tank) => tank.stockId !== null);
+}
+
+function isRackNameTaken(
+  state: LabState,
+  roomId: string,
+  name: string,
+  ignoredId?: string,
+): boolean {
+  return isNameTaken(state.rack.findBy(racksByRoomId, roomId), name, ignoredId);
 }
 
 function resolveRoom(

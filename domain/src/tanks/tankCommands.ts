@@ -49,7 +49,7 @@ export function createTank(
 
 export function resizeTank(
   state: LabState,
-  { tankId, ...size }: { tankId: string } & Pick<Tank, 'volumeL' | 'columnSpan'>,
+  { tankId, ...size }: { tankId: string } & Partial<Pick<Tank, 'volumeL' | 'columnSpan'>>,
   context: CommandContext,
 ): CommandResult<TankErrorCode> {
   const tank = state.tank.getUndeleted(tankId);

@@ -19,7 +19,9 @@ export const DEFAULT_WATER_RANGES: Record<WaterParam, WaterRange> = {
 };
 
 export function getWaterRange(state: LabState, param: WaterParam): WaterRange {
-  return state.paramRange.getUndeleted(PARAM_RANGE_IDS[param]) ?? DEFAULT_WATER_RANGES[param];
+  const { min, max } =
+    state.paramRange.getUndeleted(PARAM_RANGE_IDS[param]) ?? DEFAULT_WATER_RANGES[param];
+  return { min, max };
 }
 
 /** Classifies a measurement against the lab's current range. */

@@ -7,17 +7,19 @@ import {
   type CommandContext,
   type CommandResult,
 } from '../commands';
+import { isNameTaken } from '../facility';
 import type { Rack, WaterSystem } from '../model';
-import { normalizeSearchText, sortByText } from '../search';
+import { sortByText } from '../search';
 import { racksByWaterSystemId, type LabState } from '../state';
 import type { UnparsedEntry } from '../sync';
 
+/** An omitted `name` or `rackIds` keeps the stored value. */
 export interface WaterSystemInput {
   /** Undefined creates a system. */
   waterSystemId?: string;
-  name: string;
+  name?: string;
   /** All the racks of the system. A rack of another system leaves that one. */
-  rackIds: readonly string[];
+  rackIds?: readonly string[];
 }
 
 export type WaterSystemErrorCode = 'waterSystemNotFound' | 'waterSystemNameTaken';
@@ -37,18 +39,15 @@ export function saveWaterSystem(
 ): CommandResult<WaterSystemErrorCode, { waterSystemId: string }> {
   const stored = state.waterSystem.getUndeleted(waterSystemId);
   if (waterSystemId !== undefined && !stored) return createFailure('waterSystemNotFound');
-  const normalizedName = normalizeSearchText(name.trim());
-  const isNameTaken = state.waterSystem
-    .getAll()
-    .some((system) => system !== stored && normalizeSearchText(system.name) === normalizedName);
-  if (isNameTaken) return createFailure('waterSystemNameTaken');
+  if (name !== undefined && isNameTaken(state.waterSystem.getAll(), name, waterSystemId))
+    return createFailure('waterSystemNameTaken');
 
   const id = stored?.id ?? context.generateId();
   const records = [
     stored
       ? editRecord('waterSystem', stored, { name })
-      : createRecord('waterSystem', { id, name }),
-    ...listRackEdits(state, id, rackIds),
+      : createRecord('waterSystem', { id, name: name ?? '' }),
+    ...(rackIds ? listRackEdits(state, id, rackIds) : []),
   ];
   return createSuccess([createChangeSet(context, { records })], { waterSystemId: id });
 }

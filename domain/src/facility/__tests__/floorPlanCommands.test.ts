@@ -70,6 +70,16 @@ describe('racks', () => {
     expect(lab.getRow('rack', second.id).roomId).toBe(first.roomId);
   });
 
+  it('refuses to move a rack into a room that has its name', () => {
+    const lab = new TestLab();
+    const rackId = lab.addRack({ name: 'North' }).id;
+    const { roomId } = lab.addRack({ name: 'North', room: { name: 'Nursery' } });
+
+    const errorCode = lab.getErrorCode(moveRack, { rackId, target: { roomId, posX: 1, posY: 0 } });
+
+    expect(errorCode).toBe('rackNameTaken');
+  });
+
   it('shows both racks that two devices put in one cell', () => {
     const lab = new TestLab();
     const rack = lab.addRack({ name: 'A' });

@@ -61,7 +61,12 @@ describe('editRack', () => {
 
   it('refuses a layout that excludes part of a wide tank', () => {
     lab.addTank({ position: { rackId: rack.id, row: 1, col: 4 }, columnSpan: 2 });
-    expect(getErrorCode(editRack, { rackId: rack.id, cols: 4 })).toBe('tanksOutsideLayout');
+    expect(getErrorCode(editRack, { rackId: rack.id, cols: 4 })).toBe('tanksOutsideColumns');
+  });
+
+  it('refuses to remove a shelf that has a tank', () => {
+    lab.addTank({ position: { rackId: rack.id, row: 3, col: 1 } });
+    expect(getErrorCode(editRack, { rackId: rack.id, rows: 2 })).toBe('tanksOutsideRows');
   });
 
   it("refuses another rack's name", () => {

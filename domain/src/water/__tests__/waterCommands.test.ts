@@ -50,6 +50,14 @@ it('replaces the racks of a water system', () => {
   expect(listWaterSystemRacks(lab.state, waterSystemId)).toMatchObject([{ id: otherRack.id }]);
 });
 
+it('keeps the racks of a water system that is only renamed', () => {
+  const { lab, rack, waterSystemId } = createSystemFixture();
+
+  lab.runCommand(saveWaterSystem, { waterSystemId, name: 'North' });
+
+  expect(listWaterSystemRacks(lab.state, waterSystemId)).toMatchObject([{ id: rack.id }]);
+});
+
 it('refuses the name of another water system, in any case', () => {
   const { lab } = createSystemFixture();
 

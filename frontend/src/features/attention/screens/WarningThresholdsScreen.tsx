@@ -5,6 +5,7 @@ import {
 } from '@tankside/domain/attention';
 import { labThresholdsSchema } from '@tankside/domain/model';
 import { canManageFacility } from '@tankside/domain/permissions';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import {
@@ -12,6 +13,7 @@ import {
   Field,
   FormPage,
   NumberEntry,
+  pickChangedValues,
   useSaveForm,
 } from '@/components/form';
 import { Page } from '@/components/layout';
@@ -79,7 +81,11 @@ export function WarningThresholdsScreen() {
   if (canManageFacility(useCurrentUser())) return <ThresholdsForm thresholds={lab} />;
   return (
     <Page {...HEADER} isNarrow>
-      <Notice tone="info" icon="lock-closed-outline" message="Only a manager can change these." />
+      <Notice
+        tone="neutral"
+        icon="lock-closed-outline"
+        message="Only a manager can change these."
+      />
       <Panel padding="rows">
         <DividedRows>
           {FIELD_NAMES.map((name) => (
@@ -100,10 +106,11 @@ function ThresholdsForm({ thresholds }: { thresholds: Thresholds }) {
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
   const { isPhone } = useLayout();
+  const [initialThresholds] = useState(thresholds);
   const form = useSaveForm({
     schema,
     defaultValues: mapFields((name) => String(thresholds[name])),
-    save: (values) => runCommand(setThresholds, values),
+    save: (values) => runCommand(setThresholds, pickChangedValues(initialThresholds, values)),
     errorMessages: {},
     onSaved: () => {
       navigation.goBack();

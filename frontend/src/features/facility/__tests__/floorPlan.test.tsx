@@ -1,13 +1,15 @@
 import { renderApp } from '@tankside/dev/testing';
 import { fillField, pressButton } from '@tankside/dev/userActions';
+import { editRack } from '@tankside/domain/facility';
 import { logDeath } from '@tankside/domain/health';
 import { signRack } from '@tankside/domain/rounds';
 import { TestLab } from '@tankside/domain/testing';
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 async function renderLayoutEditor(lab: TestLab) {
-  await renderApp({ lab, user: lab.manager, size: 'tablet' });
+  const app = await renderApp({ lab, user: lab.manager, size: 'tablet' });
   await pressButton('Edit layout');
+  return app;
 }
 
 it('shows the totals of the facility', async () => {
@@ -99,4 +101,19 @@ it('refuses to shrink a rack past one of its tanks', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText(/Some tanks would be outside the rack/)).toBeOnTheScreen();
+});
+
+it('keeps a new name that syncs while the rack form is open', async () => {
+  const lab = new TestLab();
+  const rackId = lab.addRack().id;
+  const { server } = await renderLayoutEditor(lab);
+  await pressButton('Rack 1');
+  await pressButton('Rename or resize');
+  await act(async () => server.runCommand(editRack, { rackId, name: 'North' }, lab.admin));
+
+  await fillField('Shelves', '4');
+  await pressButton('Save');
+
+  await screen.findByText('4 × 5');
+  expect(screen.getByRole('button', { name: 'North' })).toBeOnTheScreen();
 });

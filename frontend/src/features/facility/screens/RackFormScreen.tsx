@@ -17,6 +17,7 @@ import {
 } from '@tankside/domain/model';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import {
@@ -25,10 +26,11 @@ import {
   Field,
   FormPage,
   NumberEntry,
+  pickChangedValues,
   TextEntry,
   useSaveForm,
 } from '@/components/form';
-import { Column, Grid, Panel, useFeedback } from '@/components/ui';
+import { Grid, Panel, useFeedback } from '@/components/ui';
 import { useLabState, useRunCommand } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { useLayout } from '@/theme';
@@ -60,11 +62,11 @@ export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
   const state = useLabState();
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
-  const { isPhone } = useLayout();
+  const { isWide } = useLayout();
   // Fixed while the form is open, since it decides what the `room` field holds.
   const [rooms] = useState(() => listRooms(state));
   const { rackId, cell } = route.params ?? {};
-  const rack = state.rack.get(rackId);
+  const [rack] = useState(() => state.rack.get(rackId));
 
   const form = useSaveForm({
     schema,
@@ -79,9 +81,9 @@ export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
         template: RACK_PRESETS[preset].template,
         room: rooms.length === 0 ? { name: room } : { id: room },
       };
-      return rack
-        ? runCommand(editRack, { ...input, rackId: rack.id })
-        : runCommand(addRack, { ...input, preferredCell: cell });
+      if (!rack) return runCommand(addRack, { ...input, preferredCell: cell });
+      const changes = pickChangedValues({ ...rack, room: { id: rack.roomId } }, input);
+      return runCommand(editRack, { rackId: rack.id, ...changes });
     },
     errorMessages: RACK_ERROR_MESSAGES,
     onSaved: (_value, { name }) => {
@@ -104,37 +106,39 @@ export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
       title={rack ? 'Edit rack' : 'New rack'}
       subtitle={rack?.name}
       submitLabel={rack ? 'Save' : 'Create rack'}
-      isNarrow={false}
+      isNarrow={!isWide}
     >
-      <Grid columnCount={isPhone ? 1 : 2}>
-        <Panel gap="lg">
-          <Field control={form.control} name="name">
-            {(field) => <TextEntry {...field} label="Rack name" />}
-          </Field>
-          <Field control={form.control} name="room">
-            {(field) => <RoomInput {...field} rooms={rooms} />}
-          </Field>
+      <Grid columnCount={isWide ? 2 : 1}>
+        <Panel gap="lg" style={styles.panel}>
+          <Grid columnCount={isWide ? 1 : 2} gap="lg">
+            <Field control={form.control} name="name">
+              {(field) => <TextEntry {...field} label="Rack name" />}
+            </Field>
+            <Field control={form.control} name="room">
+              {(field) => <RoomInput {...field} rooms={rooms} />}
+            </Field>
+          </Grid>
           <Field control={form.control} name="preset">
             {(field) => <RackPresetInput {...field} onChange={applyPreset} />}
+          </Field>
+        </Panel>
+        <Panel gap="lg" style={styles.panel}>
+          <RackPreview rowsText={rowsText} colsText={colsText} />
+          <Field control={form.control} name="rows">
+            {(field) => <CountStepper {...field} label="Shelves" max={MAX_ROW_COUNT} />}
+          </Field>
+          <Field control={form.control} name="cols">
+            {(field) => <CountStepper {...field} label="Slots per shelf" max={MAX_COLUMN_COUNT} />}
           </Field>
           <Field control={form.control} name="defaultVolumeL">
             {(field) => <NumberEntry {...field} label="Usual tank volume" unit="L" />}
           </Field>
         </Panel>
-        <Column>
-          <Panel gap="lg">
-            <Field control={form.control} name="rows">
-              {(field) => <CountStepper {...field} label="Shelves" max={MAX_ROW_COUNT} />}
-            </Field>
-            <Field control={form.control} name="cols">
-              {(field) => (
-                <CountStepper {...field} label="Slots per shelf" max={MAX_COLUMN_COUNT} />
-              )}
-            </Field>
-          </Panel>
-          <RackPreview rowsText={rowsText} colsText={colsText} />
-        </Column>
       </Grid>
     </FormPage>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1 },
+});

@@ -6,6 +6,7 @@ import { SettingsGroup } from './SettingsGroup';
 
 export function FacilityGroup() {
   const navigation = useLabNavigation();
+  const hasServer = useLab().mode === 'server';
   return (
     <SettingsGroup title="Facility">
       <ListRow
@@ -14,12 +15,14 @@ export function FacilityGroup() {
         subtitle="When a reading raises an alert"
         onPress={() => navigation.navigate('WaterRanges')}
       />
-      <ListRow
-        icon="water-outline"
-        title="Water systems"
-        subtitle="Racks that share their water"
-        onPress={() => navigation.navigate('WaterSystems')}
-      />
+      {hasServer && (
+        <ListRow
+          icon="water-outline"
+          title="Water systems"
+          subtitle="Racks that share their water"
+          onPress={() => navigation.navigate('WaterSystems')}
+        />
+      )}
       <ListRow
         icon="notifications-outline"
         title="Warning thresholds"

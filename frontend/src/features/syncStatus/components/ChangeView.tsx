@@ -1,8 +1,9 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Column, Sheet, Typography } from '@/components/ui';
+import { DetailPane } from '@/components/layout';
+import { Sheet } from '@/components/ui';
 import { useLabCalendar } from '@/hooks';
-import { colors, spacing, useLayout } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 
 import { describeChange } from '../services/describeChange';
 import { formatAuthorship, isChangeRejected } from '../services/listedChange';
@@ -27,24 +28,14 @@ export function ChangeView({ state, change, onClose }: ChangeProps & { onClose: 
     );
   }
   return (
-    <>
+    <DetailPane title={title} subtitle={subtitle} footer={actions}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <Column gap="none">
-          <Typography variant="heading" role="heading">
-            {title}
-          </Typography>
-          <Typography variant="detail" color="muted">
-            {subtitle}
-          </Typography>
-        </Column>
         {details}
       </ScrollView>
-      {actions && <Column style={styles.actions}>{actions}</Column>}
-    </>
+    </DetailPane>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, gap: spacing.lg },
-  actions: { padding: spacing.lg, borderTopWidth: 1, borderTopColor: colors.border },
+  content: { gap: spacing.lg },
 });

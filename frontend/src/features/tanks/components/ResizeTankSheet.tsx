@@ -1,5 +1,6 @@
 import { columnSpanSchema, volumeSchema, type Tank } from '@tankside/domain/model';
 import { resizeTank } from '@tankside/domain/tanks';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import {
@@ -7,6 +8,7 @@ import {
   Field,
   FormSheet,
   NumberEntry,
+  pickChangedValues,
   useSaveForm,
 } from '@/components/form';
 import { formatTankName } from '@/components/lab';
@@ -24,10 +26,12 @@ const schema = z.object({
 export function ResizeTankSheet({ tank, onClose }: { tank: Tank; onClose: () => void }) {
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
+  const [initialTank] = useState(tank);
   const form = useSaveForm({
     schema,
     defaultValues: { volumeL: String(tank.volumeL), columnSpan: tank.columnSpan },
-    save: (values) => runCommand(resizeTank, { ...values, tankId: tank.id }),
+    save: (values) =>
+      runCommand(resizeTank, { tankId: tank.id, ...pickChangedValues(initialTank, values) }),
     errorMessages: TANK_ERROR_MESSAGES,
     onSaved: () => {
       onClose();

@@ -7,7 +7,7 @@ import {
 } from '@tankside/domain/water';
 import { useState } from 'react';
 
-import { Field, FormPage, NumberEntry, useSaveForm } from '@/components/form';
+import { Field, FormPage, NumberEntry, pickChangedValues, useSaveForm } from '@/components/form';
 import { Grid, Panel, Typography, useFeedback } from '@/components/ui';
 import { useLabState, useRunCommand } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
@@ -27,14 +27,6 @@ function getRangeTexts(ranges: WaterRanges) {
   }));
 }
 
-/** Leaves out the unedited ranges, which another device may have changed since the form opened. */
-function pickEditedRanges(ranges: WaterRanges, initialRanges: WaterRanges): Partial<WaterRanges> {
-  return mapWaterParams((param) => {
-    const { min, max } = initialRanges[param];
-    return ranges[param].min === min && ranges[param].max === max ? undefined : ranges[param];
-  });
-}
-
 export function WaterRangesForm() {
   const navigation = useLabNavigation();
   const state = useLabState();
@@ -47,7 +39,7 @@ export function WaterRangesForm() {
   const form = useSaveForm({
     schema: rangesSchema,
     defaultValues: getRangeTexts(initialRanges),
-    save: (ranges) => runCommand(setWaterRanges, pickEditedRanges(ranges, initialRanges)),
+    save: (ranges) => runCommand(setWaterRanges, pickChangedValues(initialRanges, ranges)),
     errorMessages: {},
     onSaved: () => {
       navigation.goBack();

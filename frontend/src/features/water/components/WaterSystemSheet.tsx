@@ -1,12 +1,14 @@
 import { listRoomRacks, listRooms } from '@tankside/domain/facility';
 import { idListSchema, nameSchema, type Rack, type WaterSystem } from '@tankside/domain/model';
 import { deleteWaterSystem, listWaterSystemRacks, saveWaterSystem } from '@tankside/domain/water';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import {
   Field,
   FormSheet,
   InputFrame,
+  pickChangedValues,
   TextEntry,
   useCommandAction,
   useSaveForm,
@@ -30,14 +32,19 @@ export function WaterSystemSheet({ system, onClose }: WaterSystemSheetProps) {
   const runCommand = useRunCommand();
   const runAction = useCommandAction();
   const { showSnackbar } = useFeedback();
+  const [initialValues] = useState(() => ({
+    name: system?.name ?? '',
+    rackIds: system ? listWaterSystemRacks(state, system.id).map((rack) => rack.id) : [],
+  }));
 
   const form = useSaveForm({
     schema,
-    defaultValues: {
-      name: system?.name ?? '',
-      rackIds: system ? listWaterSystemRacks(state, system.id).map((rack) => rack.id) : [],
-    },
-    save: (values) => runCommand(saveWaterSystem, { ...values, waterSystemId: system?.id }),
+    defaultValues: initialValues,
+    save: (values) =>
+      runCommand(saveWaterSystem, {
+        waterSystemId: system?.id,
+        ...pickChangedValues(initialValues, values),
+      }),
     errorMessages: WATER_SYSTEM_ERROR_MESSAGES,
     onSaved: (_value, { name }) => {
       onClose();
