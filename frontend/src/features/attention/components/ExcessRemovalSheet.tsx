@@ -12,7 +12,8 @@ import {
   Typography,
 } from '@/components/ui';
 import { RecountSheet } from '@/features/tanks';
-import { useLabQuery, useStockEvents } from '@/hooks';
+import { useLabQuery, useLabState, useStockEvents } from '@/hooks';
+import { joinDetails } from '@/utils';
 
 const MAX_EVENT_COUNT = 6;
 
@@ -25,7 +26,7 @@ export function ExcessRemovalSheet({
   onClose: () => void;
 }) {
   const { status, retry } = useStockEvents(location.stockId);
-  const tankLocation = useLabQuery(formatTankLocation, location.tankId);
+  const state = useLabState();
   const events = useLabQuery(listStockEvents, location.stockId)
     .filter((event) => event.kind !== 'sickness' && event.kind !== 'assign')
     .sort((first, second) => compareStockEvents(second, first))
@@ -36,7 +37,7 @@ export function ExcessRemovalSheet({
   return (
     <Sheet
       title="Resolve the count"
-      subtitle={tankLocation}
+      subtitle={formatTankLocation(state, location.tankId)}
       footer={
         <ActionButton
           label="Recount"
@@ -55,7 +56,16 @@ export function ExcessRemovalSheet({
       {status === 'ready' && (
         <DividedRows>
           {events.map((event) => (
-            <StockEventRow key={event.id} event={event} />
+            <StockEventRow
+              key={event.id}
+              event={event}
+              context={joinDetails(
+                state.user.get(event.userId)?.displayName,
+                event.kind !== 'move' &&
+                  event.tankId !== location.tankId &&
+                  formatTankLocation(state, event.tankId),
+              )}
+            />
           ))}
         </DividedRows>
       )}
