@@ -27,15 +27,15 @@ async function changePassword(currentPassword: string) {
 
 it.each([
   ['member', 'server', ['Sign out']],
-  ['manager', 'server', ['Sign out', 'Lab name', 'Water ranges']],
-  ['admin', 'server', ['Sign out', 'Lab name', 'Water ranges', 'Members and roles']],
-  ['admin', 'solo', ['Lab name', 'Water ranges', 'Connect to lab server']],
+  ['manager', 'server', ['Sign out', 'Lab name', 'Import a spreadsheet']],
+  ['admin', 'server', ['Sign out', 'Lab name', 'Import a spreadsheet', 'Members and roles']],
+  ['admin', 'solo', ['Lab name', 'Import a spreadsheet', 'Connect to lab server']],
 ])('offers the %s of a %s lab only what they may do', async (role, mode, expectedNames) => {
   await renderSettings(role, mode);
   const names = [
     'Sign out',
     'Lab name',
-    'Water ranges',
+    'Import a spreadsheet',
     'Members and roles',
     'Connect to lab server',
   ];
@@ -94,4 +94,13 @@ it('warns before an offline sign-out, and counts the pending changes', async () 
   await pressButton('Sign out');
 
   expect(await screen.findByText(/^Nobody can sign in.*keeps 1 pending change/)).toBeOnTheScreen();
+});
+
+it('shows a member the warning thresholds without the form', async () => {
+  await renderSettings('member', 'server');
+
+  await pressButton('Warning thresholds');
+
+  expect(await screen.findByText('Only a manager can change these.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });

@@ -26,7 +26,7 @@ export function SettingsScreen() {
   const labGroups = (
     <>
       <LabGroup />
-      {isManager && <FacilityGroup />}
+      <FacilityGroup />
       {isManager && <DataGroup />}
     </>
   );
