@@ -8,6 +8,8 @@ const MIN_WIDE_WIDTH = 1_000;
 export interface Layout {
   /** A phone in either orientation, or a narrow split-screen window. */
   isPhone: boolean;
+  /** Too short to stack controls above and below a rack. */
+  isLandscapePhone: boolean;
   /** A landscape tablet, where a list or a rack sits beside its detail pane. */
   isWide: boolean;
   pagePadding: number;
@@ -18,6 +20,7 @@ export function useLayout(): Layout {
   const isPhone = Math.min(width, height) < MIN_TABLET_SIDE;
   return {
     isPhone,
+    isLandscapePhone: isPhone && width > height,
     isWide: !isPhone && width >= MIN_WIDE_WIDTH,
     pagePadding: isPhone ? spacing.lg : spacing.xl,
   };

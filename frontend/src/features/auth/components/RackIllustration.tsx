@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Column, Logo, Row } from '@/components/ui';
-import { colors, radii } from '@/theme';
+import { colors, radii, useLayout } from '@/theme';
 
 /** `<` and `>` are fish, `*` is the highlighted fish, and `.` is an empty tank. */
 const SHELVES = ['<><..', '..*<.', '.<.<>', '<.<.>'];
@@ -28,9 +28,11 @@ function IllustrationTank({ symbol }: { symbol: string }) {
 }
 
 export function RackIllustration() {
+  // In portrait the sign-in form is below the illustration, and must fit on the screen.
+  const shelves = useLayout().isWide ? SHELVES : SHELVES.slice(0, 2);
   return (
     <Column aria-hidden gap="lg">
-      {SHELVES.map((shelf) => (
+      {shelves.map((shelf) => (
         <Row key={shelf}>
           {[...shelf].map((symbol, index) => (
             <IllustrationTank key={index} symbol={symbol} />

@@ -37,6 +37,17 @@ it('does not sign the next rack on a double tap', async () => {
   expect(await screen.findByText('Not checked yet')).toBeOnTheScreen();
 });
 
+it('opens the findings from a tank that one of them emptied', async () => {
+  const lab = new TestLab();
+  lab.runCommand(logDeath, { tankId: lab.addStockedTank({ count: 10 }).tank.id, count: 10 });
+  await renderApp({ lab });
+  await openSection('Daily round');
+
+  await pressButton(/^Tank A1/);
+
+  expect(await screen.findByRole('heading', { name: 'Findings' })).toBeOnTheScreen();
+});
+
 it('signs only the current rack as not fed', async () => {
   await renderRound();
 

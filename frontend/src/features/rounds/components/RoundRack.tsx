@@ -1,13 +1,14 @@
 import type { RackCheck } from '@tankside/domain/rounds';
 import { listRackShelves, type RackSlot } from '@tankside/domain/tanks';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { getCellAppearance, RackGrid, type CellAppearance } from '@/components/rack';
 import { Column, Notice, Row, Typography } from '@/components/ui';
 import { formatHealthTotals } from '@/features/healthLog';
 import { RackWaterPill } from '@/features/water';
 import { useLabQuery, useLabState, useToday } from '@/hooks';
-import { categoryTones } from '@/theme';
+import { categoryTones, spacing, useLayout } from '@/theme';
 import { joinDetails } from '@/utils';
 
 import { formatSignature } from '../services/roundText';
@@ -16,13 +17,16 @@ import { RackCheckSheet } from './RackCheckSheet';
 interface RoundRackProps {
   check: RackCheck;
   onPickTank: (tankId: string) => void;
+  /** Shown beside the rack on a phone in landscape. */
+  sideControls: ReactNode;
 }
 
 /** The rack being checked. Tanks with a finding today are marked. */
-export function RoundRack({ check, onPickTank }: RoundRackProps) {
+export function RoundRack({ check, onPickTank, sideControls }: RoundRackProps) {
   const { rack, signatures, findings } = check;
   const state = useLabState();
   const today = useToday();
+  const { isLandscapePhone } = useLayout();
   const shelves = useLabQuery(listRackShelves, rack);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const lastSignature = signatures.at(-1);
@@ -43,7 +47,12 @@ export function RoundRack({ check, onPickTank }: RoundRackProps) {
     };
   }
 
-  return (
+  function handleSlotPress({ tank, contents }: RackSlot) {
+    if (tank && contents) onPickTank(tank.id);
+    else if (findings.some((finding) => finding.tankId === tank?.id)) setIsSheetOpen(true);
+  }
+
+  const heading = (
     <>
       <Row>
         <Column fill gap="none">
@@ -63,15 +72,41 @@ export function RoundRack({ check, onPickTank }: RoundRackProps) {
           action={{ label: 'Review', onPress: () => setIsSheetOpen(true) }}
         />
       )}
-      <RackGrid
-        shelves={shelves}
-        columnCount={rack.cols}
-        getAppearance={getAppearance}
-        onPressSlot={({ contents }) => contents && onPickTank(contents.assignment.tankId)}
-      />
+    </>
+  );
+  const grid = (
+    <RackGrid
+      shelves={shelves}
+      columnCount={rack.cols}
+      getAppearance={getAppearance}
+      onPressSlot={handleSlotPress}
+    />
+  );
+
+  return (
+    <>
+      {isLandscapePhone ? (
+        <Row fill gap="lg" align="stretch">
+          {grid}
+          <Column gap="sm" style={styles.sideColumn}>
+            <ScrollView contentContainerStyle={styles.sideHeading}>{heading}</ScrollView>
+            {sideControls}
+          </Column>
+        </Row>
+      ) : (
+        <>
+          {heading}
+          {grid}
+        </>
+      )}
       {isSheetOpen && (
         <RackCheckSheet check={check} date={today} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sideColumn: { width: '44%' },
+  sideHeading: { gap: spacing.sm },
+});

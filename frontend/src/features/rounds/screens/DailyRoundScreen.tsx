@@ -18,7 +18,8 @@ import { formatDayName } from '../services/roundText';
 
 export function DailyRoundScreen({ route, navigation }: ScreenProps<'DailyRound'>) {
   const today = useToday();
-  const { isWide } = useLayout();
+  const { isWide, isLandscapePhone } = useLayout();
+  const isStacked = !isWide && !isLandscapePhone;
   const round = useDailyRound(route.params?.rackId);
   const { checks, currentCheck } = round;
   const [openSheet, setOpenSheet] = useState<'racks' | 'scanner'>();
@@ -49,6 +50,19 @@ export function DailyRoundScreen({ route, navigation }: ScreenProps<'DailyRound'
       }}
     />
   );
+  const progress = (
+    <Row gap="lg">
+      <Column fill>
+        <RoundMeter checks={checks} />
+      </Column>
+      <ChoiceChip
+        role="button"
+        label="All racks"
+        isSelected={false}
+        onPress={() => setOpenSheet('racks')}
+      />
+    </Row>
+  );
   const signButtons = currentCheck && (
     <SignRackButtons
       key={currentCheck.rack.id}
@@ -68,7 +82,7 @@ export function DailyRoundScreen({ route, navigation }: ScreenProps<'DailyRound'
       ]}
       hasScanButton={false}
       layout="fixed"
-      footer={!isWide && signButtons}
+      footer={isStacked && signButtons}
     >
       <SplitView
         pane={
@@ -79,24 +93,18 @@ export function DailyRoundScreen({ route, navigation }: ScreenProps<'DailyRound'
           </Column>
         }
       >
-        {!isWide && (
-          <Row gap="lg">
-            <Column fill>
-              <RoundMeter checks={checks} />
-            </Column>
-            <ChoiceChip
-              role="button"
-              label="All racks"
-              isSelected={false}
-              onPress={() => setOpenSheet('racks')}
-            />
-          </Row>
-        )}
+        {isStacked && progress}
         {currentCheck ? (
           <RoundRack
             key={currentCheck.rack.id}
             check={currentCheck}
             onPickTank={setFindingTankId}
+            sideControls={
+              <>
+                {progress}
+                {signButtons}
+              </>
+            }
           />
         ) : (
           <Panel fill>

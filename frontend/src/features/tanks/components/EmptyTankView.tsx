@@ -3,11 +3,11 @@ import { findPreviousStock } from '@tankside/domain/tanks';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { formatStockName } from '@/components/lab';
-import { Column, EmptyView, Panel, PropertyRow } from '@/components/ui';
+import { Column, EmptyView, ListRow, Panel } from '@/components/ui';
 import { useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { sizes, spacing } from '@/theme';
+import { joinDetails } from '@/utils';
 
 import { PlaceLabelSheet } from './PlaceLabelSheet';
 import { TankEvents } from './TankEvents';
@@ -30,9 +30,9 @@ export function EmptyTankView({ tank }: { tank: Tank }) {
       {statusView}
       <Column style={styles.previousStock}>
         <Panel gap="sm" style={styles.panel}>
-          <PropertyRow
-            label="Last stock"
-            value={formatStockName(state, stock)}
+          <ListRow
+            title={state.strain.getOrThrow(stock.strainId).name}
+            subtitle={joinDetails('Last stock here', stock.code)}
             onPress={() => navigation.navigate('StockDetail', { stockId: stock.id })}
           />
           <TankEvents tankId={tank.id} stockId={stock.id} />

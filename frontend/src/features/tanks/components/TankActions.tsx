@@ -1,9 +1,10 @@
 import type { Tank } from '@tankside/domain/model';
 import { canEditTank } from '@tankside/domain/permissions';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { formatTankName } from '@/components/lab';
-import { ActionButton, Column, MenuSheet, Row, type MenuAction } from '@/components/ui';
+import { ActionButton, MenuSheet, Row, type MenuAction } from '@/components/ui';
 import { useCurrentUser, useLabQuery } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 
@@ -91,9 +92,9 @@ export function TankActions({ tank }: { tank: Tank }) {
   ];
 
   return (
-    <Column gap="sm">
+    <Row wrap>
       {hasFish && (
-        <Row wrap>
+        <Row wrap style={styles.group}>
           <ActionButton
             fill
             label="Log death"
@@ -109,7 +110,7 @@ export function TankActions({ tank }: { tank: Tank }) {
           />
         </Row>
       )}
-      <Row wrap>
+      <Row wrap style={styles.group}>
         {hasFish && canEdit && (
           <ActionButton
             fill
@@ -156,6 +157,11 @@ export function TankActions({ tank }: { tank: Tank }) {
       {sheet?.name === 'relabel' && <RelabelSheet tank={tank} onClose={onClose} />}
       {sheet?.name === 'moveTank' && <MoveTankSheet tank={tank} onClose={onClose} />}
       {sheet?.name === 'resize' && <ResizeTankSheet tank={tank} onClose={onClose} />}
-    </Column>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  /** The two groups share one line where they fit, as on a phone in landscape. */
+  group: { flexGrow: 1, flexShrink: 1, flexBasis: 304 },
+});
