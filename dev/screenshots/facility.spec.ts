@@ -2,6 +2,7 @@ import { logDeath } from '@tankside/domain/health';
 import { createTank, getTankContents } from '@tankside/domain/tanks';
 import { TestLab } from '@tankside/domain/testing';
 
+import { VIEWPORTS } from '../browser/baseConfig';
 import { fillField, openSection, pressButton } from '../browser/userActions';
 import { test } from './fixtures';
 
@@ -19,6 +20,9 @@ test('floor plan and rack', async ({ page, openLab, captureScreen }) => {
   await openLab();
   await captureScreen('floor-plan');
   await pressButton(page, 'Edit layout');
+  await pressButton(page, 'Add room');
+  await captureScreen('layout-new-room');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Rack B');
   await captureScreen('layout-rack-menu');
   await pressButton(page, /^Move rack/);
@@ -28,6 +32,8 @@ test('floor plan and rack', async ({ page, openLab, captureScreen }) => {
   await pressButton(page, /^Rack C/);
   await page.getByRole('radio', { name: 'Density' }).click();
   await captureScreen('rack-density');
+  await page.getByRole('radio', { name: 'Owner' }).click();
+  await captureScreen('rack-owner');
   await pressButton(page, 'Back');
   await pressButton(page, /^Rack A/);
   await captureScreen('rack');
@@ -48,6 +54,24 @@ test('floor plan and rack', async ({ page, openLab, captureScreen }) => {
   await captureScreen('move-fish');
   await pressButton(page, /^Move to:/);
   await captureScreen('tank-picker');
+});
+
+test('a phone in landscape', async ({ page, openLab, captureScreen }, { project }) => {
+  test.skip(project.name !== 'phone', 'A tablet has a project for each orientation');
+  await openLab();
+  await page.setViewportSize({ width: VIEWPORTS.phone.height, height: VIEWPORTS.phone.width });
+  await captureScreen('landscape-floor-plan');
+  await pressButton(page, /^Rack A/);
+  await captureScreen('landscape-rack');
+  await pressButton(page, /^Tank A\d+, .* fish/);
+  await captureScreen('landscape-tank');
+  await pressButton(page, 'Log death');
+  await captureScreen('landscape-log-death');
+  await pressButton(page, 'Close');
+  await openSection(page, 'Scan');
+  await captureScreen('landscape-scan');
+  await openSection(page, 'Daily round');
+  await captureScreen('landscape-round');
 });
 
 test('scan', async ({
@@ -106,4 +130,8 @@ test('empty lab', async ({ page, openLab, captureScreen }) => {
   await captureScreen('floor-plan-empty');
   await openSection(page, 'Needs attention');
   await captureScreen('attention-empty');
+  await openSection(page, 'Water quality');
+  await captureScreen('water-quality-no-racks');
+  await openSection(page, 'Daily round');
+  await captureScreen('round-no-racks');
 });

@@ -85,4 +85,8 @@ test('a lab without history, as a member', async ({ page, openLab, captureScreen
   await pressButton(page, 'Back');
   await pressMenuAction(page, 'Water systems');
   await captureScreen('water-systems-empty');
+  await pressButton(page, 'Back');
+  await openSection(page, 'Settings');
+  await pressButton(page, /^Warning thresholds/);
+  await captureScreen('attention-thresholds-read-only');
 });

@@ -47,4 +47,29 @@ test('first tank', async ({ page, openApp, pickDate, captureScreen }) => {
   await fillField(page, 'Number of fish', '1');
   await pressButton(page, 'Save');
   await captureScreen('log-death-saved');
+  await pressButton(page, 'Log death');
+  await fillField(page, 'Number of fish', '17');
+  await pressButton(page, 'Save');
+  await captureScreen('tank-emptied');
+  await pressButton(page, /^17 deaths/);
+  await captureScreen('health-event');
+});
+
+test('smallest rack', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await startSoloRack(page, 1, 1);
+  await captureScreen('rack-smallest');
+  await pressButton(page, 'Empty slot A1');
+  await pressButton(page, 'Create tank');
+  await pressButton(page, 'Label');
+  await pressButton(page, 'Reassign label');
+  await captureScreen('tank-relabel');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'More');
+  await pressButton(page, 'Change size');
+  await captureScreen('tank-resize');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'More');
+  await pressButton(page, 'Retire tank');
+  await captureScreen('tank-retire');
 });
