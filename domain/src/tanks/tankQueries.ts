@@ -1,9 +1,9 @@
-import { findOpenAssignment } from '../counts';
+import { compareStockEvents, findOpenAssignment } from '../counts';
+import { getRecentDateRange, getTimeRange } from '../dates';
 import { comparePositions, formatPosition } from '../facility';
 import { isTankPositioned, listRackTanks, type PositionedTank } from '../integrity';
 import type { Protocol, Rack, Stock, Strain, Tank, TankAssignment, User } from '../model';
-import { compareStrings } from '../search';
-import { byTankId, type LabState, type TableIndex } from '../state';
+import { byTankId, getLab, type LabState, type TableIndex } from '../state';
 
 export interface TankContents {
   assignment: TankAssignment;
@@ -43,14 +43,27 @@ export function getTankDetail(state: LabState, tankId: string): TankDetail | und
   };
 }
 
-/** Returns the stock that most recently died out in `tankId`, or left it. */
-export function findPreviousStock(state: LabState, tankId: string): Stock | undefined {
-  const lastAssignment = state.tankAssignment
-    .findBy(byTankId, tankId)
-    .filter((assignment) => assignment.to !== null)
-    .sort((first, second) => compareStrings(first.from, second.from))
+/** Within the period whose events every device has loaded. */
+const PREVIOUS_STOCK_DAYS = 30;
+
+/** Returns the stock that last died out in the empty `tankId`, or left it, in `PREVIOUS_STOCK_DAYS`. */
+export function findPreviousStock(
+  state: LabState,
+  tankId: string,
+  today: string,
+): Stock | undefined {
+  const { start } = getTimeRange(
+    getRecentDateRange(today, PREVIOUS_STOCK_DAYS),
+    getLab(state).timeZone,
+  );
+  const lastEvent = [
+    ...state.healthEvent.findBy(byTankId, tankId),
+    ...state.countEvent.findBy(byTankId, tankId),
+  ]
+    .filter((event) => event.voidedAt === null && event.at >= start)
+    .sort(compareStockEvents)
     .at(-1);
-  return state.stock.getUndeleted(lastAssignment?.stockId);
+  return state.stock.getUndeleted(lastEvent?.stockId);
 }
 
 export interface AdjacentTanks {

@@ -26,7 +26,14 @@ it('finds the later of two stocks that an empty tank has held', () => {
   lab.runCommand(logDeath, { tankId: tank.id, count: 10 });
   lab.runCommand(moveFish, { tankId: later.tank.id, count: 10, target: { tankId: tank.id } });
   lab.runCommand(logDeath, { tankId: tank.id, count: 10 });
-  expect(findPreviousStock(lab.state, tank.id).id).toBe(later.stock.id);
+  expect(findPreviousStock(lab.state, tank.id, lab.getDate(0)).id).toBe(later.stock.id);
+});
+
+it('finds no previous stock 30 days after a tank was emptied', () => {
+  const lab = new TestLab();
+  const { tank } = lab.addStockedTank();
+  lab.runCommand(logDeath, { tankId: tank.id, count: 10 });
+  expect(findPreviousStock(lab.state, tank.id, lab.getDate(30))).toBeUndefined();
 });
 
 it('finds adjacent tanks across free slots and shelves', () => {

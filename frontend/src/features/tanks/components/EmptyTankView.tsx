@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Column, EmptyView, ListRow, Panel } from '@/components/ui';
-import { useLabState } from '@/hooks';
+import { useLabState, useToday } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { sizes, spacing } from '@/theme';
 import { joinDetails } from '@/utils';
@@ -16,7 +16,7 @@ import { TankEvents } from './TankEvents';
 export function EmptyTankView({ tank }: { tank: Tank }) {
   const navigation = useLabNavigation();
   const state = useLabState();
-  const stock = findPreviousStock(state, tank.id);
+  const stock = findPreviousStock(state, tank.id, useToday());
   const statusView =
     tank.state === 'retired' ? (
       <RetiredTankView labelCode={tank.labelCode} />
