@@ -74,11 +74,23 @@ export function assertCountsConsistent(state: LabState): void {
     'stockId' in discrepancy ? discrepancy.stockId : [],
   );
   for (const stock of state.stock.getAll()) {
-    const { currentCount } = computeStockCounts(stock, listStockEvents(state, stock.id));
-    assert.equal(stock.currentCount, currentCount, `stock ${stock.id} differs from its events`);
+    const { assignments, ledger, ...counts } = computeStockCounts(
+      stock,
+      listStockEvents(state, stock.id),
+    );
+    assert.equal(ledger.length, stock.eventCount, `stock ${stock.id} has lost or gained events`);
+    assertFieldsMatch(`stock ${stock.id}`, stock, counts);
+    for (const assignment of assignments) {
+      const { id } = assignment;
+      assertFieldsMatch(`tankAssignment ${id}`, state.tankAssignment.getUndeleted(id), assignment);
+    }
     if (listedStockIds.includes(stock.id)) continue;
     const assignedCount = sumFishCounts(listOpenAssignments(state, stock.id));
-    assert.equal(assignedCount, currentCount, `stock ${stock.id} differs from its assignments`);
+    assert.equal(
+      assignedCount,
+      stock.currentCount,
+      `stock ${stock.id} differs from its assignments`,
+    );
   }
 }
 
@@ -98,6 +110,13 @@ export async function assertConverged(device: TestDevice, serverState: LabState)
   assert.equal(device.select(selectSyncSummary).pendingCount, 0, 'A device has pending changes');
   await device.dispatch(loadEventRange(ALL_TIME));
   assertSameRows('A device', listEntries(device.state), listEntries(serverState));
+}
+
+function assertFieldsMatch(name: string, row: object | undefined, foldedFields: object): void {
+  if (isDeepStrictEqual({ ...row }, { ...row, ...foldedFields })) return;
+  assert.fail(
+    `${name} is ${JSON.stringify(row)}, but the events give ${JSON.stringify(foldedFields)}`,
+  );
 }
 
 /** Omits displacements, whose IDs are random. Their effect is in the stocks and assignments. */
