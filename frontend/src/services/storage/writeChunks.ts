@@ -1,4 +1,3 @@
-import { groupBy } from '@tankside/domain/collections';
 import type { Entry } from '@tankside/domain/model';
 
 import {
