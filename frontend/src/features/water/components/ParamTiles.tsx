@@ -5,6 +5,12 @@ import { findLatestReading, getWaterLevel, isReadingStale } from '@tankside/doma
 import { StyleSheet } from 'react-native';
 
 import {
+  formatWaterNumber,
+  formatWaterValue,
+  WATER_PARAM_LABELS,
+  WATER_PARAM_UNITS,
+} from '@/components/lab';
+import {
   Column,
   Icon,
   panelStyle,
@@ -17,15 +23,9 @@ import { useLabCalendar, useLabState } from '@/hooks';
 import { colors, spacing, tones, useLayout } from '@/theme';
 import { formatRelativeDate, type LabCalendar } from '@/utils';
 
-import {
-  formatWaterNumber,
-  formatWaterValue,
-  LEVEL_APPEARANCES,
-  PARAM_LABELS,
-  PARAM_UNITS,
-} from '../services/waterText';
+import { LEVEL_APPEARANCES } from '../services/waterText';
 
-const TILE_LABELS: Record<WaterParam, string> = { ...PARAM_LABELS, DO: 'Oxygen' };
+const TILE_LABELS: Record<WaterParam, string> = { ...WATER_PARAM_LABELS, DO: 'Oxygen' };
 
 type TileRows = readonly (readonly WaterParam[])[];
 
@@ -97,7 +97,7 @@ function ParamTile({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${PARAM_LABELS[param]}: ${valueText}${status.label}`}
+      aria-label={`${WATER_PARAM_LABELS[param]}: ${valueText}${status.label}`}
       onPress={() => onSelect(param)}
       style={[
         styles.tile,
@@ -114,7 +114,7 @@ function ParamTile({
           {reading ? formatWaterNumber(reading) : '–'}
         </Typography>
         <Typography variant="small" color="secondary">
-          {PARAM_UNITS[param]}
+          {WATER_PARAM_UNITS[param]}
         </Typography>
       </Row>
       <Row gap="xs">

@@ -1,14 +1,15 @@
 import type { WaterParam } from '@tankside/domain/model';
 import { getRackWaterStatus, getWaterLevel } from '@tankside/domain/water';
 
+import { WATER_PARAM_LABELS } from '@/components/lab';
 import { Pill } from '@/components/ui';
 import { useLabQuery, useLabState, useToday } from '@/hooks';
 import { formatNumber } from '@/utils';
 
-import { LEVEL_APPEARANCES, PARAM_LABELS } from '../services/waterText';
+import { LEVEL_APPEARANCES } from '../services/waterText';
 
 const SHORT_PARAM_LABELS: Record<WaterParam, string> = {
-  ...PARAM_LABELS,
+  ...WATER_PARAM_LABELS,
   temp: 'Temp.',
   conductivity: 'Cond.',
   DO: 'Oxygen',

@@ -2,6 +2,7 @@ import type { WaterParam } from '@tankside/domain/model';
 import { StyleSheet } from 'react-native';
 
 import { RangeLineChart } from '@/components/charts';
+import { formatWaterValue, WATER_PARAM_LABELS } from '@/components/lab';
 import { ActionButton, Column, Panel, Row, SectionLabel, Typography } from '@/components/ui';
 import { useLabCalendar, useLabQuery } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
@@ -9,7 +10,7 @@ import { useLayout } from '@/theme';
 import { formatCount, joinDetails } from '@/utils';
 
 import { CHART_DAY_COUNT, getReadingChart } from '../services/readingChart';
-import { formatReadingTime, formatWaterValue, PARAM_LABELS } from '../services/waterText';
+import { formatReadingTime } from '../services/waterText';
 import { ReadingRow } from './ReadingRow';
 
 const ROW_COUNT = 5;
@@ -24,7 +25,7 @@ export function ReadingChartPanel({ sourceId, param }: { sourceId: string; param
 
   return (
     <Panel
-      title={`${PARAM_LABELS[param]}, last ${CHART_DAY_COUNT} days`}
+      title={`${WATER_PARAM_LABELS[param]}, last ${CHART_DAY_COUNT} days`}
       accessory={
         <Typography variant="detail" color="muted">
           {joinDetails(
@@ -40,7 +41,7 @@ export function ReadingChartPanel({ sourceId, param }: { sourceId: string; param
       {/* The key moves the read-out to each new reading. */}
       <RangeLineChart
         key={data.points.at(-1)?.key}
-        label={`${PARAM_LABELS[param]} chart`}
+        label={`${WATER_PARAM_LABELS[param]} chart`}
         data={data}
         describePoint={({ reading }) =>
           joinDetails(formatWaterValue(reading), formatReadingTime(reading, calendar))

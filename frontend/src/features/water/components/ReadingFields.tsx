@@ -3,25 +3,21 @@ import { getWaterLevel, getWaterRange, wouldClearAlert } from '@tankside/domain/
 import { StyleSheet } from 'react-native';
 
 import { Field, NumberEntry, PastTimeInput, type FieldBinding } from '@/components/form';
+import { WATER_PARAM_LABELS, WATER_PARAM_UNITS } from '@/components/lab';
 import { Column, Grid, Icon, Notice, Row, Typography } from '@/components/ui';
 import { useLabState } from '@/hooks';
 import { colors, spacing } from '@/theme';
 import { joinDetails } from '@/utils';
 
 import { parseReadingText } from '../services/waterForms';
-import {
-  formatWaterRange,
-  LEVEL_APPEARANCES,
-  PARAM_LABELS,
-  PARAM_UNITS,
-} from '../services/waterText';
+import { formatWaterRange, LEVEL_APPEARANCES } from '../services/waterText';
 import type { ReadingForm } from './useReadingForm';
 
 export function ReadingFields({ form, source, measurements, at }: ReadingForm) {
   const state = useLabState();
   const clearedLabels = measurements
     .filter((measurement) => wouldClearAlert(state, source.id, measurement, at))
-    .map(({ param }) => PARAM_LABELS[param]);
+    .map(({ param }) => WATER_PARAM_LABELS[param]);
   const alertNoun = clearedLabels.length === 1 ? 'alert' : 'alerts';
 
   return (
@@ -56,7 +52,7 @@ function MeasurementEntry({ param, ...field }: FieldBinding<string> & { param: W
   const trailing = (
     <Row gap="xs" style={styles.trailing}>
       <Typography variant="detail" color="muted">
-        {PARAM_UNITS[param]}
+        {WATER_PARAM_UNITS[param]}
       </Typography>
       {level === 'inRange' && <Icon name="checkmark-circle" color={colors.primary} />}
       {isFlagged && <Icon name="alert-circle" color={colors.error} />}
@@ -64,7 +60,7 @@ function MeasurementEntry({ param, ...field }: FieldBinding<string> & { param: W
   );
   return (
     <Column gap="xs">
-      <NumberEntry {...field} label={PARAM_LABELS[param]} trailing={trailing} />
+      <NumberEntry {...field} label={WATER_PARAM_LABELS[param]} trailing={trailing} />
       {isFlagged && (
         <Typography variant="tag" color="error" aria-live="polite">
           {joinDetails(

@@ -2,11 +2,12 @@ import type { WaterReading } from '@tankside/domain/model';
 import { getWaterLevel } from '@tankside/domain/water';
 import { useState } from 'react';
 
+import { formatMeasurement } from '@/components/lab';
 import { Column, ListRow, Typography } from '@/components/ui';
 import { useLabCalendar, useLabState } from '@/hooks';
 import { formatTimestamp, joinDetails } from '@/utils';
 
-import { formatMeasurement, getReadingSourceName, LEVEL_APPEARANCES } from '../services/waterText';
+import { getReadingSourceName, LEVEL_APPEARANCES } from '../services/waterText';
 import { ReadingSheet } from './ReadingSheet';
 
 /** A past reading. It opens the reading's details, where it can be voided. */

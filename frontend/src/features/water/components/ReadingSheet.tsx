@@ -1,17 +1,12 @@
 import type { WaterReading } from '@tankside/domain/model';
 import { getWaterLevel, getWaterRange } from '@tankside/domain/water';
 
-import { EventSheet } from '@/components/lab';
+import { EventSheet, formatMeasurement } from '@/components/lab';
 import { PropertyRow } from '@/components/ui';
 import { useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 
-import {
-  formatMeasurement,
-  formatWaterRange,
-  getReadingSourceName,
-  LEVEL_APPEARANCES,
-} from '../services/waterText';
+import { formatWaterRange, getReadingSourceName, LEVEL_APPEARANCES } from '../services/waterText';
 
 export function ReadingSheet({ reading, onClose }: { reading: WaterReading; onClose: () => void }) {
   const state = useLabState();

@@ -8,13 +8,14 @@ import {
 import { useState } from 'react';
 
 import { Field, FormPage, NumberEntry, pickChangedValues, useSaveForm } from '@/components/form';
+import { WATER_PARAM_LABELS, WATER_PARAM_UNITS } from '@/components/lab';
 import { Grid, Panel, Typography, useFeedback } from '@/components/ui';
 import { useLabState, useRunCommand } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { useLayout } from '@/theme';
 
 import { mapWaterParams, rangesSchema } from '../services/waterForms';
-import { formatWaterRange, PARAM_LABELS, PARAM_UNITS } from '../services/waterText';
+import { formatWaterRange } from '../services/waterText';
 
 type WaterRanges = Record<WaterParam, WaterRange>;
 
@@ -54,8 +55,8 @@ export function WaterRangesForm() {
           <NumberEntry
             {...field}
             label={BOUND_LABELS[bound]}
-            aria-label={`${PARAM_LABELS[param]} ${BOUND_LABELS[bound].toLowerCase()}`}
-            unit={PARAM_UNITS[param]}
+            aria-label={`${WATER_PARAM_LABELS[param]} ${BOUND_LABELS[bound].toLowerCase()}`}
+            unit={WATER_PARAM_UNITS[param]}
           />
         )}
       </Field>
@@ -83,7 +84,7 @@ export function WaterRangesForm() {
         {WATER_PARAMS.map((param) => (
           <Panel
             key={param}
-            title={PARAM_LABELS[param]}
+            title={WATER_PARAM_LABELS[param]}
             accessory={
               <Typography variant="detail" color="muted">
                 {`Default ${formatWaterRange(DEFAULT_WATER_RANGES[param])}`}

@@ -2,12 +2,13 @@ import { WATER_PARAMS } from '@tankside/domain/model';
 import { canManageFacility } from '@tankside/domain/permissions';
 import { getWaterRange } from '@tankside/domain/water';
 
+import { WATER_PARAM_LABELS, WATER_PARAM_UNITS } from '@/components/lab';
 import { Page } from '@/components/layout';
 import { DividedRows, Notice, Panel, PropertyRow } from '@/components/ui';
 import { useCurrentUser, useLabState } from '@/hooks';
 
 import { WaterRangesForm } from '../components/WaterRangesForm';
-import { formatWaterRange, PARAM_LABELS, PARAM_UNITS } from '../services/waterText';
+import { formatWaterRange } from '../services/waterText';
 
 export function WaterRangesScreen() {
   const state = useLabState();
@@ -26,8 +27,8 @@ export function WaterRangesScreen() {
           {WATER_PARAMS.map((param) => (
             <PropertyRow
               key={param}
-              label={PARAM_LABELS[param]}
-              value={`${formatWaterRange(getWaterRange(state, param))} ${PARAM_UNITS[param]}`.trim()}
+              label={WATER_PARAM_LABELS[param]}
+              value={`${formatWaterRange(getWaterRange(state, param))} ${WATER_PARAM_UNITS[param]}`.trim()}
             />
           ))}
         </DividedRows>

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { ExportButtons } from '@/components/export';
 import { FilterChip, listChoices } from '@/components/form';
+import { WATER_PARAM_LABELS } from '@/components/lab';
 import { Page } from '@/components/layout';
 import { formatDateRange, PeriodPicker, usePeriod } from '@/components/period';
 import {
@@ -26,7 +27,6 @@ import { formatCount } from '@/utils';
 import { ReadingRow } from '../components/ReadingRow';
 import { createReadingsTable } from '../services/readingsExport';
 import { listSourceChoices } from '../services/waterSources';
-import { PARAM_LABELS } from '../services/waterText';
 
 function listShownReadings(
   state: LabState,
@@ -57,7 +57,7 @@ export function WaterReadingsScreen({ route }: ScreenProps<'WaterReadings'>) {
       details: [
         { label: 'Period', value: formatDateRange(period.dateRange) },
         { label: 'Rack or system', value: findWaterSource(state, sourceId)?.name ?? 'All' },
-        { label: 'Parameter', value: param === null ? 'All' : PARAM_LABELS[param] },
+        { label: 'Parameter', value: param === null ? 'All' : WATER_PARAM_LABELS[param] },
         { label: 'Values', value: isFlaggedOnly ? 'Out of range' : 'All' },
       ],
       tables: [createReadingsTable(state, readings)],
@@ -84,7 +84,7 @@ export function WaterReadingsScreen({ route }: ScreenProps<'WaterReadings'>) {
         <FilterChip
           label="Parameter"
           noFilterLabel="All parameters"
-          choices={listChoices(PARAM_LABELS)}
+          choices={listChoices(WATER_PARAM_LABELS)}
           value={param}
           onChange={setParam}
         />

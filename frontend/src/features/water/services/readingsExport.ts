@@ -3,15 +3,10 @@ import type { WaterReading } from '@tankside/domain/model';
 import { getLab, type LabState } from '@tankside/domain/state';
 import { getWaterLevel, getWaterRange } from '@tankside/domain/water';
 
+import { WATER_PARAM_LABELS, WATER_PARAM_UNITS } from '@/components/lab';
 import { splitTimestamp } from '@/utils';
 
-import {
-  formatWaterRange,
-  getReadingSourceName,
-  LEVEL_APPEARANCES,
-  PARAM_LABELS,
-  PARAM_UNITS,
-} from './waterText';
+import { formatWaterRange, getReadingSourceName, LEVEL_APPEARANCES } from './waterText';
 
 const COLUMNS: ExportColumn[] = [
   { header: 'Date', type: 'date' },
@@ -35,9 +30,9 @@ export function createReadingsTable(
     rows: readings.map((reading) => [
       ...splitTimestamp(reading.at, timeZone),
       getReadingSourceName(state, reading),
-      PARAM_LABELS[reading.param],
+      WATER_PARAM_LABELS[reading.param],
       reading.value,
-      PARAM_UNITS[reading.param],
+      WATER_PARAM_UNITS[reading.param],
       formatWaterRange(getWaterRange(state, reading.param)),
       reading.voidedAt === null ? LEVEL_APPEARANCES[getWaterLevel(state, reading)].label : 'Voided',
       state.user.get(reading.userId)?.displayName ?? null,

@@ -10,9 +10,8 @@ import {
 } from '@tankside/domain/water';
 
 import type { SelectChoice } from '@/components/form';
+import { WATER_PARAM_LABELS } from '@/components/lab';
 import { formatCount, joinDetails } from '@/utils';
-
-import { PARAM_LABELS } from './waterText';
 
 function listSources(state: LabState): WaterSource[] {
   return [...listWaterSystems(state), ...listRacks(state)];
@@ -30,7 +29,9 @@ function describeSource(state: LabState, source: WaterSource): string {
 /** Returns the water systems, then the racks, each with its alerts. */
 export function listSourceChoices(state: LabState): SelectChoice<string>[] {
   return listSources(state).map((source) => {
-    const alertLabels = listAlertReadings(state, source.id).map(({ param }) => PARAM_LABELS[param]);
+    const alertLabels = listAlertReadings(state, source.id).map(
+      ({ param }) => WATER_PARAM_LABELS[param],
+    );
     return {
       value: source.id,
       label: source.name,

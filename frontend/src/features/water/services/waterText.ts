@@ -1,4 +1,4 @@
-import type { WaterParam, WaterReading } from '@tankside/domain/model';
+import type { WaterReading } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
 import {
   findWaterSource,
@@ -7,70 +7,20 @@ import {
   getWaterRange,
   MAX_READING_AGE_DAYS,
   type WaterLevel,
-  type WaterMeasurement,
   type WaterRange,
 } from '@tankside/domain/water';
 
+import { formatMeasurement } from '@/components/lab';
 import type { PillProps } from '@/components/ui';
 import { formatNumber, formatTimestamp, type LabCalendar } from '@/utils';
 
 export const STALE_WATER_MESSAGE = `No water reading in the last ${MAX_READING_AGE_DAYS} days.`;
-
-export const PARAM_LABELS: Record<WaterParam, string> = {
-  temp: 'Temperature',
-  pH: 'pH',
-  conductivity: 'Conductivity',
-  ammonia: 'Ammonia',
-  nitrite: 'Nitrite',
-  nitrate: 'Nitrate',
-  DO: 'Dissolved oxygen',
-};
-
-export const PARAM_UNITS: Record<WaterParam, string> = {
-  temp: '°C',
-  pH: '',
-  conductivity: 'µS/cm',
-  ammonia: 'mg/L',
-  nitrite: 'mg/L',
-  nitrate: 'mg/L',
-  DO: 'mg/L',
-};
 
 export const LEVEL_APPEARANCES: Record<WaterLevel, Required<PillProps>> = {
   low: { label: 'Too low', icon: 'arrow-down', tone: 'error' },
   inRange: { label: 'In range', icon: 'checkmark', tone: 'success' },
   high: { label: 'Too high', icon: 'arrow-up', tone: 'error' },
 };
-
-function createValueFormat(minimumFractionDigits: number): Intl.NumberFormat {
-  return new Intl.NumberFormat('en-US', { minimumFractionDigits, maximumFractionDigits: 6 });
-}
-
-/** Each parameter shows at least the decimals that its meter or test kit does. */
-const VALUE_FORMATS: Record<WaterParam, Intl.NumberFormat> = {
-  temp: createValueFormat(1),
-  pH: createValueFormat(1),
-  conductivity: createValueFormat(0),
-  ammonia: createValueFormat(2),
-  nitrite: createValueFormat(2),
-  nitrate: createValueFormat(0),
-  DO: createValueFormat(1),
-};
-
-/** Returns `28.0`. */
-export function formatWaterNumber({ param, value }: WaterMeasurement): string {
-  return VALUE_FORMATS[param].format(value);
-}
-
-/** Returns `28.1 °C`. */
-export function formatWaterValue(measurement: WaterMeasurement): string {
-  return `${formatWaterNumber(measurement)} ${PARAM_UNITS[measurement.param]}`.trim();
-}
-
-/** Returns `Temperature 28.1 °C`. */
-export function formatMeasurement(measurement: WaterMeasurement): string {
-  return `${PARAM_LABELS[measurement.param]} ${formatWaterValue(measurement)}`;
-}
 
 /** Returns `6.8–7.8`. */
 export function formatWaterRange({ min, max }: WaterRange): string {
