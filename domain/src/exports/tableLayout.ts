@@ -40,7 +40,9 @@ function getPaddingWidth(column: ExportColumn): number {
 /** Returns the width at which none of `texts` wraps. */
 function getContentWidth(column: ExportColumn, texts: readonly string[]): number {
   const textWidths = [...new Set(texts)].map(estimateTextWidth);
-  return Math.floor(Math.max(...textWidths) * FONT_SIZE + 1) + getPaddingWidth(column);
+  // A long report has more texts than a call accepts arguments.
+  const maxTextWidth = textWidths.reduce((first, second) => Math.max(first, second), 0);
+  return Math.floor(maxTextWidth * FONT_SIZE + 1) + getPaddingWidth(column);
 }
 
 /** Narrow columns get their content width, wide ones share the rest, and all share any surplus. */
