@@ -43,6 +43,17 @@ const nativeModuleImports = {
   message: 'Reach the device through useAdapters().',
 };
 
+/** TypeScript's ES2022 library declares these, and Node and Chromium have them. */
+const MISSING_HERMES_INTL_MEMBERS = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+].map((property) => ({ object: 'Intl', property, message: 'Hermes does not implement it.' }));
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -88,6 +99,10 @@ module.exports = defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unnecessary-type-assertion': 'error',
     },
+  },
+  {
+    files: ['domain/**', 'frontend/src/**'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_HERMES_INTL_MEMBERS] },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(
