@@ -13,13 +13,11 @@ import { usePageInsets } from './usePageInsets';
 export function SyncBanner() {
   const { connection, pendingCount, rejectedCount } = useAppSelector(selectSyncSummary);
   if (connection === 'offline') {
-    return (
-      <Banner
-        tone="warning"
-        icon="cloud-offline-outline"
-        text={`Offline – ${formatCount(pendingCount, 'change')} pending`}
-      />
-    );
+    const text =
+      pendingCount === 0
+        ? 'Offline – you can keep working'
+        : `Offline – ${formatCount(pendingCount, 'change')} pending`;
+    return <Banner tone="warning" icon="cloud-offline-outline" text={text} />;
   }
   if (rejectedCount > 0) {
     return (

@@ -41,6 +41,14 @@ async function createOfflineDevice(role: string) {
   };
 }
 
+it('shows no count in the offline banner while nothing is pending', async () => {
+  const app = await renderApp({ lab: new TestLab() });
+
+  await setOnline(app, false);
+
+  expect(await screen.findByText('Offline – you can keep working')).toBeOnTheScreen();
+});
+
 describe('a death logged offline', () => {
   async function logDeathOffline() {
     const lab = new TestLab();
