@@ -33,7 +33,7 @@ export function App({ adapters }: { adapters: DeviceAdapters }) {
         <AdaptersContext value={adapters}>
           <Provider store={store}>
             <PaperProvider theme={paperTheme}>
-              <StatusBar style="light" />
+              <StatusBar style="dark" />
               <ErrorBoundary>
                 <FeedbackProvider>
                   <SessionGate />

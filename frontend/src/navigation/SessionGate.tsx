@@ -1,3 +1,5 @@
+import { StatusBar } from 'expo-status-bar';
+
 import { EmptyView } from '@/components/ui';
 import {
   FirstSyncScreen,
@@ -14,7 +16,16 @@ import { LabNavigator } from './LabNavigator';
 /** Shows the lab once it is open, and what stands in the way until then. */
 export function SessionGate() {
   const status = useAppSelector(selectSessionStatus);
+  const hasGreenHeader = status !== 'storageError' && status !== 'newerFormat';
+  return (
+    <>
+      {hasGreenHeader && <StatusBar style="light" />}
+      <SessionScreen status={status} />
+    </>
+  );
+}
 
+function SessionScreen({ status }: { status: ReturnType<typeof selectSessionStatus> }) {
   switch (status) {
     case 'loading':
       return <LaunchScreen />;
