@@ -19,6 +19,7 @@ const ESM_PACKAGES = [
   'react-redux',
   'standard-navigation',
   'uqr',
+  'yoga-layout',
 ];
 
 const transformIgnorePatterns = [

@@ -13,6 +13,7 @@ import { setSystemDate } from './setSystemDate';
 
 const WINDOW_SIZES = {
   phone: { width: 390, height: 844 },
+  landscapePhone: { width: 844, height: 390 },
   tablet: { width: 1180, height: 820 },
 };
 

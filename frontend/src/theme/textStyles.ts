@@ -21,4 +21,7 @@ export const textStyles = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** The limits of the system text size. `compact` is for text in a box of a fixed size. */
+export const maxFontScales = { default: 2, compact: 1.3 } as const;
+
 export type TextVariant = keyof typeof textStyles;

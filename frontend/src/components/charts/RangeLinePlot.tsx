@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
 import { Typography } from '@/components/ui';
-import { colors, spacing, textStyles, tones } from '@/theme';
+import { colors, maxFontScales, spacing, textStyles, tones } from '@/theme';
 
 export const Y_TICK_COUNT = 5;
 const X_LABEL_WIDTH = 64;
@@ -88,6 +88,7 @@ export const RangeLinePlot = memo(function RangeLinePlot({
         <Typography
           key={tick}
           variant="small"
+          maxFontSizeMultiplier={maxFontScales.compact}
           color="muted"
           style={[styles.label, { top: yScale(tick) - LABEL_HEIGHT / 2 }]}
         >
@@ -98,6 +99,7 @@ export const RangeLinePlot = memo(function RangeLinePlot({
         <Typography
           key={x}
           variant="small"
+          maxFontSizeMultiplier={maxFontScales.compact}
           color="muted"
           align="center"
           style={[styles.label, styles.xLabel, { left: xScale(x) - X_LABEL_WIDTH / 2 }]}

@@ -44,6 +44,7 @@ export function CountStepper({
           <TextBox
             aria-label={label}
             inputMode="numeric"
+            enterKeyHint="done"
             selectTextOnFocus
             value={value}
             onChangeText={onChange}

@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, useImperativeHandle, type ReactNode } from 'react';
 import {
   useController,
   type Control,
   type FieldPath,
   type FieldPathValue,
   type FieldValues,
+  type RefCallBack,
 } from 'react-hook-form';
+
+import { useRevealInput } from '@/components/ui';
 
 export interface FieldBinding<Value> {
   value: Value;
@@ -26,6 +29,16 @@ interface FieldProps<Values extends FieldValues, Name extends FieldPath<Values>,
   children: (binding: FieldBinding<FieldPathValue<Values, Name>>) => ReactNode;
 }
 
+const FieldRefContext = createContext<RefCallBack | null>(null);
+
+/** Returns the ref of the view to scroll to when the enclosing `Field` is the first invalid one. */
+export function useFieldViewRef() {
+  const { inputRef, revealInput } = useRevealInput();
+  // React Hook Form calls `focus` on the first invalid field after a failed submission.
+  useImperativeHandle(useContext(FieldRefContext), () => ({ focus: revealInput }));
+  return inputRef;
+}
+
 /** Binds an input to one field of a form. */
 export function Field<Values extends FieldValues, Name extends FieldPath<Values>, Output>({
   control,
@@ -33,9 +46,10 @@ export function Field<Values extends FieldValues, Name extends FieldPath<Values>
   children,
 }: FieldProps<Values, Name, Output>) {
   const { field, fieldState } = useController({ control, name });
-  return children({
-    value: field.value,
-    onChange: field.onChange,
-    error: fieldState.error?.message,
-  });
+  const { value, onChange, ref: setFieldRef } = field;
+  return (
+    <FieldRefContext value={setFieldRef}>
+      {children({ value, onChange, error: fieldState.error?.message })}
+    </FieldRefContext>
+  );
 }

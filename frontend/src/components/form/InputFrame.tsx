@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { Column, Icon, Row, Typography } from '@/components/ui';
 import { colors } from '@/theme';
 
+import { useFieldViewRef } from './Field';
+
 export function InputError({ message }: { message: string }) {
   return (
     <Row accessible role="alert" aria-live="polite" gap="xs">
@@ -23,8 +25,9 @@ interface InputFrameProps {
 
 /** Puts the label above an input, and its error or hint below. */
 export function InputFrame({ label, hint, error, children }: InputFrameProps) {
+  const viewRef = useFieldViewRef();
   return (
-    <Column gap="xs">
+    <Column ref={viewRef} gap="xs">
       <Typography variant="label" aria-hidden>
         {label}
       </Typography>

@@ -41,6 +41,8 @@ export function NumberEntry({
   return (
     <TextEntry
       inputMode={isInteger ? 'numeric' : 'decimal'}
+      // An iPhone's number pad has no return key; this adds a Done button above it.
+      enterKeyHint="done"
       selectTextOnFocus
       trailing={unitLabel}
       {...props}

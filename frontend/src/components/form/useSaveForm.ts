@@ -65,7 +65,7 @@ export function useSaveForm<
   function showError(errorCode: ErrorCode) {
     const { field, message } = getErrorMessage(errorCode, options.errorMessages);
     if (field !== undefined && field in form.getValues()) {
-      form.setError(field as Path<Input>, { type: errorCode, message });
+      form.setError(field as Path<Input>, { type: errorCode, message }, { shouldFocus: true });
     } else {
       setSaveError(message);
     }

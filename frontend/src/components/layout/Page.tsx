@@ -1,12 +1,21 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Column } from '@/components/ui';
+import {
+  Column,
+  InputScrollView,
+  KeyboardAvoidingScreen,
+  useIsKeyboardDominant,
+} from '@/components/ui';
 import { colors, sizes, spacing } from '@/theme';
 
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { SyncBanner } from './SyncBanner';
 import { usePageInsets } from './usePageInsets';
+
+/** In a lower window, such as a phone in landscape, a fixed page scrolls. Both grow with the text. */
+const MIN_FIXED_WINDOW_HEIGHT = 480;
+const SCROLLING_FIXED_PAGE_HEIGHT = 380;
 
 export interface PageProps extends PageHeaderProps {
   /** `fixed` is for children that scroll themselves. `bare` also has no padding or insets. */
@@ -26,50 +35,57 @@ export function Page({ layout = 'scroll', isNarrow, footer, children, ...headerP
     { paddingTop: spacing.lg, paddingBottom: spacing.lg + (footer ? 0 : bottom) },
   ];
   const widthStyle = isNarrow && styles.narrow;
+  const { height, fontScale } = useWindowDimensions();
+  const isWindowLow = height < MIN_FIXED_WINDOW_HEIGHT * fontScale;
+  const minHeight = isWindowLow ? SCROLLING_FIXED_PAGE_HEIGHT * fontScale : 0;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingScreen style={styles.page}>
       <PageHeader {...headerProps} />
       <SyncBanner />
       {layout === 'scroll' && (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.grow, padding]}
-        >
+        <InputScrollView contentContainerStyle={[styles.grow, padding]}>
           <Column style={[styles.grow, widthStyle]}>{children}</Column>
-        </ScrollView>
+        </InputScrollView>
       )}
       {layout === 'fixed' && (
-        <Column fill style={padding}>
+        <InputScrollView
+          alwaysBounceVertical={false}
+          scrollsToTop={false}
+          contentContainerStyle={[styles.fill, padding, { minHeight }]}
+        >
           <Column fill style={widthStyle}>
             {children}
           </Column>
-        </Column>
+        </InputScrollView>
       )}
       {layout === 'bare' && (
         <Column fill gap="none">
           {children}
         </Column>
       )}
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            horizontalPadding,
-            { paddingBottom: Math.max(bottom, spacing.md) },
-          ]}
-        >
-          <Column gap="sm" style={styles.narrow}>
-            {footer}
-          </Column>
-        </View>
-      ) : null}
-    </KeyboardAvoidingView>
+      {footer ? <PageFooter>{footer}</PageFooter> : null}
+    </KeyboardAvoidingScreen>
+  );
+}
+
+function PageFooter({ children }: { children: ReactNode }) {
+  const { bottom, horizontalPadding } = usePageInsets();
+  const isKeyboardDominant = useIsKeyboardDominant();
+  const padding = [horizontalPadding, { paddingBottom: Math.max(bottom, spacing.md) }];
+  return (
+    <View style={[styles.footer, padding, isKeyboardDominant && styles.hidden]}>
+      <Column gap="sm" style={styles.narrow}>
+        {children}
+      </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
+  hidden: { display: 'none' },
+  fill: { flex: 1 },
   grow: { flexGrow: 1 },
   narrow: { alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
   footer: {

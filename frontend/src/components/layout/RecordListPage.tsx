@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   ActionButton,
   Column,
+  EmptyView,
   NoMatchesView,
   RecordList,
   Row,
@@ -105,7 +106,7 @@ export function RecordListPage<Item extends { id: string }>({
       footer={
         isPhone &&
         addActions.length > 0 && (
-          <Row>
+          <Row wrap>
             {addActions.map((action) => (
               <ActionButton key={action.label} fill {...action} />
             ))}
@@ -116,10 +117,17 @@ export function RecordListPage<Item extends { id: string }>({
       <SplitView
         paneWidth={paneWidth}
         pane={
-          selectedItem && (
+          selectedItem ? (
             <Column key={selectedItem.id} fill gap="none">
               {renderPane(selectedItem)}
             </Column>
+          ) : (
+            <EmptyView
+              icon="reader-outline"
+              tone="neutral"
+              title="Nothing selected"
+              message="Details show here once the list has a match."
+            />
           )
         }
       >

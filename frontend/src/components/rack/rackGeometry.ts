@@ -30,18 +30,7 @@ export function getCellLength(
   return cellLength >= range.min * scale ? cellLength : preferredLength;
 }
 
-/** Returns the scroll offset nearest to `offset` at which the 1-based `cellNumber` is in view. */
-export function getRevealOffset(
-  offset: number,
-  cellNumber: number,
-  cellPitch: number,
-  visibleLength: number,
-): number {
-  return Math.max(
-    0,
-    Math.min(
-      Math.max(offset, cellNumber * cellPitch - visibleLength),
-      (cellNumber - 1) * cellPitch,
-    ),
-  );
+/** Returns the extent of the 1-based `cellNumber` along its axis. */
+export function getCellExtent(cellNumber: number, cellPitch: number) {
+  return { start: (cellNumber - 1) * cellPitch, end: cellNumber * cellPitch };
 }

@@ -10,15 +10,9 @@ import {
   type ScrollView,
 } from 'react-native';
 
-import { useElementSize } from '@/components/ui';
+import { getRevealOffset, useElementSize } from '@/components/ui';
 
-import {
-  CELL_GAP,
-  EDGE_PADDING,
-  getCellLength,
-  getRevealOffset,
-  HEADER_SIZE,
-} from './rackGeometry';
+import { CELL_GAP, EDGE_PADDING, getCellExtent, getCellLength, HEADER_SIZE } from './rackGeometry';
 
 const FRAME_BORDERS = 2;
 const CELL_WIDTH_RANGE = { min: 58, preferred: 66, max: 168 };
@@ -62,10 +56,10 @@ export function useRackViewport(
     if (row === undefined || col === undefined || visibleWidth <= 0) return;
     const { x, y } = offsetRef.current;
     scrollViewRef.current?.scrollTo({
-      x: getRevealOffset(x, col, cellWidth + CELL_GAP, visibleWidth),
+      x: getRevealOffset(x, getCellExtent(col, cellWidth + CELL_GAP), visibleWidth),
     });
     shelfListRef.current?.scrollToOffset({
-      offset: getRevealOffset(y, row, shelfHeight, visibleHeight),
+      offset: getRevealOffset(y, getCellExtent(row, shelfHeight), visibleHeight),
     });
   }, [row, col, cellWidth, shelfHeight, visibleWidth, visibleHeight]);
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 
-import { colors, radii, sizes, spacing, textStyles, tones } from '@/theme';
+import { colors, maxFontScales, radii, sizes, spacing, textStyles, tones } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 
@@ -50,6 +50,7 @@ export function ActionButton({
     <Button
       {...VARIANTS[variant]}
       compact
+      maxFontSizeMultiplier={maxFontScales.default}
       icon={icon && (({ color }) => <Icon name={icon} color={color} />)}
       onPress={() => onPress()}
       disabled={isDisabled || isBusy}
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   content: { minHeight: sizes.control - 2 },
   paddedContent: { paddingHorizontal: spacing.sm },
-  label: { ...textStyles.strong, letterSpacing: 0, marginHorizontal: spacing.sm },
+  label: { ...textStyles.strong, flexShrink: 1, letterSpacing: 0, marginHorizontal: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { radii, spacing } from '@/theme';
@@ -7,6 +7,8 @@ import { ActionButton } from './ActionButton';
 import { Column, Row } from './Flex';
 import { Overlay } from './Overlay';
 import { Typography } from './Typography';
+
+const MAX_WIDTH = 420;
 
 export interface Confirmation {
   title: string;
@@ -25,9 +27,12 @@ export function ConfirmDialog({
   isDestructive,
   onAnswer,
 }: Confirmation & { onAnswer: (isConfirmed: boolean) => void }) {
+  const { width: windowWidth } = useWindowDimensions();
+  // On iOS, Paper centres and paints an outer view but applies `maxWidth` to an inner one.
+  const width = Math.min(MAX_WIDTH, windowWidth - 2 * spacing.xl);
   return (
     <Overlay>
-      <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
+      <Dialog visible onDismiss={() => onAnswer(false)} style={[styles.dialog, { width }]}>
         <Column role="alertdialog" aria-modal aria-label={title} style={styles.content}>
           <Typography variant="title" role="heading">
             {title}
@@ -54,7 +59,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '88%', maxWidth: 420, borderRadius: radii.sheet },
+  dialog: { alignSelf: 'center', marginHorizontal: 0, borderRadius: radii.sheet },
   content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   buttons: { marginTop: spacing.sm },
 });

@@ -1,11 +1,12 @@
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { Portal, Snackbar } from 'react-native-paper';
 
 import { radii, sizes, spacing, useLayout } from '@/theme';
 
 import type { Action } from './ActionButton';
 import { ConfirmDialog, type Confirmation } from './ConfirmDialog';
+import { useKeyboardHeight } from './keyboardHooks';
 import { OverlayHost } from './Overlay';
 
 const SNACKBAR_DURATION_MS = 4_000;
@@ -14,6 +15,7 @@ const ACTION_SNACKBAR_DURATION_MS = 8_000;
 /** Each clears the footer buttons, so that a second tap on Save cannot hit Undo. */
 const PHONE_SNACKBAR_OFFSET = 128;
 const TABLET_SNACKBAR_OFFSET = 96;
+const KEYBOARD_SNACKBAR_OFFSET = 80;
 
 export interface Feedback {
   showSnackbar: (message: string, action?: Action) => void;
@@ -39,6 +41,7 @@ export function useFeedback(): Feedback {
 
 export function FeedbackProvider({ children }: { children: ReactNode }) {
   const { isPhone } = useLayout();
+  const keyboardHeight = useKeyboardHeight();
   const [snackbar, setSnackbar] = useState<SnackbarState | null>(null);
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
 
@@ -46,7 +49,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     () => ({
       showSnackbar(message, action) {
         AccessibilityInfo.announceForAccessibility(message);
-        // A new key restarts the snackbar's timer.
+        // A new key restarts the snackbar's timer, and mounts its portal above any open sheet.
         setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, message, action }));
       },
       requestConfirmation: (confirmation) =>
@@ -60,32 +63,33 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     request?.resolve(isConfirmed);
   }
 
+  const windowOffset = isPhone ? PHONE_SNACKBAR_OFFSET : TABLET_SNACKBAR_OFFSET;
+  const snackbarOffset = Math.max(windowOffset, keyboardHeight + KEYBOARD_SNACKBAR_OFFSET);
+
   return (
     <FeedbackContext value={feedback}>
       <OverlayHost>
         {children}
         {snackbar && (
-          <Snackbar
-            key={snackbar.key}
-            visible
-            accessibilityLiveRegion="none"
-            duration={snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS}
-            action={
-              snackbar.action && {
-                label: snackbar.action.label,
-                onPress: snackbar.action.onPress,
-                contentStyle: styles.snackbarAction,
+          <Portal key={snackbar.key}>
+            <Snackbar
+              visible
+              accessibilityLiveRegion="none"
+              duration={snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS}
+              action={
+                snackbar.action && {
+                  label: snackbar.action.label,
+                  onPress: snackbar.action.onPress,
+                  contentStyle: styles.snackbarAction,
+                }
               }
-            }
-            onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
-            wrapperStyle={[
-              styles.snackbarWrapper,
-              { bottom: isPhone ? PHONE_SNACKBAR_OFFSET : TABLET_SNACKBAR_OFFSET },
-            ]}
-            style={styles.snackbar}
-          >
-            {snackbar.message}
-          </Snackbar>
+              onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
+              wrapperStyle={[styles.snackbarWrapper, { bottom: snackbarOffset }]}
+              style={styles.snackbar}
+            >
+              {snackbar.message}
+            </Snackbar>
+          </Portal>
         )}
         {request && <ConfirmDialog {...request} onAnswer={answerRequest} />}
       </OverlayHost>

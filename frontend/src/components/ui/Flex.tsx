@@ -1,8 +1,10 @@
+import type { Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme';
 
 export interface FlexProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof spacing | 'none';
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Avatar } from 'react-native-paper';
 
-import { colors, textStyles } from '@/theme';
+import { colors, maxFontScales, textStyles } from '@/theme';
 import { getInitials } from '@/utils';
 
 export function InitialsDisc({ name }: { name: string }) {
@@ -9,6 +9,7 @@ export function InitialsDisc({ name }: { name: string }) {
     <Avatar.Text
       aria-hidden
       size={36}
+      maxFontSizeMultiplier={maxFontScales.compact}
       label={getInitials(name)}
       color={colors.primary}
       style={styles.disc}

@@ -9,7 +9,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View, type ViewProps } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 const OverlayIdsContext = createContext<string[]>([]);
@@ -29,6 +29,12 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       </OverlayIdsContext>
     </SetOverlayIdsContext>
   );
+}
+
+/** A screen's root view. It ends above the keyboard, unless an overlay opened the keyboard. */
+export function KeyboardAvoidingScreen(props: Pick<ViewProps, 'style' | 'children'>) {
+  const overlayIds = useContext(OverlayIdsContext);
+  return <KeyboardAvoidingView {...props} behavior="padding" enabled={overlayIds.length === 0} />;
 }
 
 /** A full-window layer that ends above the keyboard. */

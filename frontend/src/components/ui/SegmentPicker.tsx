@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/theme';
 
@@ -25,42 +25,48 @@ export function SegmentPicker<Value>({
   value,
   onChange,
 }: SegmentPickerProps<Value>) {
+  // Without the outer view, Yoga widens the track to fill a parent `Row`.
   return (
-    <Row role="radiogroup" aria-label={label} gap="none" align="stretch" style={styles.track}>
-      {choices.map((choice) => {
-        const isSelected = choice.value === value;
-        return (
-          <Touchable
-            key={choice.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(choice.value)}
-            style={styles.target}
-          >
-            <Column justify="center" style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Typography
-                variant="strong"
-                align="center"
-                color={isSelected ? 'onPrimary' : 'secondary'}
-                numberOfLines={1}
-                style={styles.label}
+    <View style={styles.frame}>
+      <Row role="radiogroup" aria-label={label} gap="none" align="stretch" style={styles.track}>
+        {choices.map((choice) => {
+          const isSelected = choice.value === value;
+          return (
+            <Touchable
+              key={choice.label}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(choice.value)}
+              style={styles.target}
+            >
+              <Column
+                justify="center"
+                style={[styles.segment, isSelected && styles.selectedSegment]}
               >
-                {choice.label}
-              </Typography>
-            </Column>
-          </Touchable>
-        );
-      })}
-    </Row>
+                <Typography
+                  variant="strong"
+                  align="center"
+                  color={isSelected ? 'onPrimary' : 'secondary'}
+                  numberOfLines={1}
+                  style={styles.label}
+                >
+                  {choice.label}
+                </Typography>
+              </Column>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { maxWidth: '100%' },
   track: {
     backgroundColor: colors.track,
     borderRadius: radii.card,
     paddingHorizontal: spacing.xs,
-    maxWidth: '100%',
   },
   target: {
     flexGrow: 1,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal } from 'react-native-paper';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,17 +8,25 @@ import { colors, radii, sizes, spacing, useLayout } from '@/theme';
 
 import { Column, Row } from './Flex';
 import { IconAction } from './IconAction';
+import { InputScrollView } from './InputScrollView';
+import { useIsKeyboardDominant } from './keyboardHooks';
 import { Overlay } from './Overlay';
 import { Typography } from './Typography';
 
 const SHEET_PADDING = 20;
 const ENTERING_ANIMATION = FadeInDown.duration(160);
 
+const SHEET_SIZES = {
+  content: { maxWidth: sizes.dialog, height: undefined },
+  tall: { maxWidth: sizes.dialog, height: 660 },
+  large: { maxWidth: 920, height: 780 },
+};
+
 export interface SheetProps {
   title: string;
   subtitle?: string;
   /** `content` scrolls its children. `tall` and `large` have a fixed height, for a list or a rack. */
-  size?: 'content' | 'tall' | 'large';
+  size?: keyof typeof SHEET_SIZES;
   /** Stays visible below the children. */
   footer?: ReactNode;
   onClose: () => void;
@@ -39,6 +47,12 @@ export function Sheet({
 }: SheetProps) {
   const { isPhone } = useLayout();
   const insets = useSafeAreaInsets();
+  const { width: windowWidth } = useWindowDimensions();
+  const isKeyboardDominant = useIsKeyboardDominant();
+  const { maxWidth, height } = SHEET_SIZES[size];
+  const margin = Math.max(insets.left, insets.right, isPhone ? 0 : spacing.xl);
+  // On iOS, Paper centres an outer view but applies `maxWidth` to an inner one.
+  const width = Math.min(maxWidth, windowWidth - 2 * margin);
   const shapeStyle = isPhone
     ? [styles.bottomSheet, { paddingBottom: Math.max(insets.bottom, SHEET_PADDING) }]
     : styles.dialog;
@@ -50,16 +64,16 @@ export function Sheet({
         onDismiss={onClose}
         overlayAccessibilityLabel="Dismiss"
         style={isPhone ? styles.phoneWindow : styles.tabletWindow}
-        contentContainerStyle={[styles.frame, sizeStyles[size]]}
+        contentContainerStyle={[styles.frame, { width, height }]}
       >
         <Animated.View
           entering={ENTERING_ANIMATION}
           role="dialog"
           aria-modal
           aria-label={title}
-          style={[styles.surface, shapeStyle]}
+          style={[styles.surface, size !== 'content' && styles.fixedSurface, shapeStyle]}
         >
-          <Row style={styles.header}>
+          <Row style={[styles.header, isKeyboardDominant && styles.hidden]}>
             <Column gap="none" fill>
               <Typography variant="title" role="heading" numberOfLines={2}>
                 {title}
@@ -73,19 +87,17 @@ export function Sheet({
             <IconAction label="Close" icon="close" onPress={onClose} />
           </Row>
           {size === 'content' ? (
-            <ScrollView
-              contentContainerStyle={styles.body}
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-            >
+            <InputScrollView contentContainerStyle={styles.body} alwaysBounceVertical={false}>
               {children}
-            </ScrollView>
+            </InputScrollView>
           ) : (
             <Column fill style={styles.body}>
               {children}
             </Column>
           )}
-          {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+          {footer ? (
+            <Column style={[styles.footer, isKeyboardDominant && styles.hidden]}>{footer}</Column>
+          ) : null}
         </Animated.View>
       </Modal>
     </Overlay>
@@ -94,9 +106,11 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   phoneWindow: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.lg },
-  tabletWindow: { padding: spacing.xl },
-  frame: { alignSelf: 'center', width: '100%', maxHeight: '100%', borderRadius: radii.sheet },
-  surface: { flexGrow: 1, flexShrink: 1, backgroundColor: colors.card },
+  tabletWindow: { paddingVertical: spacing.xl },
+  frame: { alignSelf: 'center', flexShrink: 1, maxHeight: '100%', borderRadius: radii.sheet },
+  surface: { flexShrink: 1, backgroundColor: colors.card },
+  fixedSurface: { flexGrow: 1 },
+  hidden: { display: 'none' },
   bottomSheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   dialog: { borderRadius: radii.sheet, paddingBottom: SHEET_PADDING },
   header: {
@@ -107,10 +121,4 @@ const styles = StyleSheet.create({
   },
   body: { gap: spacing.lg, paddingHorizontal: SHEET_PADDING },
   footer: { paddingHorizontal: SHEET_PADDING, paddingTop: spacing.lg },
-});
-
-const sizeStyles = StyleSheet.create({
-  content: { maxWidth: sizes.dialog },
-  tall: { maxWidth: sizes.dialog, height: 660 },
-  large: { maxWidth: 920, height: 780 },
 });

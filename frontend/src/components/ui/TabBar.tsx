@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors } from '@/theme';
+import { colors, maxFontScales } from '@/theme';
 
 import type { Action } from './ActionButton';
 import { Row } from './Flex';
@@ -35,7 +35,12 @@ export function TabBar({ tabs }: TabBarProps) {
             style={styles.tab}
           >
             <Icon name={icon} size={24} color={colors[color]} />
-            <Typography variant={isSelected ? 'tag' : 'small'} color={color} numberOfLines={1}>
+            <Typography
+              variant={isSelected ? 'tag' : 'small'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScales.compact}
+            >
               {label}
             </Typography>
           </Touchable>

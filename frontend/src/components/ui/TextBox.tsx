@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 import { colors, radii, sizes, spacing, textStyles } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
+import { useRevealInput } from './InputScrollView';
 
 const LEADING_ICON_WIDTH = 40;
 
@@ -17,17 +18,22 @@ export interface TextBoxProps extends Omit<TextInputProps, 'label' | 'mode' | 'l
 /** A text box without a visible label. Forms use `TextEntry`. */
 export function TextBox({ icon, trailing, style, contentStyle, ...inputProps }: TextBoxProps) {
   const [trailingWidth, setTrailingWidth] = useState(0);
+  const { inputRef, revealInput } = useRevealInput();
   const padding = {
     paddingLeft: icon ? LEADING_ICON_WIDTH : spacing.md,
     paddingRight: trailing ? trailingWidth : spacing.md,
   };
   return (
-    <View>
+    <View ref={inputRef}>
       <TextInput
         mode="outlined"
         placeholderTextColor={colors.muted}
         outlineStyle={styles.outline}
         {...inputProps}
+        onFocus={(event) => {
+          revealInput();
+          inputProps.onFocus?.(event);
+        }}
         style={[styles.input, inputProps.multiline ? styles.multiline : styles.singleLine, style]}
         contentStyle={[padding, inputProps.multiline && styles.multilineContent, contentStyle]}
       />

@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
-import { colors, textStyles, type ColorName, type TextVariant } from '@/theme';
+import { colors, maxFontScales, textStyles, type ColorName, type TextVariant } from '@/theme';
 
 export interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -17,6 +17,7 @@ export function Typography({
 }: TypographyProps) {
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScales.default}
       {...textProps}
       style={[
         textStyles[variant],

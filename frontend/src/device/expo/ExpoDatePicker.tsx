@@ -1,4 +1,5 @@
-import { Platform, StyleSheet, useWindowDimensions, type ModalProps } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, type ModalProps } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +22,11 @@ export function ExpoDatePicker(props: DatePickerProps) {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const iosDisplay = height >= MIN_CALENDAR_WINDOW_HEIGHT ? 'inline' : 'spinner';
+
+  // The keyboard would otherwise return over the form when the picker closes.
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
 
   return (
     <DateTimePickerModal

@@ -1,4 +1,6 @@
-import { CELL_GAP, getCellLength, getRevealOffset } from '../rackGeometry';
+import { getRevealOffset } from '@/components/ui/getRevealOffset';
+
+import { CELL_GAP, getCellExtent, getCellLength } from '../rackGeometry';
 
 const RANGE = { min: 58, preferred: 66, max: 168 };
 
@@ -29,5 +31,5 @@ it.each([
   [4, 200],
   [8, 500],
 ])('scrolls the least distance that shows cell %p', (cellNumber, expectedOffset) => {
-  expect(getRevealOffset(200, cellNumber, 100, 300)).toBe(expectedOffset);
+  expect(getRevealOffset(200, getCellExtent(cellNumber, 100), 300)).toBe(expectedOffset);
 });

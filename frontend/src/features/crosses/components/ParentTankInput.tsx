@@ -2,7 +2,7 @@ import { getTankRest, type TankRest } from '@tankside/domain/crosses';
 import { getTankContents } from '@tankside/domain/tanks';
 import { StyleSheet } from 'react-native';
 
-import { InputError, type FieldBinding } from '@/components/form';
+import { InputError, useFieldViewRef, type FieldBinding } from '@/components/form';
 import { formatSexCounts, formatTankLocation } from '@/components/lab';
 import {
   Column,
@@ -56,6 +56,7 @@ export function ParentTankInput({
 }: ParentTankInputProps) {
   const state = useLabState();
   const today = useToday();
+  const viewRef = useFieldViewRef();
   const label = PARENT_LABELS[sex];
   const tank = state.tank.get(value);
   const contents = tank && getTankContents(state, tank.id);
@@ -69,7 +70,7 @@ export function ParentTankInput({
   const isQuarantined = tank?.state === 'quarantine';
 
   return (
-    <Column gap="xs" style={styles.frame}>
+    <Column ref={viewRef} gap="xs" style={styles.frame}>
       <Row gap="none" style={[styles.card, isScanTarget && styles.scanTarget]}>
         <Touchable
           aria-label={`${label}: ${joinDetails(contents?.strain.name, details, restPill?.label, isQuarantined && 'Quarantine')}`}

@@ -42,11 +42,13 @@ export function RackCard({ rack, isCheckedToday }: { rack: Rack; isCheckedToday:
           {rack.name}
         </Typography>
         {isCheckedToday && (
-          <View role="img" aria-label="Checked today">
+          <View accessible role="img" aria-label="Checked today">
             <Icon name="checkmark-done-circle" color={colors.primary} />
           </View>
         )}
-        {hasWaterAlert && <View role="img" aria-label="Water alert" style={styles.alertDot} />}
+        {hasWaterAlert && (
+          <View accessible role="img" aria-label="Water alert" style={styles.alertDot} />
+        )}
       </Row>
       <RackMiniature
         rowCount={rack.rows}

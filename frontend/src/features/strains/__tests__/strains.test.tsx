@@ -28,6 +28,17 @@ it('shows the alias that matched', async () => {
   expect(await screen.findByText('Also mitfa')).toBeOnTheScreen();
 });
 
+it('explains the empty pane of a tablet when nothing matches', async () => {
+  const lab = new TestLab();
+  lab.addStockedTank();
+  await renderApp({ lab, size: 'tablet' });
+  await openSection('Strains');
+
+  await fillSearch('no such strain');
+
+  expect(await screen.findByText('Nothing selected')).toBeOnTheScreen();
+});
+
 it("lists a strain's stocks with their tanks", async () => {
   await renderStrains();
   await pressButton('AB');
