@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Row, Typography } from '@/components/ui';
-import { colors, radii, useLayout } from '@/theme';
+import { colors, maxFontScales, radii, useLayout } from '@/theme';
 
 const DISC_SIZE = 28;
 
@@ -30,7 +30,11 @@ export function Stepper({ stepNames, currentName }: StepperProps) {
               {index < currentIndex ? (
                 <Icon name="checkmark" size={16} color={colors.onPrimary} />
               ) : (
-                <Typography variant="label" color={isReached ? 'onPrimary' : 'secondary'}>
+                <Typography
+                  variant="label"
+                  maxFontSizeMultiplier={maxFontScales.compact}
+                  color={isReached ? 'onPrimary' : 'secondary'}
+                >
                   {index + 1}
                 </Typography>
               )}
