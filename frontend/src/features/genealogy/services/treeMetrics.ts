@@ -1,3 +1,5 @@
+import { maxFontScales } from '@/theme';
+
 export interface TreeMetrics {
   /** Narrow nodes, so that a phone shows three generations side by side, and a portrait tablet five. */
   isCompact: boolean;
@@ -40,16 +42,13 @@ const PHONE_METRICS: TreeMetrics = {
   minInitialScale: 1,
 };
 
-/** Text in the tree grows with the system's text size up to this factor; zooming enlarges it further. */
-export const MAX_FONT_SCALE = 1.3;
-
 export function getTreeMetrics(
   { isPhone, isWide }: { isPhone: boolean; isWide: boolean },
   fontScale: number,
 ): TreeMetrics {
   const tabletMetrics = isWide ? LANDSCAPE_METRICS : PORTRAIT_METRICS;
   const metrics = isPhone ? PHONE_METRICS : tabletMetrics;
-  const growth = Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
+  const growth = Math.min(Math.max(1, fontScale), maxFontScales.compact);
   return {
     ...metrics,
     nodeWidth: metrics.nodeWidth * growth,
