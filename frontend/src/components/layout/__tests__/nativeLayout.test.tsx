@@ -60,7 +60,7 @@ it('gives a list the height of two rows in a low window', async () => {
 
 it('sizes a segment picker in a row by its labels', async () => {
   await renderStockedLab('tablet');
-  await openSection('Protocols');
+  await openSection('Protocols & SOPs');
   await pressButton('New document');
 
   const frame = await measureFrame(await screen.findByLabelText('Editor mode'));
