@@ -20,6 +20,8 @@ const SCROLLING_FIXED_PAGE_HEIGHT = 380;
 export interface PageProps extends PageHeaderProps {
   /** `fixed` is for children that scroll themselves. `bare` also has no padding or insets. */
   layout?: 'scroll' | 'fixed' | 'bare';
+  /** For `fixed` children that have a layout of their own for a low window. */
+  fitsLowWindow?: boolean;
   /** Keeps the content at a readable width on a tablet. */
   isNarrow?: boolean;
   /** Stays at the bottom, within reach of a thumb and above the keyboard. */
@@ -28,7 +30,14 @@ export interface PageProps extends PageHeaderProps {
 }
 
 /** The frame of every screen of an open lab. */
-export function Page({ layout = 'scroll', isNarrow, footer, children, ...headerProps }: PageProps) {
+export function Page({
+  layout = 'scroll',
+  fitsLowWindow,
+  isNarrow,
+  footer,
+  children,
+  ...headerProps
+}: PageProps) {
   const { bottom, horizontalPadding } = usePageInsets();
   const padding = [
     horizontalPadding,
@@ -37,7 +46,7 @@ export function Page({ layout = 'scroll', isNarrow, footer, children, ...headerP
   const widthStyle = isNarrow && styles.narrow;
   const { height, fontScale } = useWindowDimensions();
   const isWindowLow = height < MIN_FIXED_WINDOW_HEIGHT * fontScale;
-  const minHeight = isWindowLow ? SCROLLING_FIXED_PAGE_HEIGHT * fontScale : 0;
+  const minHeight = isWindowLow && !fitsLowWindow ? SCROLLING_FIXED_PAGE_HEIGHT * fontScale : 0;
 
   return (
     <KeyboardAvoidingScreen style={styles.page}>

@@ -82,6 +82,7 @@ export function DailyRoundScreen({ route, navigation }: ScreenProps<'DailyRound'
       ]}
       hasScanButton={false}
       layout="fixed"
+      fitsLowWindow={isLandscapePhone}
       footer={isStacked && signButtons}
     >
       <SplitView
