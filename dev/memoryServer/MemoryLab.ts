@@ -64,7 +64,10 @@ export class MemoryLab {
     this.onCommit();
   }
 
-  pushChangeSets({ changeSets, cursor }: PushRequest, context: ApplyContext): PushResponse {
+  pushChangeSets(
+    { changeSets, cursor, omitRecords }: PushRequest,
+    context: ApplyContext,
+  ): PushResponse {
     const sequence = this.resolveCursor(cursor);
     const outcome = applyBatch(this.state, changeSets, this.keysByChangeSetId, context);
     const { writtenEntries, acceptedChangeSets, revisions } = outcome;
@@ -72,7 +75,7 @@ export class MemoryLab {
       this.storeCommit({ writtenEntries, acceptedChangeSets, revisions });
     return {
       results: outcome.results,
-      records: outcome.touchedEntries,
+      records: omitRecords ? [] : outcome.touchedEntries,
       cursor: cursor && formatCursor({ ...this.head, sequence }),
     };
   }

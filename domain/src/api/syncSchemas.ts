@@ -28,6 +28,8 @@ export const pushRequestSchema = z.object({
   changeSets: z.array(pushedChangeSetSchema).max(MAX_PUSH_CHANGE_SET_COUNT),
   /** The device's pull cursor. If the server does not know it, nothing is applied. */
   cursor: cursorSchema.optional(),
+  /** Leaves the response's `records` empty, for a client that pulls next. */
+  omitRecords: z.boolean().optional(),
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 

@@ -1,7 +1,7 @@
 import { ENTRY_TYPES, type Entry, type EntryType, type Lab, type RowByType } from '../model';
 import { Table } from './Table';
 
-/** One lab's data: every record, and the events that have been loaded. */
+/** One lab's data. A device loads older events, and the closed assignments that they opened, on demand. */
 export type LabState = { readonly [Type in EntryType]: Table<RowByType[Type]> };
 
 export function createLabState(entries: readonly Entry[] = []): LabState {

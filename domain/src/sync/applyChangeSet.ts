@@ -22,7 +22,7 @@ export interface Acceptance {
 
 /**
  * Applies all of `changeSet` or none of it. `state` must contain every record of the lab, and the
- * events that `listRequiredEvents` names.
+ * events that `listRequiredEvents` names. It needs closed assignments only of the stocks named there.
  */
 export function applyChangeSet(
   state: LabState,

@@ -40,7 +40,11 @@ async function pushIndividually(
   let { cursor } = request;
   for (const changeSet of request.changeSets) {
     try {
-      const response = await pushBatch(context, user, { changeSets: [changeSet], cursor });
+      const response = await pushBatch(context, user, {
+        ...request,
+        changeSets: [changeSet],
+        cursor,
+      });
       results.push(...response.results);
       for (const entry of response.records)
         entriesByKey.set(`${entry.type}/${entry.data.id}`, entry);
@@ -58,7 +62,7 @@ async function pushIndividually(
 async function pushBatch(
   { labStore }: ServerContext,
   { id: userId, labId }: User,
-  { changeSets, cursor }: PushRequest,
+  { changeSets, cursor, omitRecords }: PushRequest,
 ): Promise<PushResponse> {
   const { commit, head } = await labStore.writeLab(labId, async (transaction, lockedVersion) => {
     const pulledSequence = await resolveCursor(transaction, labId, cursor, lockedVersion.head);
@@ -73,7 +77,7 @@ async function pushBatch(
   });
   return {
     results: commit.results,
-    records: commit.touchedEntries,
+    records: omitRecords ? [] : commit.touchedEntries,
     cursor: cursor && formatCursor({ commitId: head.commitId, sequence: commit.pulledSequence }),
   };
 }

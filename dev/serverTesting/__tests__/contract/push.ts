@@ -38,6 +38,17 @@ export function describePush(createLab) {
     ]);
   });
 
+  it('returns no rows with omitRecords', async () => {
+    const client = await lab.connectAs(lab.member);
+
+    const { data } = await client.http.post('/sync/push', {
+      changeSets: [buildDeath()],
+      omitRecords: true,
+    });
+
+    expect(data).toMatchObject({ results: [{ status: 200 }], records: [] });
+  });
+
   it('answers a repeated push identically, without applying it again', async () => {
     const client = await lab.connectAs(lab.member);
     const changeSets = [

@@ -64,7 +64,11 @@ async function sendPush(
   changeSets: ChangeSet[],
   signal: AbortSignal,
 ): Promise<{ results: PushResult[]; cursor?: string }> {
-  const data = { changeSets, cursor: context.replica.syncData.cursor ?? undefined };
+  const data = {
+    changeSets,
+    cursor: context.replica.syncData.cursor ?? undefined,
+    omitRecords: true,
+  };
   try {
     const config = { method: 'POST', url: '/sync/push', data, signal };
     const body = await context.api.sendAuthenticatedRequest(account.id, config);
