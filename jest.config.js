@@ -12,6 +12,7 @@ const ESM_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   'd3-',
+  'ensure-string',
   'github-slugger',
   'immer',
   'internmap',

@@ -1,15 +1,19 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+import './textDecoderPolyfill';
+
+import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 
 import { findMaximum, groupBy } from '../collections';
 import { unescapeCsvText } from '../exports';
-import { HEADER_SEARCH_ROW_COUNT, type ReadResult, type Sheet } from '../spreadsheetImport';
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  type ReadResult,
+  type Sheet,
+  type SheetRow,
+} from '../spreadsheetImport';
 import { MAX_SHEET_ROW_COUNT } from './maxSheetRowCount';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
-
-const BYTE = { lineFeed: 0x0a, carriageReturn: 0x0d, quote: 0x22, zero: 0x30, nine: 0x39 };
 
 /**
  * Counts `delimiter` in the largest set of equally wide rows. Papa Parse's own guess fails on title
@@ -25,42 +29,27 @@ function countLineBreaks(text: string): number {
   return text.match(/\n/g)?.length ?? 0;
 }
 
-/** Counts the rows that have a digit, in a fraction of the time that decoding takes. */
-function estimateRowCount(bytes: Uint8Array): number {
-  let rowCount = 0;
-  let isQuoted = false;
-  let hasDigit = false;
-  for (const byte of bytes) {
-    if (byte === BYTE.quote) isQuoted = !isQuoted;
-    if (byte >= BYTE.zero && byte <= BYTE.nine) hasDigit = true;
-    if (hasDigit && !isQuoted && (byte === BYTE.lineFeed || byte === BYTE.carriageReturn)) {
-      rowCount += 1;
-      hasDigit = false;
-    }
-  }
-  return rowCount;
-}
-
-/** Reads CSV or TSV. */
+/** Reads CSV or TSV in UTF-8, Windows-1252, or UTF-16 with a byte order mark. */
 export function readDelimitedText(bytes: Uint8Array): ReadResult<Sheet[]> {
-  if (estimateRowCount(bytes) > MAX_SHEET_ROW_COUNT) return { ok: false, errorCode: 'tooManyRows' };
+  const text = ensureString(bytes).replace(/\r+\n?/g, '\n');
+  const rows: SheetRow[] = [];
+  let result: ReadResult<Sheet[]> = { ok: true, value: [{ name: '', rows }] };
+  let lineNumber = 1;
+  let filledRowCount = 0;
 
-  const text = new TextDecoder(detect(bytes) ?? undefined).decode(bytes).replace(/\r+\n?/g, '\n');
-  const delimiter = findMaximum(DELIMITERS, (candidate) => scoreDelimiter(text, candidate));
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  Papa.parse<string[]>(text, {
+    delimiter: findMaximum(DELIMITERS, (candidate) => scoreDelimiter(text, candidate)),
+    newline: '\n',
+    step({ data: cells, errors }, parser) {
+      if (cells.some(Boolean)) filledRowCount += 1;
+      if (filledRowCount > MAX_SHEET_ROW_COUNT) result = { ok: false, errorCode: 'tooManyRows' };
+      // An unbalanced quote swallows the rows after it, so no part of the file can be trusted.
+      if (errors.length > 0) result = { ok: false, errorCode: 'unbalancedQuote', lineNumber };
+      if (!result.ok) parser.abort();
 
-  // An unbalanced quote swallows the rows after it, so no part of the file can be trusted.
-  const [error] = errors;
-  if (error) {
-    const lineNumber = 1 + countLineBreaks(text.slice(0, error.index));
-    return { ok: false, errorCode: 'unbalancedQuote', lineNumber };
-  }
-
-  let nextLineNumber = 1;
-  const rows = data.map((cells) => {
-    const lineNumber = nextLineNumber;
-    nextLineNumber += 1 + countLineBreaks(cells.join(''));
-    return { lineNumber, cells: cells.map(unescapeCsvText) };
+      rows.push({ lineNumber, cells: cells.map(unescapeCsvText) });
+      lineNumber += 1 + countLineBreaks(cells.join(''));
+    },
   });
-  return { ok: true, value: [{ name: '', rows }] };
+  return result;
 }

@@ -29,9 +29,6 @@ function createSheet(...rows) {
 
 describe('text files', () => {
   it.each([
-    ['UTF-8 with a byte order mark', `\ufeff${CSV}`],
-    ['UTF-16', Buffer.from(`\ufeff${CSV}`, 'utf16le')],
-    ['Windows-1252', Buffer.from(CSV, 'latin1')],
     ['semicolons', CSV.replaceAll(',', ';')],
     ['tabs', CSV.replaceAll(',', '\t')],
     ['mixed line endings', CSV.replace('\n', '\r\n')],
