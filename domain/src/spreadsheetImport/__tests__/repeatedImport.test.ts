@@ -78,6 +78,27 @@ describe('importing again', () => {
     expect(lab.state.stock.getAll().map((stock) => stock.currentCount)).toEqual([5, 20]);
   });
 
+  it('imports every tank of a stock after one of its rows was corrected', () => {
+    const lab = new TestLab();
+    importLines(lab, [HEADER, 'K1,AB,2026-03-14,5,,,,S1', 'K2,AB,2026-03-14,many,,,,S1']);
+
+    importLines(lab, [HEADER, 'K1,AB,2026-03-14,5,,,,S1', 'K2,AB,2026-03-14,7,,,,S1']);
+
+    expect(lab.state.stock.getAll()).toMatchObject([{ code: 'S1', currentCount: 12 }]);
+  });
+
+  it('leaves out a whole stock if one of its tanks holds other fish', () => {
+    const lab = new TestLab();
+    lab.addStockedTank({ strainName: 'casper', tank: { labelCode: 'K2' } });
+
+    const plan = planLines(lab, [HEADER, 'K1,AB,2026-03-14,5,,,,S1', 'K2,AB,2026-03-14,7,,,,S1']);
+
+    expect(plan.stocks).toEqual([]);
+    expect(listMessages(plan)[0]).toBe(
+      '2: The rows of stock “S1” are imported together. Correct line 3 first.',
+    );
+  });
+
   it('reports a new row of a stock that is already imported', () => {
     const lab = new TestLab();
     const lines = [HEADER, 'K1,AB,2026-03-14,5,,,,S1'];

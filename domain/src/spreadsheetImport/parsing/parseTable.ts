@@ -20,6 +20,8 @@ export interface RowProblem {
 export interface ParsedTable {
   rows: ImportRow[];
   problems: RowProblem[];
+  /** By normalized stock code: a line with that code that could not be read. */
+  errorLineNumbersByStockCode: ReadonlyMap<string, number>;
 }
 
 export interface ParseSettings {
@@ -110,6 +112,7 @@ export function parseTable(
   const context = createRowContext(table, settings, today);
   const rows: ImportRow[] = [];
   const problems: RowProblem[] = [];
+  const errorLineNumbersByStockCode = new Map<string, number>();
   const lineNumbersByLabel = new Map<string, number>();
 
   /** Dead rows claim no label, since labs reuse their tanks. */
@@ -129,11 +132,12 @@ export function parseTable(
       rows.push(row);
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
+      const { lineNumber } = sheetRow;
       const labelCode = getCellText(sheetRow, settings.columns.labelCode);
-      problems.push(
-        createProblem('error', { lineNumber: sheetRow.lineNumber, labelCode }, error.message),
-      );
+      const stockCode = getCellValue(sheetRow, settings.columns.stockCode);
+      problems.push(createProblem('error', { lineNumber, labelCode }, error.message));
+      if (stockCode !== '') errorLineNumbersByStockCode.set(normalizeCode(stockCode), lineNumber);
     }
   }
-  return { rows, problems };
+  return { rows, problems, errorLineNumbersByStockCode };
 }

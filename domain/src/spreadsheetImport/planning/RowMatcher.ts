@@ -2,7 +2,7 @@ import { findTankByLabel } from '../../integrity';
 import { normalizeCode, type Stock, type Strain } from '../../model';
 import { stocksByCode, type LabState } from '../../state';
 import type { ImportRow } from '../parsing/parseRow';
-import { createProblem, type RowProblem } from '../parsing/parseTable';
+import { createProblem, type ParsedTable, type RowProblem } from '../parsing/parseTable';
 import { isTankStatus } from '../parsing/statuses';
 import { createStrainResolver } from './createStrainResolver';
 import { deriveId } from './deriveId';
@@ -23,6 +23,7 @@ export class RowMatcher {
 
   constructor(
     private readonly state: LabState,
+    private readonly table: ParsedTable,
     private readonly mappings: ValueMappings,
     private readonly userId: string,
   ) {
@@ -46,9 +47,9 @@ export class RowMatcher {
     const [firstRow, ...otherRows] = group.rows.filter((row) => this.claimTank(row));
     if (!firstRow) return;
     const rows: RowGroup['rows'] = [firstRow, ...otherRows];
-    const excess = describeStockExcess(rows);
-    if (excess) {
-      rows.forEach((row) => this.problems.push(createProblem('error', row, excess)));
+    const refusal = this.describeIncompleteStock(group) ?? describeStockExcess(rows);
+    if (refusal) {
+      rows.forEach((row) => this.problems.push(createProblem('error', row, refusal)));
       return;
     }
 
@@ -87,10 +88,28 @@ export class RowMatcher {
     rows.forEach((row) => this.problems.push(createProblem('error', row, message)));
   }
 
+  /** An import changes no existing stock, so a row that is left out could not be added later. */
+  private describeIncompleteStock({ rows }: RowGroup): string | undefined {
+    const [{ stockCode }] = rows;
+    const conflictingRow = rows.find((row) => {
+      const occupant = this.findOccupant(row);
+      return occupant && !this.isSameFish(occupant, row);
+    });
+    const lineNumber =
+      conflictingRow?.lineNumber ??
+      this.table.errorLineNumbersByStockCode.get(normalizeCode(stockCode));
+    if (lineNumber === undefined) return undefined;
+    return `The rows of stock “${stockCode}” are imported together. Correct line ${lineNumber} first.`;
+  }
+
+  private findOccupant(row: ImportRow): Stock | undefined {
+    if (!isTankStatus(row.status)) return undefined;
+    return this.state.stock.get(findTankByLabel(this.state, row.labelCode)?.stockId);
+  }
+
   /** Returns whether the row's tank, if it has one, is free for its fish. */
   private claimTank(row: ImportRow): boolean {
-    if (!isTankStatus(row.status)) return true;
-    const occupant = this.state.stock.get(findTankByLabel(this.state, row.labelCode)?.stockId);
+    const occupant = this.findOccupant(row);
     if (!occupant) return true;
     const message = `Tank “${row.labelCode}” already holds other fish: stock ${occupant.code}.`;
     if (this.isSameFish(occupant, row)) this.existingRows.push(row);

@@ -25,7 +25,7 @@ export function planImport(
   mappings: ValueMappings,
   userId: string,
 ): ImportPlan {
-  const matcher = new RowMatcher(state, mappings, userId);
+  const matcher = new RowMatcher(state, table, mappings, userId);
   for (const group of groupRows(table.rows)) {
     if (group.rows[0].status === 'emptyTank') matcher.matchEmptyTank(group);
     else matcher.matchStock(group);
