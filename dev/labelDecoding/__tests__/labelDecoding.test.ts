@@ -5,6 +5,7 @@ import { findTankByLabel } from '@tankside/domain/integrity';
 import {
   LABEL_FORMAT_IDS,
   LABEL_FORMATS,
+  layoutLabel,
   planLabels,
   renderLabelDocument,
 } from '@tankside/domain/labels';
@@ -44,8 +45,9 @@ describe.each(LABEL_FORMAT_IDS)('%s', (formatId) => {
     const { tank } = lab.addStockedTank({ tank: { labelCode } });
     const design = { format: LABEL_FORMATS[formatId], barcodeKind };
     const { labels } = planLabels(lab.state, [tank.id], design, String);
+    const document = renderLabelDocument([layoutLabel(labels[0], design)], design.format, 0);
 
-    const decodedText = await decodeFirstPage(renderLabelDocument(labels, design, 0), barcodeKind);
+    const decodedText = await decodeFirstPage(document, barcodeKind);
 
     expect(findTankByLabel(lab.state, decodedText)).toEqual(tank);
   });

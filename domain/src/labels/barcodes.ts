@@ -1,6 +1,7 @@
 import JsBarcode from 'jsbarcode';
 import { encode } from 'uqr';
 
+import { memoizeByText } from '../collections';
 import type { Box } from './labelFormats';
 
 export const BARCODE_KINDS = ['qr', 'code128'] as const;
@@ -44,6 +45,15 @@ function countColumns(matrix: ModuleMatrix): number {
   return matrix[0]?.length ?? 0;
 }
 
+/** The mask does not affect the size, and choosing one takes most of the encoding time. */
+const countQrColumns = memoizeByText((code) => countColumns(encodeQr(code, 0)));
+
+/** A QR code's size depends only on its kinds of characters, so similar codes share a result. */
+function countSymbolColumns(code: string, kind: BarcodeKind): number {
+  if (kind === 'code128') return countColumns(encodeCode128(code));
+  return countQrColumns(code.replace(/\d/g, '0').replace(/[A-Z]/g, 'A').replace(/[a-z]/g, 'a'));
+}
+
 /** Draws each run of dark modules as one rectangle, which leaves no seam inside a bar. */
 function createPath(matrix: ModuleMatrix, box: Box, moduleWidth: number): string {
   const moduleHeight = box.height / matrix.length;
@@ -61,9 +71,9 @@ function createPath(matrix: ModuleMatrix, box: Box, moduleWidth: number): string
 }
 
 /** Returns the largest module, in dots, at which the symbol and its quiet zone fit in `area`. */
-function countModuleDots(matrix: ModuleMatrix, kind: BarcodeKind, area: Box): number {
+function countModuleDots(columnCount: number, kind: BarcodeKind, area: Box): number {
   const { quietZone, maxDotCount } = SYMBOLOGIES[kind];
-  const moduleCount = countColumns(matrix) + 2 * quietZone;
+  const moduleCount = columnCount + 2 * quietZone;
   return Math.min(maxDotCount, Math.floor(area.width / moduleCount / DOT_SIZE));
 }
 
@@ -73,17 +83,14 @@ export function findBarcodeError(
   area: Box,
 ): BarcodeErrorCode | undefined {
   if (kind === 'code128' && !PRINTABLE_ASCII_PATTERN.test(code)) return 'codeNotEncodable';
-  // The mask does not affect the size, and choosing one takes most of the encoding time.
-  const matrix = kind === 'qr' ? encodeQr(code, 0) : encodeCode128(code);
-  return countModuleDots(matrix, kind, area) < SYMBOLOGIES[kind].minDotCount
-    ? 'codeTooLong'
-    : undefined;
+  const dotCount = countModuleDots(countSymbolColumns(code, kind), kind, area);
+  return dotCount < SYMBOLOGIES[kind].minDotCount ? 'codeTooLong' : undefined;
 }
 
 /** Centers the symbol in `area`, which is square for QR. `code` must pass `findBarcodeError`. */
 export function layoutBarcode(code: string, kind: BarcodeKind, area: Box): BarcodeLayout {
   const matrix = kind === 'qr' ? encodeQr(code) : encodeCode128(code);
-  const moduleWidth = countModuleDots(matrix, kind, area) * DOT_SIZE;
+  const moduleWidth = countModuleDots(countColumns(matrix), kind, area) * DOT_SIZE;
   const width = countColumns(matrix) * moduleWidth;
   const height = kind === 'qr' ? width : area.height;
   const box = {

@@ -1,6 +1,6 @@
 import { createPrintDocument, escapeHtml, PRINT_FONT_FAMILY, type PrintDocument } from '../exports';
 import { countLabelsPerPage, type LabelFormat, type Point } from './labelFormats';
-import { layoutLabel, type LabelContent, type LabelDesign, type LabelLayout } from './labelLayout';
+import type { LabelLayout } from './labelLayout';
 
 const POINTS_PER_MILLIMETRE = 72 / 25.4;
 
@@ -21,17 +21,16 @@ function renderLabel({ barcode, texts }: LabelLayout, origin: Point): string {
 
 /** `startIndex` is the first label's position on the first sheet, counted row by row from 0. */
 export function renderLabelDocument(
-  labels: readonly LabelContent[],
-  design: LabelDesign,
+  layouts: readonly LabelLayout[],
+  format: LabelFormat,
   startIndex: number,
 ): PrintDocument {
-  const { format } = design;
   const labelsPerPage = countLabelsPerPage(format);
   const pages: string[] = [];
-  labels.forEach((content, index) => {
+  layouts.forEach((layout, index) => {
     const pageIndex = Math.floor((startIndex + index) / labelsPerPage);
     const origin = getLabelOrigin(format, (startIndex + index) % labelsPerPage);
-    pages[pageIndex] = (pages[pageIndex] ?? '') + renderLabel(layoutLabel(content, design), origin);
+    pages[pageIndex] = (pages[pageIndex] ?? '') + renderLabel(layout, origin);
   });
 
   const pageWidth = Math.round(format.page.width * POINTS_PER_MILLIMETRE);

@@ -117,8 +117,13 @@ describe('planLabels', () => {
 });
 
 describe('renderLabelDocument', () => {
+  function renderLabels(labels, design, startIndex) {
+    const layouts = labels.map((content) => layoutLabel(content, design));
+    return renderLabelDocument(layouts, design.format, startIndex);
+  }
+
   it('starts at startIndex and continues at the top of the next sheet', () => {
-    const document = renderLabelDocument([CONTENT, CONTENT, CONTENT], SHEET_DESIGN, 28);
+    const document = renderLabels([CONTENT, CONTENT, CONTENT], SHEET_DESIGN, 28);
 
     expect(listLabelOrigins(document)).toEqual([['74.61 241.30', '144.46 241.30'], ['4.76 12.70']]);
   });
@@ -126,13 +131,13 @@ describe('renderLabelDocument', () => {
   it('puts each roll label on its own page', () => {
     const design = { format: LABEL_FORMATS.dymo30252, barcodeKind: 'qr' };
 
-    const document = renderLabelDocument([CONTENT, CONTENT], design, 0);
+    const document = renderLabels([CONTENT, CONTENT], design, 0);
 
     expect(listLabelOrigins(document)).toEqual([['0.00 0.00'], ['0.00 0.00']]);
   });
 
   it('keeps markup in a strain name as text', () => {
-    const { html } = renderLabelDocument([{ ...CONTENT, strain: '<b>' }], SHEET_DESIGN, 0);
+    const { html } = renderLabels([{ ...CONTENT, strain: '<b>' }], SHEET_DESIGN, 0);
 
     expect(html).toContain('>&lt;b&gt;</text>');
   });

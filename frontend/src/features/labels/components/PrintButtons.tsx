@@ -8,7 +8,7 @@ import { formatCount } from '@/utils';
 
 interface PrintButtonsProps {
   labelCount: number;
-  createDocument: () => PrintDocument;
+  createDocument: () => Promise<PrintDocument>;
 }
 
 export function PrintButtons({ labelCount, createDocument }: PrintButtonsProps) {
@@ -16,14 +16,9 @@ export function PrintButtons({ labelCount, createDocument }: PrintButtonsProps) 
   const today = useToday();
   const { runningTaskName, runTask } = useFileTask<'share' | 'print'>();
 
-  /** Encoding a large rack blocks the thread, so the button's spinner is drawn first. */
-  async function prepareDocument(): Promise<PrintDocument> {
-    await new Promise((resolve) => requestAnimationFrame(resolve));
-    return createDocument();
-  }
   const shareLabels = async () =>
-    sharePdf(adapters, `Tank labels ${today}`, await prepareDocument());
-  const printLabels = async () => adapters.printer.printDocument(await prepareDocument());
+    sharePdf(adapters, `Tank labels ${today}`, await createDocument());
+  const printLabels = async () => adapters.printer.printDocument(await createDocument());
 
   return (
     <Row gap="md" wrap>

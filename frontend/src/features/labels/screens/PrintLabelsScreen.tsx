@@ -1,9 +1,4 @@
-import {
-  countLabelsPerPage,
-  LABEL_FORMATS,
-  planLabels,
-  renderLabelDocument,
-} from '@tankside/domain/labels';
+import { countLabelsPerPage, LABEL_FORMATS, planLabels } from '@tankside/domain/labels';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -17,9 +12,11 @@ import { formatDate } from '@/utils';
 import { LabelOptions } from '../components/LabelOptions';
 import { LabelPreview, RollPreview } from '../components/LabelPreview';
 import { PrintButtons } from '../components/PrintButtons';
+import { MAX_LABELS_PER_JOB, PrintJobPanel } from '../components/PrintJobPanel';
 import { SkippedLabelNotices } from '../components/SkippedLabelNotices';
 import { StartPositionPanel } from '../components/StartPositionPanel';
 import { useLabelPreferences } from '../components/useLabelPreferences';
+import { createLabelDocument } from '../services/createLabelDocument';
 import type { LabelPreferences } from '../services/labelPreferences';
 import { formatJobSize } from '../services/labelText';
 
@@ -61,10 +58,15 @@ interface LabelsPageProps {
 function LabelsPage({ tankIds, preferences, onChange }: LabelsPageProps) {
   const { isWide } = useLayout();
   const [startIndex, setStartIndex] = useState(0);
+  const [jobOffset, setJobOffset] = useState(0);
+  const jobTankIds = useMemo(
+    () => tankIds.slice(jobOffset, jobOffset + MAX_LABELS_PER_JOB),
+    [tankIds, jobOffset],
+  );
   const { formatId, barcodeKind } = preferences;
   const format = LABEL_FORMATS[formatId];
   const design = useMemo(() => ({ format, barcodeKind }), [format, barcodeKind]);
-  const { labels, skippedTanks } = useLabQuery(planLabels, tankIds, design, formatDate);
+  const { labels, skippedTanks } = useLabQuery(planLabels, jobTankIds, design, formatDate);
   const hasLabels = labels.length > 0;
   const isSheet = countLabelsPerPage(format) > 1;
 
@@ -81,11 +83,12 @@ function LabelsPage({ tankIds, preferences, onChange }: LabelsPageProps) {
         hasLabels && (
           <PrintButtons
             labelCount={labels.length}
-            createDocument={() => renderLabelDocument(labels, design, startIndex)}
+            createDocument={() => createLabelDocument(labels, design, startIndex)}
           />
         )
       }
     >
+      <PrintJobPanel tankCount={tankIds.length} value={jobOffset} onChange={setJobOffset} />
       <SkippedLabelNotices
         skippedTanks={skippedTanks}
         barcodeKind={barcodeKind}
