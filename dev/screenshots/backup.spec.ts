@@ -21,6 +21,41 @@ async function chooseFile(
   await (await fileChooser).setFiles(file);
 }
 
+function openStorageDatabase(page: Page) {
+  return page.evaluateHandle(() => {
+    const request = indexedDB.open('tankside-storage');
+    return new Promise<IDBDatabase>(
+      (resolve) => (request.onsuccess = () => resolve(request.result)),
+    );
+  });
+}
+
+/** Deletes the stored chunks that the lab's manifest names. */
+async function deleteStorageChunks(page: Page): Promise<void> {
+  const database = await openStorageDatabase(page);
+  await database.evaluate((connection) => {
+    const store = connection.transaction('items', 'readwrite').objectStore('items');
+    const request = store.getAllKeys();
+    request.onsuccess = () =>
+      request.result
+        .filter((key) => String(key).includes(':chunk:'))
+        .forEach((key) => store.delete(key));
+    return new Promise<void>((resolve) => (store.transaction.oncomplete = () => resolve()));
+  });
+}
+
+/** Keeps a write transaction open until the page reloads, so that every read waits. */
+async function lockStorage(page: Page): Promise<void> {
+  const database = await openStorageDatabase(page);
+  await database.evaluate((connection) => {
+    const store = connection.transaction('items', 'readwrite').objectStore('items');
+    function sendRequest() {
+      store.count().onsuccess = sendRequest;
+    }
+    sendRequest();
+  });
+}
+
 test('solo backup and restore', async ({ page, openApp, pickDate, captureScreen }) => {
   await openApp();
   await startSoloRack(page, 3, 5);
@@ -60,6 +95,13 @@ test('solo backup and restore', async ({ page, openApp, pickDate, captureScreen 
   await pressButton(page, 'Restore');
   await page.getByRole('dialog').waitFor();
   await captureScreen('backup-offer-restore');
+
+  await pressButton(page, 'Restore backup');
+  await page.getByText('Backup restored').waitFor();
+  await deleteStorageChunks(page);
+  await page.reload();
+  await page.getByText('Could not open your records').waitFor();
+  await captureScreen('backup-storage-error');
 });
 
 test('table export and change history', async ({ page, openLab, captureScreen }) => {
@@ -72,6 +114,10 @@ test('table export and change history', async ({ page, openLab, captureScreen })
   await openLab('manager', lab);
   await openBackupScreen(page);
   await captureScreen('backup-server');
+  await lockStorage(page);
+  await pressButton(page, 'Export CSV files');
+  await page.getByText('Reading the records…').waitFor();
+  await captureScreen('backup-export-progress');
 
   await page.reload();
   await openSection(page, 'Scan');

@@ -96,6 +96,27 @@ test('import and placement', async ({ page, openLab, captureScreen }) => {
   await captureScreen('place-tanks-tap');
 });
 
+test('slow file', async ({ page, openLab, captureScreen }) => {
+  await openLab('manager', createLab());
+  await openImport(page);
+  await page.evaluate(() => {
+    File.prototype.arrayBuffer = () => new Promise(() => {});
+  });
+  await chooseFile(page, createLines(1));
+  await page.getByText('Reading Fish room.csv…').waitFor();
+  await captureScreen('import-reading');
+});
+
+test('labels of a large import', async ({ page, openLab, captureScreen }) => {
+  await openLab('manager', createLab());
+  await openImport(page);
+  await chooseFile(page, createLines(1_000));
+  await openReview(page);
+  await pressButton(page, 'Import 1,000 rows');
+  await pressButton(page, /^Print 750 labels/);
+  await captureScreen('labels-parts');
+});
+
 test('stopped import', async ({ page, openLab, captureScreen }) => {
   await openLab('manager', createLab());
   await openImport(page);

@@ -14,6 +14,12 @@ export function createYieldingCheckpoint(): Checkpoint {
   };
 }
 
+/** Resolves after the next frame is drawn, so that a busy state shows before a long computation. */
+export function waitForRender(): Promise<void> {
+  // An animation frame callback runs before its frame is drawn.
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
+}
+
 export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
     items.slice(index * batchSize, (index + 1) * batchSize),

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useFeedback } from '@/components/ui';
+import { waitForRender } from '@/services/timeSlicing';
 
 /** Runs one export or print task at a time, and reports a failure with the option to try again. */
 export function useFileTask<TaskName extends string>() {
@@ -14,6 +15,7 @@ export function useFileTask<TaskName extends string>() {
     isRunning.current = true;
     setRunningTaskName(name);
     try {
+      await waitForRender();
       await task();
     } catch {
       showSnackbar(failureMessage, {

@@ -30,7 +30,7 @@ export function RestoreOffer() {
       <ActionButton
         variant="text"
         icon="folder-open-outline"
-        label="Restore from a backup file"
+        label={isChecking ? 'Opening the backup…' : 'Restore from a backup file'}
         isBusy={isChecking}
         onPress={pickBackupFile}
       />

@@ -48,7 +48,7 @@ export function RestorePanel() {
       {result && <RestorePrompt result={result} onClose={clearResult} />}
       <ActionButton
         variant="secondary"
-        label="Choose backup file"
+        label={isChecking ? 'Opening the backup…' : 'Choose backup file'}
         icon="folder-open-outline"
         isBusy={isChecking}
         onPress={pickBackupFile}

@@ -1,8 +1,9 @@
 import { chooseRadio, openPicker, pressButton } from '@tankside/dev/userActions';
+import { editMember } from '@tankside/domain/members';
 import { TestLab } from '@tankside/domain/testing';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { chooseFile, reviewFile } from './importActions';
+import { chooseFile, openImport, reviewFile } from './importActions';
 
 const HEADER = 'Tank,Strain,Born,Fish,Status,Protocol';
 const LINES = [
@@ -20,6 +21,27 @@ it('imports a file, and then offers to place and label the live tanks', async ()
   expect(await screen.findByRole('heading', { name: 'Import finished' })).toBeVisible();
   expect(screen.getByRole('button', { name: 'Place 2 tanks' })).toBeVisible();
   expect(screen.getByRole('button', { name: 'Print 2 labels' })).toBeVisible();
+});
+
+it('names the file while it is being read', async () => {
+  const { fileExchange } = (await openImport()).adapters;
+  const slowFile = { name: 'tanks.csv', byteCount: 1, readBytes: () => new Promise(() => {}) };
+  jest.spyOn(fileExchange, 'pickFile').mockResolvedValue(slowFile);
+
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText('Reading tanks.csv…')).toBeVisible();
+});
+
+it('refuses a manager who becomes a member during the review', async () => {
+  const lab = new TestLab();
+  const { server } = await reviewFile(LINES, { lab, user: lab.manager });
+
+  await act(async () =>
+    server.runCommand(editMember, { userId: lab.manager.id, role: 'member' }, lab.admin),
+  );
+
+  expect(await screen.findByRole('heading', { name: 'Only managers can import' })).toBeVisible();
 });
 
 it('says why a file cannot be read', async () => {
@@ -95,4 +117,16 @@ it('stops when storage fails, and finishes on the second attempt', async () => {
   await pressButton('Import 3 rows');
 
   expect(await screen.findByRole('heading', { name: 'Import finished' })).toBeVisible();
+});
+
+it('offers the labels of more than 630 tanks in parts', async () => {
+  const lines = Array.from({ length: 632 }, (_, index) => `K${index},AB,2026-03-14,12`);
+  await reviewFile([HEADER, ...lines]);
+  await pressButton('Import 632 rows');
+  await screen.findByRole('heading', { name: 'Import finished' }, { timeout: 30_000 });
+  await pressButton('Print 632 labels');
+
+  await chooseRadio('631–632');
+
+  expect(screen.getByRole('button', { name: 'Print 2 labels' })).toBeEnabled();
 });

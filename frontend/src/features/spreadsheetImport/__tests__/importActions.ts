@@ -4,11 +4,16 @@ import { TestLab } from '@tankside/domain/testing';
 
 import { loadDeviceReader } from './loadDeviceReader';
 
-export async function chooseFile(lines, options = {}) {
+export async function openImport(options = {}) {
   loadDeviceReader();
   const app = await renderApp({ lab: new TestLab({ mode: 'solo' }), ...options });
   await openSection('Settings');
   await pressButton('Import a spreadsheet');
+  return app;
+}
+
+export async function chooseFile(lines, options = {}) {
+  const app = await openImport(options);
   app.adapters.fileExchange.queuePickedFile('tanks.csv', lines.join('\n'));
   await pressButton('Choose a file');
   return app;

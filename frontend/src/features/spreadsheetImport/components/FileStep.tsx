@@ -2,8 +2,9 @@ import { describeReadFailure } from '@tankside/domain/spreadsheetImport';
 import { useState } from 'react';
 
 import { useFileTask } from '@/components/export';
-import { DividedRows, ListRow, Notice, Panel } from '@/components/ui';
+import { DividedRows, ListRow, LoadingView, Notice, Panel } from '@/components/ui';
 import { useAdapters } from '@/device';
+import { waitForRender } from '@/services/timeSlicing';
 
 import { createDraft, type ImportDraft } from '../services/importDraft';
 import { IMPORT_MIME_TYPES, readImportFile } from '../services/readImportFile';
@@ -15,27 +16,35 @@ import { PlaceTanksRow } from './PlaceTanksRow';
 export function FileStep({ onRead }: { onRead: (draft: ImportDraft) => void }) {
   const { fileExchange } = useAdapters();
   const { runningTaskName, runTask } = useFileTask<'read'>();
+  const [pendingFileName, setPendingFileName] = useState<string>();
   const [refusal, setRefusal] = useState<{ title: string; message: string }>();
 
   async function pickFile() {
     const file = await fileExchange.pickFile(IMPORT_MIME_TYPES);
     if (!file) return;
-    const result = await readImportFile(file);
+    setPendingFileName(file.name);
+    await waitForRender();
+    const result = await readImportFile(file).finally(() => setPendingFileName(undefined));
     if (result.ok) onRead(createDraft(file.name, result.value, result.value[0]));
     else setRefusal({ title: `Cannot import ${file.name}.`, message: describeReadFailure(result) });
   }
 
+  const action = {
+    label: 'Choose a file',
+    icon: 'folder-open-outline',
+    isBusy: runningTaskName !== null,
+    onPress: () => void runTask('read', 'Could not open the file', pickFile),
+  } as const;
+
+  if (pendingFileName !== undefined) {
+    return (
+      <ImportPage stepName="File" layout="fixed" isNarrow action={action}>
+        <LoadingView label={`Reading ${pendingFileName}…`} />
+      </ImportPage>
+    );
+  }
   return (
-    <ImportPage
-      stepName="File"
-      isNarrow
-      action={{
-        label: 'Choose a file',
-        icon: 'folder-open-outline',
-        isBusy: runningTaskName !== null,
-        onPress: () => void runTask('read', 'Could not open the file.', pickFile),
-      }}
-    >
+    <ImportPage stepName="File" isNarrow action={action}>
       {refusal && <Notice tone="error" {...refusal} />}
       <PlaceTanksRow />
       <HeroPanel

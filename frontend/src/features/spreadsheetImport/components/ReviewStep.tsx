@@ -35,7 +35,8 @@ export function ReviewStep({ draft, onChange, onBack, onImport }: ReviewStepProp
       onBack={onBack}
       action={{
         label: rowCount > 0 ? `Import ${formatCount(rowCount, 'row')}` : 'Import',
-        isDisabled: rowCount === 0 || review?.draft !== draft,
+        isDisabled: rowCount === 0,
+        isBusy: review !== undefined && review.draft !== draft,
         onPress: () => review && onImport(review.plan),
       }}
     >

@@ -11,6 +11,7 @@ import type { LabState } from '@tankside/domain/state';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useCurrentUser, useLabState, useToday } from '@/hooks';
+import { waitForRender } from '@/services/timeSlicing';
 
 import type { ImportDraft } from '../services/importDraft';
 
@@ -52,8 +53,13 @@ export function useImportReview(draft: ImportDraft): ImportReview | undefined {
   const updateReview = useEffectEvent(() => setReview(createReview(state, draft, user.id, today)));
 
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => updateReview());
-    return () => cancelAnimationFrame(frameId);
+    let isCurrent = true;
+    void waitForRender().then(() => {
+      if (isCurrent) updateReview();
+    });
+    return () => {
+      isCurrent = false;
+    };
   }, [draft]);
   return review;
 }

@@ -8,9 +8,9 @@ import { useEffect, useRef, useState } from 'react';
 
 import { getErrorMessage } from '@/components/form';
 import { useRunCommand } from '@/hooks';
+import { waitForRender } from '@/services/timeSlicing';
 
 import { IMPORT_ERROR_MESSAGES } from '../services/importText';
-import { waitForRender } from '../services/waitForRender';
 
 type Outcome = { status: 'running' | 'finished' } | { status: 'stopped'; errorMessage?: string };
 
