@@ -131,6 +131,8 @@ export class AutomaticBackups {
     const result = await encodeBackup(
       { createdAt, archive: { userId, entries, changeSets }, pdfsByFileRef: new Map() },
       checkpoint,
+      // Compression takes most of the time, and an app in the background has only seconds.
+      { isCompressed: false },
     );
     if (!result.ok) throw new StorageError(`The backup of ${storageId} exceeds the size limit`);
 

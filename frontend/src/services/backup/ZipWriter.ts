@@ -16,7 +16,7 @@ export class ZipWriter {
     this.outputChunks.push(chunk);
   });
 
-  constructor(private readonly checkpoint?: Checkpoint) {}
+  constructor(private readonly checkpoint: Checkpoint) {}
 
   /** Adds a member; strings are written as UTF-8. Resolves to its CRC-32, as an unsigned integer. */
   async addFile(
@@ -31,7 +31,7 @@ export class ZipWriter {
       this.contentByteCount += bytes.length;
       for (let offset = 0; offset < bytes.length; offset += BLOCK_BYTES) {
         file.push(bytes.subarray(offset, offset + BLOCK_BYTES));
-        await this.checkpoint?.();
+        await this.checkpoint();
       }
     }
     file.push(new Uint8Array(), true);

@@ -21,7 +21,8 @@ const LINES_PER_CHUNK = 25;
 /** Fails with `tooLarge` rather than return a file that `decodeBackup` would refuse. */
 export async function encodeBackup(
   { createdAt, archive, pdfsByFileRef }: Backup,
-  checkpoint?: Checkpoint,
+  checkpoint: Checkpoint,
+  { isCompressed = true } = {},
 ): Promise<Result<'tooLarge', Uint8Array>> {
   const writer = new ZipWriter(checkpoint);
   const manifest: Manifest = {
@@ -36,7 +37,7 @@ export async function encodeBackup(
   };
 
   for (const [path, chunks] of Object.entries(textChunksByPath)) {
-    manifest.checksums[path] = await writer.addFile(path, chunks);
+    manifest.checksums[path] = await writer.addFile(path, chunks, { isCompressed });
   }
   for (const [fileRef, pdfBytes] of pdfsByFileRef) {
     const path = getDocumentPath(fileRef);
