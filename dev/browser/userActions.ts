@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -14,6 +14,17 @@ export async function fillField(page: Page, label: string, text: string): Promis
 
 export async function fillSearch(page: Page, query: string): Promise<void> {
   await page.getByRole('searchbox').fill(query);
+}
+
+/** Presses a button that opens the file picker, and picks `file`. */
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(file);
 }
 
 /** Opens a section by its sidebar label, at any size. The navigation bar must be visible. */

@@ -1,24 +1,14 @@
-import type { FileChooser, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { relabelTank, resizeTank } from '@tankside/domain/tanks';
 import { TestLab } from '@tankside/domain/testing';
 
 import { fillNewStock, startSoloRack } from '../browser/soloActions';
-import { fillField, openSection, pressButton } from '../browser/userActions';
+import { chooseFile, fillField, openSection, pressButton } from '../browser/userActions';
 import { test } from './fixtures';
 
 async function openBackupScreen(page: Page): Promise<void> {
   await openSection(page, 'Settings');
   await pressButton(page, /^Backup and export/);
-}
-
-async function chooseFile(
-  page: Page,
-  buttonName: string,
-  file: Parameters<FileChooser['setFiles']>[0],
-): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles(file);
 }
 
 function openStorageDatabase(page: Page) {

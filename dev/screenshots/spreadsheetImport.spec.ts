@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { TestLab } from '@tankside/domain/testing';
 
-import { fillField, openSection, pressButton } from '../browser/userActions';
+import { chooseFile, fillField, openSection, pressButton } from '../browser/userActions';
 import { test } from './fixtures';
 
 const HEADER = 'Tank ID,Line,DOB,No. fish,Status,Owner,Protocol,Tank size,Diet';
@@ -48,13 +48,9 @@ async function openImport(page: Page): Promise<void> {
   await pressButton(page, /Import a spreadsheet/);
 }
 
-async function chooseFile(page: Page, lines: string[]): Promise<void> {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose a file'),
-  ]);
+async function chooseCsv(page: Page, lines: string[]): Promise<void> {
   const buffer = Buffer.from([HEADER, ...lines].join('\n'));
-  await fileChooser.setFiles({ name: 'Fish room.csv', mimeType: 'text/csv', buffer });
+  await chooseFile(page, 'Choose a file', { name: 'Fish room.csv', mimeType: 'text/csv', buffer });
 }
 
 async function openReview(page: Page): Promise<void> {
@@ -67,9 +63,9 @@ test('import and placement', async ({ page, openLab, captureScreen }) => {
   await openLab('manager', createLab());
   await openImport(page);
   await captureScreen('import-file');
-  await chooseFile(page, []);
+  await chooseCsv(page, []);
   await captureScreen('import-file-refused');
-  await chooseFile(page, [...createLines(60), ...PROBLEM_LINES]);
+  await chooseCsv(page, [...createLines(60), ...PROBLEM_LINES]);
   await captureScreen('import-columns');
   await openReview(page);
   await captureScreen('import-review');
@@ -102,7 +98,7 @@ test('slow file', async ({ page, openLab, captureScreen }) => {
   await page.evaluate(() => {
     File.prototype.arrayBuffer = () => new Promise(() => {});
   });
-  await chooseFile(page, createLines(1));
+  await chooseCsv(page, createLines(1));
   await page.getByText('Reading Fish room.csv…').waitFor();
   await captureScreen('import-reading');
 });
@@ -110,7 +106,7 @@ test('slow file', async ({ page, openLab, captureScreen }) => {
 test('labels of a large import', async ({ page, openLab, captureScreen }) => {
   await openLab('manager', createLab());
   await openImport(page);
-  await chooseFile(page, createLines(1_000));
+  await chooseCsv(page, createLines(1_000));
   await openReview(page);
   await pressButton(page, 'Import 1,000 rows');
   await pressButton(page, /^Print 750 labels/);
@@ -120,7 +116,7 @@ test('labels of a large import', async ({ page, openLab, captureScreen }) => {
 test('stopped import', async ({ page, openLab, captureScreen }) => {
   await openLab('manager', createLab());
   await openImport(page);
-  await chooseFile(page, createLines(8_000));
+  await chooseCsv(page, createLines(8_000));
   await openReview(page);
   await pressButton(page, 'Import 8,000 rows');
   await page.getByText(/\d0 of 8,000 rows saved/).waitFor();
