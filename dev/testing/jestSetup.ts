@@ -3,6 +3,8 @@ import { format } from 'node:util';
 import { Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
+import { requireWithoutBuffer } from './requireWithoutBuffer';
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
@@ -29,6 +31,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 50 }),
   };
 });
+
+// With `Buffer`, this library takes Expo's UTF-8-only `TextDecoder` for Node's complete one.
+requireWithoutBuffer('@exodus/bytes/utf8.js');
 
 const PHONE_METRICS = { width: 390, height: 844, scale: 2, fontScale: 1 };
 Dimensions.set({ window: PHONE_METRICS, screen: PHONE_METRICS });

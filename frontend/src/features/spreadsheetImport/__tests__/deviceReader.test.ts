@@ -1,6 +1,6 @@
-import { loadDeviceReader } from './loadDeviceReader';
+import { requireWithoutBuffer } from '@tankside/dev/testing';
 
-const { readSpreadsheet } = loadDeviceReader();
+const { readSpreadsheet } = requireWithoutBuffer('@tankside/domain/spreadsheetReader');
 const { utils, write } = jest.requireActual('@e965/xlsx');
 
 const ROWS = [

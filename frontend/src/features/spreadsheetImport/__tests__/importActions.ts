@@ -2,10 +2,7 @@ import { renderApp } from '@tankside/dev/testing';
 import { openSection, pressButton } from '@tankside/dev/userActions';
 import { TestLab } from '@tankside/domain/testing';
 
-import { loadDeviceReader } from './loadDeviceReader';
-
 export async function openImport(options = {}) {
-  loadDeviceReader();
   const app = await renderApp({ lab: new TestLab({ mode: 'solo' }), ...options });
   await openSection('Settings');
   await pressButton('Import a spreadsheet');

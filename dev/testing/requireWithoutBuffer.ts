@@ -1,0 +1,10 @@
+/** Loads a module without Node's `Buffer`, so that it chooses the code paths of a device. */
+export function requireWithoutBuffer<Module>(moduleName: string): Module {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  try {
+    return jest.requireActual<Module>(moduleName);
+  } finally {
+    Object.assign(globalThis, { Buffer });
+  }
+}
