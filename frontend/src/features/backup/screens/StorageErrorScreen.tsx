@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { FailureView } from '@/components/ui';
+import { Column, FailureView } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/hooks';
 import { selectSession, startApp } from '@/store';
 import { sizes, spacing } from '@/theme';
@@ -15,12 +15,14 @@ export function StorageErrorScreen() {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
-        <FailureView
-          title="Could not open your records"
-          message="The device's storage could not be read. Nothing has been changed or deleted."
-          onRetry={() => void dispatch(startApp())}
-        />
-        {hasSoloLab && <RestoreOffer />}
+        <Column>
+          <FailureView
+            title="Could not open your records"
+            message="The device's storage could not be read. Nothing has been changed or deleted."
+            onRetry={() => void dispatch(startApp())}
+          />
+          {hasSoloLab && <RestoreOffer />}
+        </Column>
       </ScrollView>
     </SafeAreaView>
   );
@@ -28,5 +30,5 @@ export function StorageErrorScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
-  content: { flexGrow: 1, padding: spacing.lg },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
 });
