@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button } from 'react-native-paper';
+import { ActivityIndicator, Button } from 'react-native-paper';
 
 import { colors, maxFontScales, radii, sizes, spacing, textStyles, tones } from '@/theme';
 
@@ -36,6 +36,11 @@ export interface ActionButtonProps extends Action {
   accessibilityLabel?: string;
 }
 
+/** Replaces Paper's `loading` spinner, which screen readers meet as a progress bar without a name. */
+function renderSpinner({ color, size }: { color: string; size: number }) {
+  return <ActivityIndicator aria-hidden color={color} size={size} />;
+}
+
 export function ActionButton({
   label,
   icon,
@@ -51,10 +56,9 @@ export function ActionButton({
       {...VARIANTS[variant]}
       compact
       maxFontSizeMultiplier={maxFontScales.default}
-      icon={icon && (({ color }) => <Icon name={icon} color={color} />)}
+      icon={isBusy ? renderSpinner : icon && (({ color }) => <Icon name={icon} color={color} />)}
       onPress={() => onPress()}
       disabled={isDisabled || isBusy}
-      loading={isBusy}
       accessibilityLabel={accessibilityLabel}
       style={[
         styles.button,
