@@ -1,7 +1,8 @@
+import { syncRemoteCommand } from '@tankside/dev/testing';
 import { chooseRadio, openPicker, pressButton } from '@tankside/dev/userActions';
 import { editMember } from '@tankside/domain/members';
 import { TestLab } from '@tankside/domain/testing';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { chooseFile, openImport, reviewFile } from './importActions';
 
@@ -35,11 +36,9 @@ it('names the file while it is being read', async () => {
 
 it('refuses a manager who becomes a member during the review', async () => {
   const lab = new TestLab();
-  const { server } = await reviewFile(LINES, { lab, user: lab.manager });
+  const app = await reviewFile(LINES, { lab, user: lab.manager });
 
-  await act(async () =>
-    server.runCommand(editMember, { userId: lab.manager.id, role: 'member' }, lab.admin),
-  );
+  await syncRemoteCommand(app, editMember, { userId: lab.manager.id, role: 'member' }, lab.admin);
 
   expect(await screen.findByRole('heading', { name: 'Only managers can import' })).toBeVisible();
 });
