@@ -3,7 +3,7 @@ import { chooseRadio, openSection, pressButton, pressLink } from '@tankside/dev/
 import { logDeath } from '@tankside/domain/health';
 import { recountFish } from '@tankside/domain/tanks';
 import { TestLab } from '@tankside/domain/testing';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 /** 100 fish used: 5 euthanized last June, and 2 found dead today. */
 function createLabFixture({ mode = 'server', validUntil = null } = {}) {
@@ -141,6 +141,7 @@ it('exports the report of the chosen period', async () => {
   await pressButton('Export report');
   await pressButton('Export CSV');
 
+  await waitFor(() => expect(adapters.fileExchange.sharedFiles).toHaveLength(1));
   expect(adapters.fileExchange.sharedFiles[0].content.split('\r\n')).toEqual(
     expect.arrayContaining(['Colony,,1000,100,10,93,Within limit', 'Colony,2,0,0,2,0']),
   );
