@@ -1,9 +1,9 @@
 /** Loads a module without Node's `Buffer`, so that it chooses the code paths of a device. */
-export function requireWithoutBuffer<Module>(moduleName: string): Module {
+export function requireWithoutBuffer(moduleName: string): unknown {
   const { Buffer } = globalThis;
   Object.assign(globalThis, { Buffer: undefined });
   try {
-    return jest.requireActual<Module>(moduleName);
+    return jest.requireActual(moduleName);
   } finally {
     Object.assign(globalThis, { Buffer });
   }
