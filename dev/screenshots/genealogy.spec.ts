@@ -74,8 +74,11 @@ test('genealogy', async ({ page, openLab, captureScreen }) => {
   const node = getButton(page, /^Male parent:/).last();
   await node.hover();
   const { x = 0, y = 0, width = 0, height = 0 } = (await node.boundingBox()) ?? {};
+  // On a phone, only the right part of the node is in view.
+  const start = { x: x + width * 0.9, y: y + height / 2 };
+  await page.mouse.move(start.x, start.y);
   await page.mouse.down();
-  await page.mouse.move(x + width / 2 + 80, y + height / 2, { steps: 8 });
+  await page.mouse.move(start.x + 80, start.y, { steps: 8 });
   await page.mouse.up();
   await captureScreen('genealogy-panned');
   expect((await node.boundingBox())?.x).toBeGreaterThan(x + 40);
