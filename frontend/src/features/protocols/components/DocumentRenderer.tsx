@@ -56,7 +56,7 @@ export class DocumentRenderer extends Renderer {
         {[header, ...rows].map((cells, rowIndex) => (
           <View key={rowIndex} style={rowIndex === 0 ? styles.headerRow : styles.row}>
             {cells.map((cell, columnIndex) => (
-              <Text key={columnIndex} style={styles.cell}>
+              <Text key={columnIndex} style={[styles.cell, columnIndex === 0 && styles.firstCell]}>
                 {cell}
               </Text>
             ))}
@@ -73,4 +73,6 @@ const styles = StyleSheet.create({
   headerRow: { flexDirection: 'row', backgroundColor: colors.subtle },
   row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
   cell: { flex: 1, minWidth: 0, padding: spacing.sm },
+  // The first column names its row, so it usually has the longest words.
+  firstCell: { flex: 1.25 },
 });
