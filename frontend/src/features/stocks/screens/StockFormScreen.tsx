@@ -103,7 +103,7 @@ function StockForm({ stock }: { stock: Stock }) {
                     hint={
                       initialStock.protocolId === null
                         ? 'Once it is set, only a manager can change it.'
-                        : 'Only to correct a mistake. At a renewal, use Move to protocol.'
+                        : 'Only to correct a mistake, here and in its distributed stocks. At a renewal, use Move to protocol.'
                     }
                   />
                 )}
