@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout } from 'node:timers/promises';
 
 import { exitWithError } from './exitWithError';
 import type { App } from './http/App';
@@ -10,11 +10,8 @@ export function closeOnSignal(app: App): void {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => {
       app.log.info({ signal }, 'Shutting down');
-      setTimeout(
-        exitWithError,
-        SHUTDOWN_TIMEOUT_MS,
-        `Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`,
-      ).unref();
+      const message = `Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`;
+      void setTimeout(SHUTDOWN_TIMEOUT_MS, message, { ref: false }).then(exitWithError);
       app.close().catch(exitWithError);
     });
   }

@@ -1,5 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
-
 import { deleteExpiredRows } from '../db/expiry';
 import type { ServerContext } from '../ServerContext';
 import type { App } from './App';
@@ -11,7 +9,7 @@ export function registerLifecycle(
   app: App,
   { database, commitListener, logger }: ServerContext,
 ): void {
-  let cleanupTimer: NodeJS.Timeout | undefined;
+  let cleanupTimer: NodeJS.Timeout | number | undefined;
   let isClosing = false;
 
   app.addHook('onReady', async () => {

@@ -1,5 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
-
 import type { FastifyBaseLogger } from 'fastify';
 import { Client } from 'pg';
 
@@ -17,7 +15,7 @@ interface Waiter {
 export class CommitListener {
   private readonly waiters = new Set<Waiter>();
   private client: Client | undefined;
-  private reconnectTimer: NodeJS.Timeout | undefined;
+  private reconnectTimer: NodeJS.Timeout | number | undefined;
   private isStopped = false;
 
   constructor(
