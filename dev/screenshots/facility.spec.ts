@@ -68,6 +68,7 @@ test('a phone in landscape', async ({ page, openLab, captureScreen }, { project 
   await pressButton(page, 'Log death');
   await captureScreen('landscape-log-death');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
   await openSection(page, 'Scan');
   await captureScreen('landscape-scan');
   await openSection(page, 'Daily round');

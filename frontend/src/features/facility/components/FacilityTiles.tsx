@@ -7,18 +7,16 @@ import { useDeferredValue, useMemo } from 'react';
 import { Grid, StatTile } from '@/components/ui';
 import { useLabQuery, useLabState, useToday } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
-import { useLayout } from '@/theme';
 import { formatCount, formatNumber } from '@/utils';
 
 const WEEK_DAYS = 7;
 
-export function FacilityTiles() {
+export function FacilityTiles({ columnCount }: { columnCount: number }) {
   const navigation = useLabNavigation();
-  const { isPhone } = useLayout();
   const { fishCount, stockCount, usedSlotCount, slotCount } = useLabQuery(getFacilityTotals);
   const usedPercentage = slotCount === 0 ? 0 : Math.floor((usedSlotCount * 100) / slotCount);
   return (
-    <Grid columnCount={isPhone ? 2 : 4}>
+    <Grid columnCount={columnCount}>
       <StatTile
         tone="success"
         label="Live fish"

@@ -74,7 +74,8 @@ export function FloorPlanPage() {
 function FloorPlan({ canAddRacks }: { canAddRacks: boolean }) {
   const navigation = useLabNavigation();
   const { horizontalPadding, bottom } = usePageInsets();
-  const columnCount = useLayout().isPhone ? 2 : ROOM_COLUMN_COUNT;
+  const { isPhone, isLandscapePhone } = useLayout();
+  const columnCount = isPhone && !isLandscapePhone ? 2 : ROOM_COLUMN_COUNT;
   const rows = useLabQuery(listFloorPlanRows, columnCount, canAddRacks);
   const signaturesByRackId = useLabQuery(getRackSignatures, useToday());
 
@@ -123,7 +124,7 @@ function FloorPlan({ canAddRacks }: { canAddRacks: boolean }) {
       contentContainerStyle={{ ...horizontalPadding, paddingBottom: spacing.lg + bottom }}
       ListHeaderComponent={
         <Column style={styles.header}>
-          <FacilityTiles />
+          <FacilityTiles columnCount={columnCount} />
           <WaterAlertNotices />
         </Column>
       }

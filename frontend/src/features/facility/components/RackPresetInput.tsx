@@ -8,12 +8,12 @@ const PRESETS: { name: RackPresetName; title: string; description: string }[] = 
   {
     name: 'zebtecStandard',
     title: 'ZebTEC, standard tanks',
-    description: 'Typically 4 to 6 shelves of ten 3.5 L tanks',
+    description: 'Typically 4–6 shelves of 10 × 3.5 L',
   },
   {
     name: 'zebtecSmall',
     title: 'ZebTEC, small tanks',
-    description: 'Typically 5 or 6 shelves of fifteen 1.1 L tanks',
+    description: 'Typically 5–6 shelves of 15 × 1.1 L',
   },
 ];
 
