@@ -10,7 +10,6 @@ import {
   type CommandResult,
 } from '../commands';
 import { isInsideRack, listRackTanks } from '../integrity';
-import type { Rack } from '../model';
 import { getLab, racksByRoomId, type LabState } from '../state';
 import type { UnparsedEntry } from '../sync';
 import type { RackLayout } from './rackPresets';
