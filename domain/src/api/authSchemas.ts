@@ -31,7 +31,6 @@ export type LoginRequest = z.infer<typeof loginRequestSchema>;
  * Neither request needs an access token.
  */
 export const refreshRequestSchema = z.object({ refreshToken: tokenSchema });
-export type RefreshRequest = z.infer<typeof refreshRequestSchema>;
 
 /** `POST /auth/accept-invitation` returns a session. Errors: `invalidCode`, `emailTaken`, `rateLimited`. */
 export const acceptInvitationRequestSchema = z.object({

@@ -37,7 +37,6 @@ export const errorResponseSchema = z.object({
   code: z.enum(Object.keys(API_ERROR_STATUSES) as ApiErrorCode[]),
   message: z.string(),
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 /** Thrown by a server to answer with `code` and its status. */
 export class ApiError extends Error {

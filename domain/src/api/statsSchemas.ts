@@ -31,7 +31,6 @@ const protocolTotalsSchema = stockGroupTotalsSchema.extend({
   usedPercentage: z.int().nullable(),
   level: z.enum(USAGE_LEVELS),
 });
-export type ProtocolTotals = z.infer<typeof protocolTotalsSchema>;
 
 const dateRangeFields = { from: calendarDateSchema, to: calendarDateSchema };
 
