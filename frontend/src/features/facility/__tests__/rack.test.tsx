@@ -55,3 +55,12 @@ it('marks a tank with a recent sickness', async () => {
 
   expect(await findFirstTank()).toHaveAccessibleName('Tank A1, AB, 10 fish, recent sickness');
 });
+
+it('says that a rack with fish has never had a water reading', async () => {
+  const lab = new TestLab({ mode: 'solo' });
+  lab.addStockedTank();
+
+  await renderApp({ lab });
+
+  expect(await screen.findByText('No water reading in the last 7 days.')).toBeOnTheScreen();
+});

@@ -1,3 +1,5 @@
+import { hasRackFish } from '@tankside/domain/facility';
+import type { LabState } from '@tankside/domain/state';
 import { getRackWaterStatus, listWaterAlerts } from '@tankside/domain/water';
 
 import { Notice } from '@/components/ui';
@@ -9,6 +11,12 @@ import { describeWaterAlert, STALE_WATER_MESSAGE } from '../services/waterText';
 
 /** More notices would push the racks off the screen. */
 const MAX_NOTICE_COUNT = 2;
+
+/** A rack that was never measured needs a reading once it holds fish. */
+function isReadingDue(state: LabState, rackId: string, today: string): boolean {
+  const { kind } = getRackWaterStatus(state, rackId, today);
+  return kind === 'stale' || (kind === 'noReadings' && hasRackFish(state, rackId));
+}
 
 /** The lab's water alerts. With `rackId`, that rack's, or that it has no recent reading. */
 export function WaterAlertNotices({ rackId }: { rackId?: string }) {
@@ -27,7 +35,7 @@ export function WaterAlertNotices({ rackId }: { rackId?: string }) {
     };
   }
 
-  if (rackId !== undefined && getRackWaterStatus(state, rackId, calendar.today).kind === 'stale') {
+  if (rackId !== undefined && isReadingDue(state, rackId, calendar.today)) {
     return (
       <Notice tone="warning" message={STALE_WATER_MESSAGE} action={createAction({ rackId })} />
     );
