@@ -80,6 +80,7 @@ CREATE TABLE "health_events" (
 	"count" integer NOT NULL,
 	"sign" text NOT NULL,
 	"cause" text,
+	"rack_id" uuid,
 	CONSTRAINT "health_events_lab_id_id_pk" PRIMARY KEY("lab_id","id")
 );
 --> statement-breakpoint

@@ -28,6 +28,8 @@ export const healthEventSchema = z.object({
   sign: shortTextSchema.default(''),
   /** Null for a sickness. A death without a cause is stored as `foundDead`. */
   cause: z.enum(DEATH_CAUSES).nullable().default(null),
+  /** Derived: the rack that the tank was on when the event was stored. */
+  rackId: optionalIdSchema,
 });
 export type HealthEvent = z.infer<typeof healthEventSchema>;
 

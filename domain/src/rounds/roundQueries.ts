@@ -29,7 +29,7 @@ export function listFindings(state: LabState, date: string): HealthEvent[] {
   return listEventsOnDate(state.healthEvent, date, getLab(state).timeZone);
 }
 
-/** Returns `listFindings` by the ID of the rack that each tank is on now; under '' if none. */
+/** Returns `listFindings` by the ID of the rack on which each was found; under '' if none. */
 export function getRackFindings(state: LabState, date: string): Map<string, HealthEvent[]> {
-  return groupBy(listFindings(state, date), ({ tankId }) => state.tank.get(tankId)?.rackId ?? '');
+  return groupBy(listFindings(state, date), (finding) => finding.rackId ?? '');
 }

@@ -23,7 +23,14 @@ const stockEventReferences = { ...voidableEventReferences, stockId: stocks, tank
 
 export const healthEvents = pgTable(
   'health_events',
-  { ...stockEventColumns, count: integer().notNull(), sign: text().notNull(), cause: text() },
+  {
+    ...stockEventColumns,
+    count: integer().notNull(),
+    sign: text().notNull(),
+    cause: text(),
+    /** A copy of `tanks.rack_id`, whose foreign key has already checked it. */
+    rackId: uuid(),
+  },
   (table) => [
     ...defineEntryKeys(table),
     ...defineReferences(table, stockEventReferences),

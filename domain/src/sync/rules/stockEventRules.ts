@@ -20,6 +20,7 @@ export const healthEventRule: EntryRule<HealthEvent> = {
   getAssignedFields: ({ next }, transaction) => ({
     ...getStockEventFields(next, transaction),
     cause: next.kind === 'death' ? (next.cause ?? 'foundDead') : null,
+    rackId: transaction.state.tank.get(next.tankId)?.rackId ?? null,
   }),
   isPermitted: permitEveryMember,
   listReferences: (event) => [

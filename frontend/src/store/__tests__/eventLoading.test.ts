@@ -73,9 +73,13 @@ describe('an assignment that closed after it was stored', () => {
   async function createClosedAssignment() {
     const { device, stock, death, getFishCount } = await createSoloHistory();
     const [{ id: assignmentId }] = listOpenAssignments(device.state, stock.id);
-    const { eventId } = await device.runCommand(logDeath, { ...death, count: getFishCount(device) });
+    const { eventId } = await device.runCommand(logDeath, {
+      ...death,
+      count: getFishCount(device),
+    });
     // Enough saves for a compaction.
-    for (let index = 0; index < 200; index++) await device.runCommand(createStrain, { name: `Line ${index}` });
+    for (let index = 0; index < 200; index++)
+      await device.runCommand(createStrain, { name: `Line ${index}` });
     await device.restart();
     return { device, stock, assignmentId, eventId };
   }

@@ -86,7 +86,6 @@ export function createRoundDocument(
       {
         ...createHealthTable(state, findings),
         title: 'Findings',
-        note: 'A finding is listed under the rack that its tank is on at the time of this export.',
       },
     ],
     isLandscape: true,
