@@ -23,6 +23,9 @@ test('floor plan and rack', async ({ page, openLab, captureScreen }) => {
   await pressButton(page, 'Add room');
   await captureScreen('layout-new-room');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Edit Main fish room');
+  await captureScreen('layout-room-menu');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Rack B');
   await captureScreen('layout-rack-menu');
   await pressButton(page, /^Move rack/);
@@ -43,6 +46,10 @@ test('floor plan and rack', async ({ page, openLab, captureScreen }) => {
   await captureScreen('tank-menu');
   await pressButton(page, 'Recount');
   await captureScreen('recount');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'More');
+  await pressButton(page, 'Move or swap tank');
+  await captureScreen('move-tank');
   await pressButton(page, 'Close');
   await pressButton(page, 'Log sickness');
   await pressButton(page, /^Sign/);

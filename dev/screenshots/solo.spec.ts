@@ -62,6 +62,7 @@ test('smallest rack', async ({ page, openApp, captureScreen }) => {
   await pressButton(page, 'Empty slot A1');
   await pressButton(page, 'Create tank');
   await pressButton(page, 'Label');
+  await captureScreen('tank-label-menu');
   await pressButton(page, 'Reassign label');
   await captureScreen('tank-relabel');
   await pressButton(page, 'Close');
@@ -72,4 +73,6 @@ test('smallest rack', async ({ page, openApp, captureScreen }) => {
   await pressButton(page, 'More');
   await pressButton(page, 'Retire tank');
   await captureScreen('tank-retire');
+  await pressButton(page, 'Retire tank');
+  await captureScreen('tank-retired');
 });
