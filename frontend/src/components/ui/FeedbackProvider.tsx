@@ -13,8 +13,8 @@ const SNACKBAR_DURATION_MS = 4_000;
 const ACTION_SNACKBAR_DURATION_MS = 8_000;
 
 /** Each clears the footer buttons, so that a second tap on Save cannot hit Undo. */
-const PHONE_SNACKBAR_OFFSET = 128;
-const TABLET_SNACKBAR_OFFSET = 96;
+const SNACKBAR_OFFSET = 128;
+const WIDE_SNACKBAR_OFFSET = 96;
 const KEYBOARD_SNACKBAR_OFFSET = 80;
 
 export interface Feedback {
@@ -40,7 +40,7 @@ export function useFeedback(): Feedback {
 }
 
 export function FeedbackProvider({ children }: { children: ReactNode }) {
-  const { isPhone } = useLayout();
+  const { isWide } = useLayout();
   const keyboardHeight = useKeyboardHeight();
   const [snackbar, setSnackbar] = useState<SnackbarState | null>(null);
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
@@ -63,7 +63,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     request?.resolve(isConfirmed);
   }
 
-  const windowOffset = isPhone ? PHONE_SNACKBAR_OFFSET : TABLET_SNACKBAR_OFFSET;
+  const windowOffset = isWide ? WIDE_SNACKBAR_OFFSET : SNACKBAR_OFFSET;
   const snackbarOffset = Math.max(windowOffset, keyboardHeight + KEYBOARD_SNACKBAR_OFFSET);
 
   return (

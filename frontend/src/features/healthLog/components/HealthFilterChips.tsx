@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { FilterChip, listChoices } from '@/components/form';
 import { StockSheet, TankPickerSheet } from '@/components/lab';
-import { ChoiceChip, IconAction, Row } from '@/components/ui';
+import { ActionButton, ChoiceChip, Row } from '@/components/ui';
 import { useLabState } from '@/hooks';
 
 import {
@@ -45,12 +45,7 @@ export function HealthFilterChips({ filters, onChange }: HealthFilterChipsProps)
         onPress={() => setOpenSheet('tank')}
       />
       {hasHealthFilters(filters) && (
-        <IconAction
-          icon="close-circle"
-          color="muted"
-          label="Clear filters"
-          onPress={() => onChange(NO_FILTERS)}
-        />
+        <ActionButton variant="text" label="Clear filters" onPress={() => onChange(NO_FILTERS)} />
       )}
       {openSheet === 'stock' && (
         <StockSheet

@@ -67,7 +67,7 @@ interface StepButtonProps extends Pick<TankPagerProps, 'onSelectTank'> {
 }
 
 function StepButton({ direction, tank, onSelectTank }: StepButtonProps) {
-  if (!tank) return <Column style={styles.stepButton} />;
+  if (!tank) return <Column style={[styles.stepButton, styles.stepPlaceholder]} />;
   const isNext = direction === 'Next';
   return (
     <Touchable
@@ -93,5 +93,6 @@ const styles = StyleSheet.create({
     minWidth: 64,
     minHeight: sizes.touchTarget,
   },
+  stepPlaceholder: { minHeight: spacing.sm },
   nextButton: { flexDirection: 'row-reverse' },
 });
