@@ -9,25 +9,25 @@ import type { ReportRow } from './reportRows';
 export interface ReportColumn extends ExportColumn {
   getValue: (row: ReportRow, state: LabState) => ExportCell | undefined;
   /** Replaces `getValue` when sorting. */
-  getOrder?: (row: ReportRow, state: LabState) => number;
+  getOrder?: (row: ReportRow) => number;
   hasTotal?: boolean;
 }
 
-function findTank(row: ReportRow, state: LabState): Tank | undefined {
-  return state.tank.get(row.assignments[0]?.tankId);
+function findTank(row: ReportRow): Tank | undefined {
+  return row.tanks[0]?.tank;
 }
 
 function findRack(row: ReportRow, state: LabState): Rack | undefined {
-  return state.rack.get(findTank(row, state)?.rackId);
+  return state.rack.get(findTank(row)?.rackId);
 }
 
-function formatTankPosition(row: ReportRow, state: LabState): string | null {
-  const tank = findTank(row, state);
+function formatTankPosition(row: ReportRow): string | null {
+  const tank = findTank(row);
   return tank && isTankPositioned(tank) ? formatPosition(tank) : null;
 }
 
-function formatTankState(row: ReportRow, state: LabState): string {
-  const tank = findTank(row, state);
+function formatTankState(row: ReportRow): string {
+  const tank = findTank(row);
   if (!tank) return NO_TANK_TEXT;
   return tank.state === 'quarantine' ? 'Quarantine' : 'Active';
 }
@@ -39,7 +39,7 @@ function formatOwners(row: ReportRow, state: LabState): string {
 }
 
 const COLUMNS = {
-  label: { header: 'Label', getValue: (row, state) => findTank(row, state)?.labelCode },
+  label: { header: 'Label', getValue: (row) => findTank(row)?.labelCode },
   room: {
     header: 'Room',
     getValue: (row, state) => state.room.get(findRack(row, state)?.roomId)?.name,
@@ -50,15 +50,19 @@ const COLUMNS = {
   volume: {
     header: 'Volume (L)',
     type: 'number',
-    getValue: (row, state) => findTank(row, state)?.volumeL,
+    getValue: (row) => findTank(row)?.volumeL,
   },
   state: { header: 'State', getValue: formatTankState },
   femaleCount: {
     header: 'Females',
     type: 'number',
-    getValue: (row) => row.assignments[0]?.femaleCount,
+    getValue: (row) => row.tanks[0]?.assignment.femaleCount,
   },
-  maleCount: { header: 'Males', type: 'number', getValue: (row) => row.assignments[0]?.maleCount },
+  maleCount: {
+    header: 'Males',
+    type: 'number',
+    getValue: (row) => row.tanks[0]?.assignment.maleCount,
+  },
 
   stock: { header: 'Stock', getValue: (row) => row.stock.code },
   genotype: { header: 'Genotype', getValue: (row) => row.stock.genotype },
@@ -95,7 +99,7 @@ const COLUMNS = {
     header: 'Tanks',
     type: 'number',
     hasTotal: true,
-    getValue: (row) => row.assignments.length,
+    getValue: (row) => row.tanks.length,
   },
   youngestAge: { header: 'Youngest (days)', type: 'number', getValue: (row) => row.ageDays },
   oldestAge: { header: 'Oldest (days)', type: 'number', getValue: (row) => row.oldestAgeDays },

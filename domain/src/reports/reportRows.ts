@@ -1,7 +1,9 @@
+import { groupBy, memoizeByText, sortByStringKey } from '../collections';
 import { listLiveStocks, listOpenAssignments } from '../counts';
 import { countDaysBetween } from '../dates';
-import type { Stock, TankAssignment } from '../model';
-import type { LabState } from '../state';
+import type { Stock, Tank, TankAssignment } from '../model';
+import { memoizeByObject, type LabState } from '../state';
+import { createTankOrderLookup } from './reportLocations';
 
 export type ReportType = 'tank' | 'stock' | 'strain';
 
@@ -10,6 +12,14 @@ export interface ReportFilter {
   minAgeDays: number | null;
   maxAgeDays: number | null;
   ownerId: string | null;
+}
+
+/** A tank with fish in it. */
+export interface ReportTank {
+  tank: Tank;
+  assignment: TankAssignment;
+  /** The tank's rank in the floor plan. */
+  order: number;
 }
 
 /** The live fish of one tank, stock or strain. All reports group the same fish, so totals agree. */
@@ -21,8 +31,7 @@ export interface ReportRow {
   /** The age of `stock`. */
   ageDays: number;
   oldestAgeDays: number;
-  /** One per tank. */
-  assignments: TankAssignment[];
+  tanks: ReportTank[];
   fishCount: number;
   /** The part of `fishCount` that has no tank. */
   unassignedCount: number;
@@ -32,89 +41,91 @@ function createRow(
   id: string,
   stock: Stock,
   ageDays: number,
-  assignments: TankAssignment[],
+  tanks: ReportTank[],
   unassignedCount: number,
 ): ReportRow {
-  const fishCount = assignments.reduce((sum, { count }) => sum + count, unassignedCount);
+  const fishCount = tanks.reduce((sum, { assignment }) => sum + assignment.count, unassignedCount);
   return {
     id,
     stock,
     stocks: [stock],
     ageDays,
     oldestAgeDays: ageDays,
-    assignments,
+    tanks,
     fishCount,
     unassignedCount,
   };
 }
 
-function listStockRows(state: LabState, filter: ReportFilter, today: string): ReportRow[] {
-  const { minAgeDays, maxAgeDays, ownerId } = filter;
-  const rows: ReportRow[] = [];
-  for (const stock of listLiveStocks(state)) {
-    if (ownerId !== null && stock.ownerId !== ownerId) continue;
-    const ageDays = countDaysBetween(stock.birthDate, today);
-    if (minAgeDays !== null && ageDays < minAgeDays) continue;
-    if (maxAgeDays !== null && ageDays > maxAgeDays) continue;
-    const assignments = listOpenAssignments(state, stock.id).slice();
-    rows.push(createRow(stock.id, stock, ageDays, assignments, Math.max(0, stock.unassignedCount)));
+function createStockRows(state: LabState, today: string): ReportRow[] {
+  const getTankOrder = createTankOrderLookup(state);
+  function createReportTank(assignment: TankAssignment): ReportTank {
+    const tank = state.tank.getOrThrow(assignment.tankId);
+    return { tank, assignment, order: getTankOrder(tank) };
   }
-  return rows;
+  return sortByStringKey(listLiveStocks(state), (stock) => stock.code).map((stock) =>
+    createRow(
+      stock.id,
+      stock,
+      countDaysBetween(stock.birthDate, today),
+      listOpenAssignments(state, stock.id).map(createReportTank),
+      Math.max(0, stock.unassignedCount),
+    ),
+  );
 }
 
-/** A stock's fish without a tank get a row of their own, which has no assignment. */
+/** A stock's fish without a tank get a row of their own. */
 function splitByTank(stockRows: readonly ReportRow[]): ReportRow[] {
   const rows: ReportRow[] = [];
-  for (const { stock, ageDays, assignments, unassignedCount } of stockRows) {
-    for (const assignment of assignments) {
-      rows.push(createRow(assignment.tankId, stock, ageDays, [assignment], 0));
-    }
+  stockRows.forEach(({ stock, ageDays, tanks, unassignedCount }) => {
+    tanks.forEach((reportTank) =>
+      rows.push(createRow(reportTank.tank.id, stock, ageDays, [reportTank], 0)),
+    );
     if (unassignedCount > 0) rows.push(createRow(stock.id, stock, ageDays, [], unassignedCount));
-  }
+  });
   return rows;
 }
 
 function groupByStrain(stockRows: readonly ReportRow[]): ReportRow[] {
-  const rowsByStrainId = new Map<string, ReportRow>();
-  for (const { stock, ageDays, assignments, fishCount, unassignedCount } of stockRows) {
-    const { strainId } = stock;
-    const row = rowsByStrainId.get(strainId);
-    if (!row) {
-      rowsByStrainId.set(
-        strainId,
-        createRow(strainId, stock, ageDays, [...assignments], unassignedCount),
-      );
-      continue;
-    }
-    row.stocks.push(stock);
-    row.assignments.push(...assignments);
-    row.fishCount += fishCount;
-    row.unassignedCount += unassignedCount;
-    row.oldestAgeDays = Math.max(row.oldestAgeDays, ageDays);
-    if (ageDays < row.ageDays) {
-      row.stock = stock;
-      row.ageDays = ageDays;
-    }
-  }
-  return [...rowsByStrainId.values()];
+  return [...groupBy(stockRows, (row) => row.stock.strainId)].map(([strainId, rows]) => {
+    const { stock, ageDays } = rows.reduce((youngest, row) =>
+      row.ageDays < youngest.ageDays ? row : youngest,
+    );
+    const { fishCount, unassignedCount } = getReportTotals(rows);
+    return {
+      id: strainId,
+      stock,
+      stocks: rows.map((row) => row.stock),
+      ageDays,
+      oldestAgeDays: rows.reduce((maximum, row) => Math.max(maximum, row.ageDays), ageDays),
+      tanks: rows.flatMap((row) => row.tanks),
+      fishCount,
+      unassignedCount,
+    };
+  });
 }
 
-/** Returns the rows in no particular order. */
+// The unfiltered rows last until the lab changes, so a new filter or order does not build them again.
+const getStockRowLookup = memoizeByObject((state: LabState) =>
+  memoizeByText((today) => createStockRows(state, today)),
+);
+const getTankRows = memoizeByObject(splitByTank);
+
+/** Returns the rows in order of stock code. */
 export function listReportRows(
   state: LabState,
   type: ReportType,
-  filter: ReportFilter,
+  { minAgeDays, maxAgeDays, ownerId }: ReportFilter,
   today: string,
 ): ReportRow[] {
-  const stockRows = listStockRows(state, filter, today);
-  switch (type) {
-    case 'tank':
-      return splitByTank(stockRows);
-    case 'stock':
-      return stockRows;
-    case 'strain':
-      return groupByStrain(stockRows);
-  }
+  const stockRows = getStockRowLookup(state)(today);
+  const rows = (type === 'tank' ? getTankRows(stockRows) : stockRows).filter(
+    ({ ageDays, stock }) =>
+      (minAgeDays === null || ageDays >= minAgeDays) &&
+      (maxAgeDays === null || ageDays <= maxAgeDays) &&
+      (ownerId === null || stock.ownerId === ownerId),
+  );
+  return type === 'strain' ? groupByStrain(rows) : rows;
 }
 
 export interface ReportTotals {
@@ -128,7 +139,7 @@ export function getReportTotals(rows: readonly ReportRow[]): ReportTotals {
   for (const row of rows) {
     totals.fishCount += row.fishCount;
     totals.unassignedCount += row.unassignedCount;
-    totals.tankCount += row.assignments.length;
+    totals.tankCount += row.tanks.length;
   }
   return totals;
 }

@@ -134,6 +134,35 @@ it('sorts numbers in descending order', () => {
   expect(listValues(lab, 'tank', 'fishCount', { isDescending: true })).toEqual([100, 20, 9]);
 });
 
+it.each([false, true])('orders ties by stock code when isDescending is %s', (isDescending) => {
+  const lab = new TestLab();
+  ['S2', 'S3', 'S1'].forEach((code) => lab.addStockedTank({ code }));
+
+  const rows = sortReportRows(lab.state, listRows(lab, 'tank'), { columnId: 'age', isDescending });
+
+  expect(rows.map(({ stock }) => stock.code)).toEqual(['S1', 'S2', 'S3']);
+});
+
+it('reports a count that changed after the last report', () => {
+  const lab = new TestLab();
+  const { tank, stock } = lab.addStockedTank({ count: 10 });
+  listRows(lab, 'tank');
+
+  lab.runCommand(recountFish, { stockId: stock.id, tankId: tank.id, count: 7 });
+
+  expect(listValues(lab, 'tank', 'fishCount')).toEqual([7]);
+});
+
+it('reports the new age of unchanged records after midnight', () => {
+  const lab = new TestLab();
+  lab.addStockedTank({ ageDays: 10 });
+  listRows(lab, 'tank');
+
+  lab.advanceClock(24 * 60);
+
+  expect(listValues(lab, 'tank', 'age')).toEqual([11]);
+});
+
 it('exports the tank report as one header row and one row per tank', () => {
   const lab = new TestLab();
   lab.addStockedTank({

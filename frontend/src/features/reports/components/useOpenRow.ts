@@ -5,10 +5,10 @@ import { useLabNavigation } from '@/navigation/routes';
 /** Returns a function that opens a row's record. Fish without a tank open their stock. */
 export function useOpenRow(type: ReportType): (row: ReportRow) => void {
   const navigation = useLabNavigation();
-  return ({ stock, assignments: [assignment] }) => {
+  return ({ stock, tanks: [reportTank] }) => {
     if (type === 'strain') navigation.navigate('StrainDetail', { strainId: stock.strainId });
-    else if (type === 'tank' && assignment)
-      navigation.navigate('TankDetail', { tankId: assignment.tankId });
+    else if (type === 'tank' && reportTank)
+      navigation.navigate('TankDetail', { tankId: reportTank.tank.id });
     else navigation.navigate('StockDetail', { stockId: stock.id });
   };
 }

@@ -39,10 +39,7 @@ export function describeRow(state: LabState, type: ReportType, row: ReportRow): 
       return [joinDetails(getText('stock'), getText('tanks')), secondLine];
     case 'strain':
       return [
-        joinDetails(
-          formatCount(row.stocks.length, 'stock'),
-          formatCount(row.assignments.length, 'tank'),
-        ),
+        joinDetails(formatCount(row.stocks.length, 'stock'), formatCount(row.tanks.length, 'tank')),
         secondLine,
       ];
   }
