@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../collections';
 import {
   createChangeSet,
   createFailure,
@@ -28,14 +29,9 @@ export type ImportBatch =
   | { kind: 'stocks'; stocks: PlannedStock[] }
   | { kind: 'emptyTanks'; tanks: PlannedTank[] };
 
-function splitList<Item>(items: readonly Item[], size = BATCH_ITEM_COUNT): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}
-
 /** Returns the batches in the order in which they must run. */
 export function listImportBatches(plan: ImportPlan): ImportBatch[] {
+  const splitList = <Item>(items: Item[]) => splitIntoBatches(items, BATCH_ITEM_COUNT);
   return [
     ...plan.racks.map((rack) => ({ kind: 'rack', rack }) as const),
     ...splitList(plan.protocols).map((protocols) => ({ kind: 'protocols', protocols }) as const),
@@ -53,7 +49,7 @@ export function countBatchRows(batch: ImportBatch): number {
 
 /** Usually one change set. Only stocks with very many rows need more. */
 function createChangeSets(entries: readonly UnparsedEntry[], context: CommandContext): ChangeSet[] {
-  return splitList(entries, MAX_CHANGE_SET_ENTRY_COUNT).map((part) =>
+  return splitIntoBatches(entries, MAX_CHANGE_SET_ENTRY_COUNT).map((part) =>
     createChangeSet(context, {
       records: part.filter((entry) => !isEventType(entry.type)),
       events: part.filter((entry) => isEventType(entry.type)),

@@ -1,8 +1,7 @@
+import type { Checkpoint } from '@tankside/domain/collections';
+
 /** Half a frame at 60 Hz. */
 const TIME_SLICE_MS = 8;
-
-/** A long task awaits it between small steps. It can reject, which aborts the task. */
-export type Checkpoint = () => Promise<void>;
 
 /** Returns a checkpoint that yields to the event loop once per time slice, so that taps are handled. */
 export function createYieldingCheckpoint(): Checkpoint {
@@ -18,10 +17,4 @@ export function createYieldingCheckpoint(): Checkpoint {
 export function waitForRender(): Promise<void> {
   // An animation frame callback runs before its frame is drawn.
   return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
-}
-
-export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  );
 }

@@ -1,3 +1,4 @@
+import type { Checkpoint } from '@tankside/domain/collections';
 import { getLab } from '@tankside/domain/state';
 import { isLabEmpty } from '@tankside/domain/sync';
 import { Mutex } from 'async-mutex';
@@ -6,7 +7,7 @@ import type { LabReplica } from '../replica/LabReplica';
 import type { ReplicaPool } from '../replica/ReplicaPool';
 import type { DeviceStorage, LabIdentity } from '../storage/DeviceStorage';
 import { ignoreStorageError, reportUnexpectedError, StorageError } from '../storage/errors';
-import { createYieldingCheckpoint, type Checkpoint } from '../timeSlicing';
+import { createYieldingCheckpoint } from '../timeSlicing';
 import type { AutomaticBackupFile, AutomaticBackupFiles } from './AutomaticBackupFiles';
 import { encodeBackup } from './encodeBackup';
 

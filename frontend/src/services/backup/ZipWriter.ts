@@ -1,6 +1,5 @@
+import type { Checkpoint } from '@tankside/domain/collections';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
-
-import type { Checkpoint } from '../timeSlicing';
 
 export const ZIP_MEDIA_TYPE = 'application/zip';
 

@@ -1,8 +1,8 @@
+import { splitIntoBatches, type Checkpoint } from '@tankside/domain/collections';
 import { createFailure } from '@tankside/domain/commands';
 
 import { getDocumentPath } from '../documents/DocumentFiles';
 import type { Result } from '../result';
-import { splitIntoBatches, type Checkpoint } from '../timeSlicing';
 import {
   BACKUP_FORMAT_NAME,
   BACKUP_FORMAT_VERSION,

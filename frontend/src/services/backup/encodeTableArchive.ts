@@ -1,4 +1,4 @@
-import { groupBy } from '@tankside/domain/collections';
+import { groupBy, splitIntoBatches, type Checkpoint } from '@tankside/domain/collections';
 import { renderCsv, type ExportCell } from '@tankside/domain/exports';
 import {
   ENTRY_TYPES,
@@ -9,7 +9,6 @@ import {
 } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
 
-import { splitIntoBatches, type Checkpoint } from '../timeSlicing';
 import { ZipWriter } from './ZipWriter';
 
 const ROWS_PER_BATCH = 50;

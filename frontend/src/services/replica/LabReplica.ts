@@ -1,3 +1,4 @@
+import type { Checkpoint } from '@tankside/domain/collections';
 import { createFailure, type Command } from '@tankside/domain/commands';
 import type { TimeRange } from '@tankside/domain/dates';
 import type { Entry } from '@tankside/domain/model';
@@ -18,7 +19,6 @@ import type { JournalItem, LoggedChange, SyncData } from '../storage/journal';
 import { LabStorage, type Chunk, type LabStorageOptions } from '../storage/LabStorage';
 import { RETAINED_EVENT_COUNT } from '../storage/retainedEvents';
 import { isChangeSetTooLarge } from '../sync/pushBatches';
-import type { Checkpoint } from '../timeSlicing';
 import {
   putMissingRows,
   readPeriods,

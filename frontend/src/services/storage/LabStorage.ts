@@ -1,10 +1,10 @@
+import { splitIntoBatches, type Checkpoint } from '@tankside/domain/collections';
 import type { Entry, EntryType } from '@tankside/domain/model';
 import { Mutex } from 'async-mutex';
 import { subDays } from 'date-fns/subDays';
 
 import type { KeyValueStorage } from '@/device';
 
-import { splitIntoBatches, type Checkpoint } from '../timeSlicing';
 import { getChunkType } from './chunks';
 import { ignoreStorageError } from './errors';
 import { applyJournalItem, type JournalItem, type LoggedChange, type SyncData } from './journal';
