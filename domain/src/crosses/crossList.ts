@@ -1,9 +1,9 @@
 import { countDaysBetween } from '../dates';
 import { findTankByLabel } from '../integrity';
-import type { Cross, Stock } from '../model';
+import type { Cross } from '../model';
 import { createSearch } from '../search';
-import { memoizeByObject, stocksByStrainId, type LabState, type Table } from '../state';
-import { findMatchingStrains } from '../strains';
+import { memoizeByObject, type LabState, type Table } from '../state';
+import { listStrainSearchTerms } from '../strains';
 import { listStockCrosses, sortCrosses } from './crossQueries';
 
 /** Larvae go to the nursery at about 5 days. An older clutch is no longer listed as one to raise. */
@@ -60,34 +60,30 @@ export function listCrosses(
   };
 }
 
-const findCrossesByNotes = createSearch<Cross>((cross) => [cross.notes]);
-const findStocksByCode = createSearch<Stock>((stock) => [stock.code]);
-
-/** Keeps, in order, the `crosses` whose notes, or a parent's strain, code or tank label, match. */
-export function searchCrosses(
+/**
+ * Returns a search that keeps, in order, the `crosses` whose notes, or a parent's strain, code or
+ * tank label, match.
+ */
+export function createCrossSearch(
   state: LabState,
   crosses: readonly Cross[],
-  query: string,
-): readonly Cross[] {
-  if (query.trim() === '') return crosses;
-  const matches = [
-    ...findCrossesByNotes(
-      crosses.filter((cross) => cross.notes !== ''),
-      query,
-    ),
-    ...findStocksByCode(state.stock.getAll(), query),
-    ...findMatchingStrains(state.strain.getAll(), query).flatMap((strain) =>
-      state.stock.findBy(stocksByStrainId, strain.id),
-    ),
-  ];
-  const matchingIds = new Set(matches.map((match) => match.id));
-  const tankId = findTankByLabel(state, query)?.id;
-  return crosses.filter(
-    (cross) =>
-      matchingIds.has(cross.femaleStockId) ||
-      matchingIds.has(cross.maleStockId) ||
-      matchingIds.has(cross.id) ||
-      cross.femaleTankId === tankId ||
-      cross.maleTankId === tankId,
+): (query: string) => readonly Cross[] {
+  // The terms come from other tables too, so they are cached per state, not at module level.
+  const search = createSearch<Cross>(({ notes, femaleStockId, maleStockId }) =>
+    [notes].concat(listParentTerms(state, femaleStockId), listParentTerms(state, maleStockId)),
   );
+
+  return (query) => {
+    if (query.trim() === '') return crosses;
+    const matches = new Set(search(crosses, query));
+    const tankId = findTankByLabel(state, query)?.id;
+    return crosses.filter(
+      (cross) => matches.has(cross) || cross.femaleTankId === tankId || cross.maleTankId === tankId,
+    );
+  };
+}
+
+function listParentTerms(state: LabState, stockId: string): string[] {
+  const { code, strainId } = state.stock.getOrThrow(stockId);
+  return [code].concat(listStrainSearchTerms(state.strain.getOrThrow(strainId)));
 }

@@ -9,13 +9,13 @@ export type Search<Item> = (items: readonly Item[], query: string) => Item[];
 /**
  * Creates a literal substring search over the terms of each item. Exact matches come first, then
  * prefixes, then the rest, each in the order of `items`. An empty query matches every item.
- * Call it at module level: the normalized terms are cached per item object.
+ * The normalized terms are cached per `items` array, so pass the same array at each keystroke.
  */
-export function createSearch<Item extends object>(
-  listTerms: (item: Item) => readonly string[],
-): Search<Item> {
-  const getSearchText = memoizeByObject((item: Item) =>
-    ['', ...listTerms(item).map(normalizeSearchText), ''].join(TERM_SEPARATOR),
+export function createSearch<Item>(listTerms: (item: Item) => readonly string[]): Search<Item> {
+  const listSearchTexts = memoizeByObject((items: readonly Item[]) =>
+    items.map((item) =>
+      normalizeSearchText(TERM_SEPARATOR + listTerms(item).join(TERM_SEPARATOR) + TERM_SEPARATOR),
+    ),
   );
 
   return (items, query) => {
@@ -27,12 +27,13 @@ export function createSearch<Item extends object>(
     const exactMatches: Item[] = [];
     const prefixMatches: Item[] = [];
     const otherMatches: Item[] = [];
-    items.forEach((item) => {
-      const searchText = getSearchText(item);
-      if (!searchText.includes(substring)) return;
-      if (searchText.includes(wholeTerm)) exactMatches.push(item);
-      else if (searchText.includes(prefix)) prefixMatches.push(item);
-      else otherMatches.push(item);
+    const searchTexts = listSearchTexts(items);
+    items.forEach((item, index) => {
+      const searchText = searchTexts[index];
+      if (!searchText?.includes(substring)) return;
+      if (!searchText.includes(prefix)) otherMatches.push(item);
+      else if (!searchText.includes(wholeTerm)) prefixMatches.push(item);
+      else exactMatches.push(item);
     });
     return exactMatches.concat(prefixMatches, otherMatches);
   };

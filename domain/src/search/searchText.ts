@@ -26,7 +26,7 @@ const GREEK_LETTER_NAMES: Record<string, string> = {
   ω: 'omega',
 };
 
-const NON_ASCII_PATTERN = /[^ -~]/;
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
 const GREEK_LETTER_PATTERN = /[α-ω]/g;

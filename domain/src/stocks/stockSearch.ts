@@ -1,28 +1,18 @@
 import { findTankByLabel } from '../integrity';
-import type { Stock } from '../model';
-import { compareStrings, createSearch } from '../search';
-import type { LabState } from '../state';
-import { findMatchingStrains } from '../strains';
+import type { Stock, Strain } from '../model';
+import { createSearch } from '../search';
+import { memoizeByObject, type LabState, type Table } from '../state';
+import { listStrainSearchTerms } from '../strains';
 
-const findMatchingStocks = createSearch<Stock>((stock) => [
-  stock.code,
-  stock.genotype,
-  stock.notes,
-]);
-
-/** Returns `stocks` with the live ones first, then youngest first. */
-export function sortStocks(stocks: readonly Stock[]): Stock[] {
-  return [...stocks].sort(
-    (first, second) =>
-      compareStrings(second.status, first.status) ||
-      compareStrings(second.birthDate, first.birthDate) ||
-      compareStrings(first.code, second.code),
-  );
-}
+const getStockSearch = memoizeByObject((strains: Table<Strain>) =>
+  createSearch<Stock>(({ code, genotype, notes, strainId }) =>
+    [code, genotype, notes].concat(listStrainSearchTerms(strains.getOrThrow(strainId))),
+  ),
+);
 
 /**
- * Returns the `stocks` whose code, genotype or notes match `query`, then those whose strain matches
- * it or whose tank has it as its label.
+ * Returns the one of `stocks` whose tank has `query` as its label, then those whose code, genotype,
+ * notes or strain match it.
  */
 export function searchStocks(
   state: LabState,
@@ -30,15 +20,8 @@ export function searchStocks(
   query: string,
 ): readonly Stock[] {
   if (query.trim() === '') return stocks;
-  const strainIds = new Set(
-    findMatchingStrains(state.strain.getAll(), query).map((strain) => strain.id),
-  );
-  const labelledStockId = findTankByLabel(state, query)?.stockId;
-  const directMatches = findMatchingStocks(stocks, query);
-  const directMatchSet = new Set(directMatches);
-  const relatedStocks = stocks.filter(
-    (stock) =>
-      (stock.id === labelledStockId || strainIds.has(stock.strainId)) && !directMatchSet.has(stock),
-  );
-  return directMatches.concat(relatedStocks);
+  const matches = getStockSearch(state.strain)(stocks, query);
+  const labelledStock = state.stock.get(findTankByLabel(state, query)?.stockId);
+  if (!labelledStock || !stocks.includes(labelledStock)) return matches;
+  return [labelledStock].concat(matches.filter((stock) => stock !== labelledStock));
 }

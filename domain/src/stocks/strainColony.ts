@@ -2,7 +2,7 @@ import { listOpenAssignments, sumDisplayCounts } from '../counts';
 import type { Stock } from '../model';
 import type { LabState } from '../state';
 import { listStrainStocks } from '../strains';
-import { sortStocks } from './stockSearch';
+import { sortStocks } from './sortStocks';
 
 /** What the lab holds of one strain. */
 export interface StrainColony {

@@ -1,15 +1,16 @@
 import type { Strain } from '../model';
-import { createSearch, sortByText } from '../search';
+import { createSearch, normalizeSearchText, sortByText } from '../search';
 import { memoizeByObject, type LabState, type Table } from '../state';
 
 export const MIN_STRAIN_QUERY_LENGTH = 2;
 export const MAX_STRAIN_RESULT_COUNT = 100;
 
-export const findMatchingStrains = createSearch<Strain>((strain) => [
-  strain.name,
-  ...strain.alleles,
-  ...strain.aliases,
-]);
+/** Normalized once per strain, since the search text of each of its stocks repeats them. */
+export const listStrainSearchTerms = memoizeByObject(({ name, alleles, aliases }: Strain) =>
+  [name].concat(alleles, aliases).map(normalizeSearchText),
+);
+
+export const findMatchingStrains = createSearch(listStrainSearchTerms);
 
 const sortStrains = memoizeByObject((strains: Table<Strain>) =>
   sortByText(strains.getAll(), (strain) => strain.name),

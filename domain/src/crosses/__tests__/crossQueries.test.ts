@@ -1,11 +1,11 @@
 import {
   canRaiseClutch,
+  createCrossSearch,
   getCrossStage,
   getSpawningSummary,
   getTankRest,
   listCrosses,
   listUnreturnedCrosses,
-  searchCrosses,
   setUpCross,
 } from '..';
 import { moveToProtocol } from '../../animalCare';
@@ -139,5 +139,5 @@ it.each(['casp', 'fem-1', 't-0001', 'inject'])('finds a cross by "%s"', (query) 
   const id = addCross({ notes: 'For injections' });
   lab.runCommand(setUpCross, { femaleTankId: male.tank.id, maleTankId: male.tank.id });
 
-  expect(searchCrosses(lab.state, lab.state.cross.getAll(), query)).toMatchObject([{ id }]);
+  expect(createCrossSearch(lab.state, lab.state.cross.getAll())(query)).toMatchObject([{ id }]);
 });

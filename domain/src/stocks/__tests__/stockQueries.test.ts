@@ -1,10 +1,12 @@
+import { editStrain } from '../../strains';
 import {
   distributeStock,
-  filterStocks,
+  findFilteredStocks,
+  findStocks,
   getStockLedger,
   getStrainColony,
   getSurvivalPercent,
-  searchStocks,
+  sortStocks,
 } from '..';
 import { voidEvents } from '../../commands';
 import { logDeath } from '../../health';
@@ -17,7 +19,7 @@ beforeEach(() => {
   lab = new TestLab();
 });
 
-describe('filterStocks', () => {
+describe('findFilteredStocks', () => {
   beforeEach(() => {
     lab.addStockedTank({ code: 'adult', ageDays: 90 });
     lab.addStockedTank({ code: 'juvenile', ageDays: 89, strainName: 'TU', ownerId: lab.admin.id });
@@ -40,7 +42,7 @@ describe('filterStocks', () => {
       lifeStage: null,
       ...getOverrides(),
     };
-    const stocks = filterStocks(lab.state, filter, lab.getDate());
+    const stocks = findFilteredStocks(lab.state, filter, '', lab.getDate());
     expect(stocks.map((stock) => stock.code)).toEqual(expected);
   });
 });
@@ -91,9 +93,49 @@ it("sums the fish and tanks of a strain's live stocks", () => {
   });
 });
 
-it('lists a stock that matches by its own text once, before those that match by strain', () => {
-  lab.addStockedTank({ code: 'by-strain', strainName: 'Tg(ins:GFP)' });
-  lab.addStockedTank({ code: 'by-both', strainName: 'Tg(ins:GFP)', genotype: 'GFP+' });
-  const stocks = searchStocks(lab.state, lab.state.stock.getAll(), 'gfp');
-  expect(stocks.map((stock) => stock.code)).toEqual(['by-both', 'by-strain']);
+describe('findStocks', () => {
+  const findCodes = (query, status = null) =>
+    findStocks(lab.state, status, query).map((stock) => stock.code);
+
+  it('lists the stocks of the strain with exactly that name first', () => {
+    lab.addStockedTank({ code: 'by-notes', strainName: 'TU', notes: 'From the lab', ageDays: 10 });
+    lab.addStockedTank({ code: 'by-part', strainName: 'Tg(fabp10:GFP)', ageDays: 20 });
+    lab.addStockedTank({ code: 'by-name', strainName: 'AB', ageDays: 30 });
+
+    expect(findCodes('ab')).toEqual(['by-name', 'by-notes', 'by-part']);
+  });
+
+  it('lists the stock in the tank with that label first, and once', () => {
+    lab.addStockedTank({ code: 'by-notes', notes: 'T-0002', ageDays: 10 });
+    lab.addStockedTank({ code: 'by-label', notes: 'In T-0002', ageDays: 20 });
+
+    expect(findCodes('t-0002')).toEqual(['by-label', 'by-notes']);
+  });
+
+  it('does not list the live stock of a label among the archived stocks', () => {
+    lab.addStockedTank();
+
+    expect(findCodes('T-0001', 'archived')).toEqual([]);
+  });
+
+  it('finds a stock by the new name of its strain', () => {
+    const { stock } = lab.addStockedTank({ code: 'S-1' });
+    findCodes('casper');
+
+    lab.runCommand(editStrain, { strainId: stock.strainId, name: 'casper' });
+
+    expect(findCodes('casper')).toEqual(['S-1']);
+  });
+});
+
+it('sorts live stocks before archived ones, then youngest first, then by code', () => {
+  const { tank } = lab.addStockedTank({ code: 'archived', ageDays: 1, count: 1 });
+  lab.runCommand(logDeath, { tankId: tank.id, count: 1 });
+  lab.addStockedTank({ code: 'old', ageDays: 300 });
+  lab.addStockedTank({ code: 'young-b', ageDays: 20 });
+  lab.addStockedTank({ code: 'young-a', ageDays: 20 });
+
+  const codes = sortStocks(lab.state.stock.getAll()).map((stock) => stock.code);
+
+  expect(codes).toEqual(['young-a', 'young-b', 'old', 'archived']);
 });

@@ -1,12 +1,12 @@
 import { getDisplayCount, listOpenAssignments } from '@tankside/domain/counts';
 import type { Stock } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
-import { listSortedStocks, searchStocks } from '@tankside/domain/stocks';
+import { findStocks } from '@tankside/domain/stocks';
 import { useState } from 'react';
 
 import { PickerInput, type SelectProps } from '@/components/form';
 import { ListRow, NoMatchesView, OptionSheet } from '@/components/ui';
-import { useLabQuery, useLabState } from '@/hooks';
+import { useLabState } from '@/hooks';
 import { formatFishCount, joinDetails } from '@/utils';
 
 import { formatTankLocation } from './labText';
@@ -82,7 +82,7 @@ export function StockSheet({
   onClose,
 }: RecordSheetProps & StockScope) {
   const state = useLabState();
-  const stocks = useLabQuery(listSortedStocks, includesArchived ? null : 'live').filter(isOffered);
+  const status = includesArchived ? null : 'live';
   const [isScanning, setIsScanning] = useState(false);
 
   function pickStock(stockId: string | null | undefined) {
@@ -109,7 +109,7 @@ export function StockSheet({
     <OptionSheet
       title={title}
       searchLabel="Search stocks"
-      listOptions={(query) => searchStocks(state, stocks, query)}
+      listOptions={(query) => findStocks(state, status, query).filter(isOffered)}
       describeOption={(stock) => describeStock(state, stock)}
       selectedKey={selectedId}
       renderHeader={() => (

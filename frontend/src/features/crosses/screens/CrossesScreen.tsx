@@ -1,11 +1,18 @@
-import { getCrossStage, listCrosses, searchCrosses } from '@tankside/domain/crosses';
+import { createCrossSearch, getCrossStage, listCrosses } from '@tankside/domain/crosses';
 import type { Cross } from '@tankside/domain/model';
 import { useMemo, useState } from 'react';
 
 import { formatStockName } from '@/components/lab';
 import { RecordListPage } from '@/components/layout';
 import { EmptyView, SegmentPicker } from '@/components/ui';
-import { useCurrentUser, useDoubleTapGuard, useLab, useLabState, useToday } from '@/hooks';
+import {
+  useCurrentUser,
+  useDoubleTapGuard,
+  useLab,
+  useLabQuery,
+  useLabState,
+  useToday,
+} from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatNumber } from '@/utils';
 
@@ -29,6 +36,7 @@ export function CrossesScreen({ route, navigation }: ScreenProps<'Crosses'>) {
     [state, today, stockId, createdBy],
   );
 
+  const searchCrosses = useLabQuery(createCrossSearch, crosses);
   const stock = state.stock.get(stockId);
   const editedCross = state.cross.get(editedCrossId);
   const addAction = { label: 'New cross', onPress: () => navigation.navigate('NewCross') };
@@ -54,7 +62,7 @@ export function CrossesScreen({ route, navigation }: ScreenProps<'Crosses'>) {
             />
           )
         }
-        listItems={(query) => searchCrosses(state, crosses, query)}
+        listItems={searchCrosses}
         getSectionLabel={(cross) => STAGE_LABELS[getCrossStage(state, cross, today)]}
         renderRow={(cross, rowProps) => (
           <CrossCard

@@ -1,6 +1,6 @@
 import { listLiveStocks, sumDisplayCounts } from '@tankside/domain/counts';
 import { canManageFacility } from '@tankside/domain/permissions';
-import { filterStocks, searchStocks, type StockFilter } from '@tankside/domain/stocks';
+import { findFilteredStocks, type StockFilter } from '@tankside/domain/stocks';
 import { useDeferredValue, useState } from 'react';
 
 import { Page } from '@/components/layout';
@@ -32,8 +32,7 @@ export function StocksScreen({ route, navigation }: ScreenProps<'Stocks'>) {
   const canImport = canManageFacility(useCurrentUser());
   const state = useLabState();
   const liveStockCount = useLabQuery(listLiveStocks).length;
-  const filteredStocks = useLabQuery(filterStocks, filter, useToday());
-  const stocks = useLabQuery(searchStocks, filteredStocks, deferredQuery);
+  const stocks = useLabQuery(findFilteredStocks, filter, deferredQuery, useToday());
 
   const addAction: Required<Action> = {
     label: 'Add a stock',
