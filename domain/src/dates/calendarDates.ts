@@ -1,7 +1,7 @@
 import { addDays, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
 import { memoizeByText } from '../collections';
+import { formatZonedTime, parseZonedTime } from './timeZones';
 
 /** Calendar dates; both ends are included. */
 export interface DateRange {
@@ -31,7 +31,7 @@ export function addCalendarDays(date: string, dayCount: number): string {
 
 /** Returns the calendar date of `timestamp` in `timeZone`. For many events, use `getTimeRange`. */
 export function getCalendarDate(timestamp: string, timeZone: string): string {
-  return formatInTimeZone(timestamp, timeZone, 'yyyy-MM-dd');
+  return formatZonedTime(timestamp, timeZone, 'yyyy-MM-dd');
 }
 
 /** A time zone conversion is slow, and screens ask for the same few days after every save. */
@@ -45,10 +45,10 @@ export function getDayStart(date: string, timeZone: string): string {
 }
 
 function computeDayStart(date: string, timeZone: string): string {
-  const midnight = fromZonedTime(`${date}T00:00:00`, timeZone).toISOString();
+  const midnight = parseZonedTime(`${date}T00:00:00`, timeZone);
   if (getCalendarDate(midnight, timeZone) === date) return midnight;
   // Daylight saving time skips midnight on this date.
-  return fromZonedTime(`${date}T01:00:00`, timeZone).toISOString();
+  return parseZonedTime(`${date}T01:00:00`, timeZone);
 }
 
 export function getTimeRange({ from, to }: DateRange, timeZone: string): TimeRange {
@@ -62,13 +62,4 @@ export function isInTimeRange(timestamp: string, { start, end }: TimeRange): boo
 /** Returns the `dayCount` days that end with `today`. */
 export function getRecentDateRange(today: string, dayCount: number): DateRange {
   return { from: addCalendarDays(today, 1 - dayCount), to: today };
-}
-
-export function isTimeZoneValid(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
 }

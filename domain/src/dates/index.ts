@@ -1,1 +1,2 @@
 export * from './calendarDates';
+export * from './timeZones';

@@ -1,6 +1,5 @@
-import { countDaysBetween, getCalendarDate } from '@tankside/domain/dates';
+import { countDaysBetween, formatZonedTime, getCalendarDate } from '@tankside/domain/dates';
 import { differenceInMinutes, format, formatDistanceStrict, parseISO } from 'date-fns';
-import { formatInTimeZone } from 'date-fns-tz';
 
 /** What it takes to show a timestamp in the lab's time. `useLabCalendar` returns it. */
 export interface LabCalendar {
@@ -28,12 +27,12 @@ export function formatRelativeDate(date: string, today: string): string {
 
 /** Returns `08:40`. */
 export function formatTime(timestamp: string, timeZone: string): string {
-  return formatInTimeZone(timestamp, timeZone, 'HH:mm');
+  return formatZonedTime(timestamp, timeZone, 'HH:mm');
 }
 
 /** Returns `['2027-01-08', '08:40']`, for the date and time columns of an export. */
 export function splitTimestamp(timestamp: string, timeZone: string): string[] {
-  return formatInTimeZone(timestamp, timeZone, 'yyyy-MM-dd HH:mm').split(' ');
+  return formatZonedTime(timestamp, timeZone, 'yyyy-MM-dd HH:mm').split(' ');
 }
 
 /** Returns `Today 08:40` or `5 Jan 08:40`. */

@@ -6,7 +6,6 @@ import {
   getRecentDateRange,
   getTimeRange,
   isInTimeRange,
-  isTimeZoneValid,
 } from '..';
 
 describe.each([
@@ -70,11 +69,4 @@ it('includes the start of a time range and not its end', () => {
 
 it('counts today among the recent days', () => {
   expect(getRecentDateRange('2027-01-08', 7)).toEqual({ from: '2027-01-02', to: '2027-01-08' });
-});
-
-it.each([
-  ['Europe/Berlin', true],
-  ['Europe/Nowhere', false],
-])('validates the time zone %s as %s', (timeZone, expected) => {
-  expect(isTimeZoneValid(timeZone)).toBe(expected);
 });

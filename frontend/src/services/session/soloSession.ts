@@ -1,4 +1,4 @@
-import { isTimeZoneValid } from '@tankside/domain/dates';
+import { getSystemTimeZone } from '@tankside/domain/dates';
 import { createInitialEntries } from '@tankside/domain/state';
 
 import type { AppServices } from '../AppServices';
@@ -37,15 +37,13 @@ export function restoreSoloLab(services: AppServices, archive: SoloLabArchive): 
 }
 
 function createEmptyArchive({ generateId, getTimestamp }: AppServices): SoloLabArchive {
-  const deviceTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
-  const timeZone = isTimeZoneValid(deviceTimeZone) ? deviceTimeZone : 'UTC';
   const userId = generateId();
   const entries = createInitialEntries({
     lab: {
       id: generateId(),
       name: SOLO_LAB_NAME,
       mode: 'solo',
-      timeZone,
+      timeZone: getSystemTimeZone(),
       createdAt: getTimestamp(),
     },
     admin: { id: userId, displayName: SOLO_USER_NAME, email: '' },
