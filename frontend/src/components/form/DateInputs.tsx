@@ -1,4 +1,5 @@
-import { endOfDay, formatISO, parseISO } from 'date-fns';
+import { formatZonedTime, parseZonedTime } from '@tankside/domain/dates';
+import { endOfDay, format, formatISO, parseISO } from 'date-fns';
 import { useState } from 'react';
 
 import { useAdapters } from '@/device';
@@ -8,6 +9,8 @@ import { formatDate, formatTimestamp } from '@/utils';
 import type { InputProps } from './Field';
 import { PickerButton } from './PickerInput';
 import type { SelectProps } from './SelectInput';
+
+const LOCAL_TIME_PATTERN = "yyyy-MM-dd'T'HH:mm:ss.SSS";
 
 interface DateInputProps extends SelectProps {
   minDate?: string;
@@ -51,16 +54,21 @@ export function DateInput({
   );
 }
 
-/** Picks a timestamp in the past. Null is "Now". */
+/** Picks a timestamp in the past, in the lab's time zone. Null is "Now". */
 export function PastTimeInput({ value, onChange, ...buttonProps }: InputProps<string | null>) {
   const { DatePicker } = useAdapters();
   const calendar = useLabCalendar();
   const [isOpen, setIsOpen] = useState(false);
-  const [openedAt, setOpenedAt] = useState(() => new Date());
+  const [openedAt, setOpenedAt] = useState(() => new Date().toISOString());
 
   function openPicker() {
-    setOpenedAt(new Date());
+    setOpenedAt(new Date().toISOString());
     setIsOpen(true);
+  }
+
+  // The picker uses the device's time zone, which can differ from the lab's.
+  function toPickerDate(timestamp: string): Date {
+    return parseISO(formatZonedTime(timestamp, calendar.timeZone, LOCAL_TIME_PATTERN));
   }
 
   return (
@@ -75,11 +83,11 @@ export function PastTimeInput({ value, onChange, ...buttonProps }: InputProps<st
       <DatePicker
         isVisible={isOpen}
         mode="datetime"
-        value={value === null ? openedAt : parseISO(value)}
-        maximumDate={openedAt}
+        value={toPickerDate(value ?? openedAt)}
+        maximumDate={toPickerDate(openedAt)}
         onConfirm={(date) => {
           setIsOpen(false);
-          onChange(date.toISOString());
+          onChange(parseZonedTime(format(date, LOCAL_TIME_PATTERN), calendar.timeZone));
         }}
         onCancel={() => setIsOpen(false)}
       />
