@@ -75,9 +75,10 @@ const config: ExpoConfig = {
     ],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
-    './plugins/withAndroidAccentColor.ts',
     './plugins/withAndroidBackupRules.ts',
+    './plugins/withAndroidKeyboardChanges.ts',
     './plugins/withAndroidStorageSize.ts',
+    './plugins/withAndroidTheme.ts',
   ],
 };
 

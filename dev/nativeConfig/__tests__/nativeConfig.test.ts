@@ -39,6 +39,20 @@ describe('release build', () => {
     expect(androidStyle._).toBe('light');
   });
 
+  it("opts out of Android's forced dark mode", () => {
+    const theme = release.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+
+    expect(theme.item.find(({ $ }) => $.name === 'android:forceDarkAllowed')._).toBe('false');
+  });
+
+  it('keeps the Android activity when a Bluetooth scanner connects', () => {
+    const [activity] = release.manifest.application[0].activity;
+
+    expect(activity.$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
+  });
+
   it('asks on iOS only for the camera and the local network, and says why', () => {
     const usageEntries = Object.entries(release.infoPlist).filter(([key]) =>
       key.endsWith('UsageDescription'),
