@@ -1,7 +1,5 @@
 import { buildServer, type MailMessage, type ServerOptions } from '@tankside/backend';
-import type { TestLab } from '@tankside/domain/testing';
 
-import { createDemoLab, type DemoLabOptions } from '../demoLab';
 import type { LabSeed } from '../labSeed';
 import { LOOPBACK_ORIGIN_PATTERN } from '../server';
 import { createTestDatabase } from './createTestDatabase';
@@ -37,13 +35,6 @@ export async function startTestServer(
       await database.drop();
     },
   };
-}
-
-export async function startDemoServer(
-  options?: DemoLabOptions,
-): Promise<TestServer & { lab: TestLab }> {
-  const lab = createDemoLab(options);
-  return { ...(await startTestServer(lab)), lab };
 }
 
 /** Returns the invitation or password-reset code in a mail. */
