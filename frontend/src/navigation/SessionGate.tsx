@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 
+import { SyncAnnouncement } from '@/components/layout';
 import { EmptyView } from '@/components/ui';
 import {
   FirstSyncScreen,
@@ -56,6 +57,7 @@ function OpenLab() {
     <>
       <LabNavigator key={mode} />
       <SoloUploadOutcomeSheet />
+      <SyncAnnouncement />
     </>
   );
 }

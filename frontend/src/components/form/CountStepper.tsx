@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Column, Icon, Row, TextBox, Touchable } from '@/components/ui';
+import { announceMessage, Column, Icon, Row, TextBox, Touchable } from '@/components/ui';
 import { colors, radii, textStyles } from '@/theme';
 
 import type { InputProps } from './Field';
@@ -27,7 +27,9 @@ export function CountStepper({
 }: CountStepperProps) {
   function changeCount(step: number) {
     const count = Math.round(parseNumberText(value) ?? 0) + step;
-    onChange(String(Math.min(Math.max(count, min), max)));
+    const countText = String(Math.min(Math.max(count, min), max));
+    announceMessage(countText);
+    onChange(countText);
   }
 
   return (
@@ -43,6 +45,7 @@ export function CountStepper({
         <Column fill>
           <TextBox
             aria-label={label}
+            accessibilityHint={error ?? hint}
             inputMode="numeric"
             enterKeyHint="done"
             selectTextOnFocus

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { Column, Icon, Row, Typography } from '@/components/ui';
+import { Column, Icon, Row, Typography, useAnnouncement } from '@/components/ui';
 import { colors } from '@/theme';
 
 import { useFieldViewRef } from './Field';
 
-export function InputError({ message }: { message: string }) {
+/** A screen reader announces `message`, after the `label` of its input. */
+export function InputError({ label, message }: { label?: string; message: string }) {
+  useAnnouncement(label === undefined ? message : `${label}: ${message}`);
   return (
-    <Row accessible role="alert" aria-live="polite" gap="xs">
+    <Row accessible role="alert" gap="xs">
       <Icon name="alert-circle" size={16} color={colors.error} />
       <Typography variant="label" color="error">
         {message}
@@ -32,7 +34,7 @@ export function InputFrame({ label, hint, error, children }: InputFrameProps) {
         {label}
       </Typography>
       {children}
-      {error !== undefined && <InputError message={error} />}
+      {error !== undefined && <InputError label={label} message={error} />}
       {error === undefined && hint !== undefined && (
         <Typography variant="detail" color="muted">
           {hint}

@@ -35,6 +35,7 @@ export function PickerButton({
       <Row gap="none" style={[styles.box, error !== undefined && styles.invalidBox]}>
         <Touchable
           aria-label={`${label}: ${valueText ?? placeholder}`}
+          accessibilityHint={error ?? hint}
           onPress={onPress}
           style={styles.button}
         >

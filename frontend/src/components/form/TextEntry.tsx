@@ -14,6 +14,7 @@ export function TextEntry({ label, hint, error, onChange, ...textBoxProps }: Tex
     <InputFrame label={label} hint={hint} error={error}>
       <TextBox
         aria-label={label}
+        accessibilityHint={error ?? hint}
         error={error !== undefined}
         onChangeText={onChange}
         {...textBoxProps}

@@ -9,6 +9,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { announceMessage } from '@/components/ui';
 import { useAdapters } from '@/device';
 
 import { describeIssue } from './formSchemas';
@@ -62,6 +63,12 @@ export function useSaveForm<
   const [saveError, setSaveError] = useState<string>();
   const phaseRef = useRef<'editing' | 'saving' | 'saved'>('editing');
 
+  /** A repeated failure changes nothing on the screen, so each one is also felt and heard. */
+  function signalFailure() {
+    haptics.playFeedback('warning');
+    announceMessage('Check the form');
+  }
+
   function showError(errorCode: ErrorCode) {
     const { field, message } = getErrorMessage(errorCode, options.errorMessages);
     if (field !== undefined && field in form.getValues()) {
@@ -74,11 +81,12 @@ export function useSaveForm<
   async function saveValues(values: Output) {
     if (options.confirmSave && !(await options.confirmSave(values))) return;
     const result = await options.save(values);
-    haptics.playFeedback(result.ok ? 'success' : 'warning');
     if (!result.ok) {
+      signalFailure();
       showError(result.errorCode);
       return;
     }
+    haptics.playFeedback('success');
     phaseRef.current = 'saved';
     options.onSaved(result.value as Value, values);
   }
@@ -92,7 +100,7 @@ export function useSaveForm<
     phaseRef.current = 'saving';
     setSaveError(undefined);
     try {
-      await form.handleSubmit(saveValues)();
+      await form.handleSubmit(saveValues, signalFailure)();
     } finally {
       if (hasSaved() && options.isRepeatable) form.reset();
       if (!hasSaved() || options.isRepeatable) phaseRef.current = 'editing';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon, Touchable, Typography, type IconName } from '@/components/ui';
+import { Icon, Touchable, Typography, useAnnouncement, type IconName } from '@/components/ui';
 import { useAppSelector } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { selectSyncSummary } from '@/store';
@@ -9,29 +9,41 @@ import { formatCount } from '@/utils';
 
 import { usePageInsets } from './usePageInsets';
 
-/** Says below the header that changes are waiting, or that the server refused some. */
-export function SyncBanner() {
+interface BannerProps {
+  tone: ToneName;
+  icon: IconName;
+  text: string;
+}
+
+function useBannerProps(): BannerProps | undefined {
   const { connection, pendingCount, rejectedCount } = useAppSelector(selectSyncSummary);
   if (connection === 'offline') {
     const text =
       pendingCount === 0
         ? 'Offline – you can keep working'
         : `Offline – ${formatCount(pendingCount, 'change')} pending`;
-    return <Banner tone="warning" icon="cloud-offline-outline" text={text} />;
+    return { tone: 'warning', icon: 'cloud-offline-outline', text };
   }
   if (rejectedCount > 0) {
-    return (
-      <Banner
-        tone="error"
-        icon="alert-circle-outline"
-        text={`${formatCount(rejectedCount, 'change')} not accepted by the server`}
-      />
-    );
+    const text = `${formatCount(rejectedCount, 'change')} not accepted by the server`;
+    return { tone: 'error', icon: 'alert-circle-outline', text };
   }
+  return undefined;
+}
+
+/** Says below the header that changes are waiting, or that the server refused some. */
+export function SyncBanner() {
+  const bannerProps = useBannerProps();
+  return bannerProps && <Banner {...bannerProps} />;
+}
+
+/** Announces the banner's text. It is rendered once, since every screen has its own banner. */
+export function SyncAnnouncement() {
+  useAnnouncement(useBannerProps()?.text);
   return null;
 }
 
-function Banner({ tone, icon, text }: { tone: ToneName; icon: IconName; text: string }) {
+function Banner({ tone, icon, text }: BannerProps) {
   const navigation = useLabNavigation();
   const { horizontalPadding } = usePageInsets();
   const { text: color, surface } = tones[tone];

@@ -5,4 +5,5 @@ export * from './RecordDetail';
 export * from './RecordListPage';
 export * from './SplitView';
 export * from './SummaryList';
+export { SyncAnnouncement } from './SyncBanner';
 export * from './usePageInsets';

@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { radii, spacing } from '@/theme';
 
 import { ActionButton } from './ActionButton';
+import { useAnnouncement } from './announcements';
 import { Column, Row } from './Flex';
 import { Overlay } from './Overlay';
 import { Typography } from './Typography';
@@ -28,16 +29,19 @@ export function ConfirmDialog({
   onAnswer,
 }: Confirmation & { onAnswer: (isConfirmed: boolean) => void }) {
   const { width: windowWidth } = useWindowDimensions();
+  useAnnouncement(`${title} ${message}`);
   // On iOS, Paper centres and paints an outer view but applies `maxWidth` to an inner one.
   const width = Math.min(MAX_WIDTH, windowWidth - 2 * spacing.xl);
   return (
     <Overlay>
       <Dialog visible onDismiss={() => onAnswer(false)} style={[styles.dialog, { width }]}>
         <Column role="alertdialog" aria-modal aria-label={title} style={styles.content}>
-          <Typography variant="title" role="heading">
-            {title}
-          </Typography>
-          <Typography color="secondary">{message}</Typography>
+          <ScrollView contentContainerStyle={styles.text} alwaysBounceVertical={false}>
+            <Typography variant="title" role="heading">
+              {title}
+            </Typography>
+            <Typography color="secondary">{message}</Typography>
+          </ScrollView>
           <Row wrap style={styles.buttons}>
             <ActionButton
               fill
@@ -59,7 +63,14 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', marginHorizontal: 0, borderRadius: radii.sheet },
-  content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  dialog: {
+    alignSelf: 'center',
+    flexShrink: 1,
+    maxHeight: '100%',
+    marginHorizontal: 0,
+    borderRadius: radii.sheet,
+  },
+  content: { flexShrink: 1, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  text: { gap: spacing.md },
   buttons: { marginTop: spacing.sm },
 });

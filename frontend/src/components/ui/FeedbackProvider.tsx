@@ -1,10 +1,11 @@
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
-import { radii, sizes, spacing, useLayout } from '@/theme';
+import { maxFontScales, radii, sizes, spacing, useLayout } from '@/theme';
 
 import type { Action } from './ActionButton';
+import { announceMessage } from './announcements';
 import { ConfirmDialog, type Confirmation } from './ConfirmDialog';
 import { useKeyboardHeight } from './keyboardHooks';
 import { OverlayHost } from './Overlay';
@@ -48,7 +49,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const feedback = useMemo<Feedback>(
     () => ({
       showSnackbar(message, action) {
-        AccessibilityInfo.announceForAccessibility(message);
+        announceMessage(message);
         // A new key restarts the snackbar's timer, and mounts its portal above any open sheet.
         setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, message, action }));
       },
@@ -75,6 +76,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
             <Snackbar
               visible
               accessibilityLiveRegion="none"
+              maxFontSizeMultiplier={maxFontScales.default}
               duration={snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS}
               action={
                 snackbar.action && {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing, tones, type ToneName } from '@/theme';
 
 import type { Action } from './ActionButton';
+import { useAnnouncement } from './announcements';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -25,18 +26,13 @@ interface NoticeProps {
   action?: Action;
 }
 
-/** An inline alert. */
+/** An inline alert. A screen reader announces it, unless it is `neutral` help text. */
 export function Notice({ tone, title, message, icon = TONE_ICONS[tone], action }: NoticeProps) {
   const { text, surface } = tones[tone];
+  useAnnouncement(tone === 'neutral' ? undefined : `${title ?? ''} ${message}`.trim());
   return (
     <Row gap="none" justify="flex-end" wrap style={[styles.notice, { backgroundColor: surface }]}>
-      <Row
-        gap="md"
-        accessible
-        role={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
-        style={styles.message}
-      >
+      <Row gap="md" accessible role={tone === 'error' ? 'alert' : undefined} style={styles.message}>
         <Icon name={icon} color={text} />
         <Typography color="secondary" style={title === undefined && { color: text }}>
           {title !== undefined && (

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing, useLayout } from '@/theme';
 
+import { useAnnouncement } from './announcements';
 import { Column, Row } from './Flex';
 import { IconAction } from './IconAction';
 import { InputScrollView } from './InputScrollView';
@@ -49,6 +50,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
   const isKeyboardDominant = useIsKeyboardDominant();
+  useAnnouncement(title);
   const { maxWidth, height } = SHEET_SIZES[size];
   const margin = Math.max(insets.left, insets.right, isPhone ? 0 : spacing.xl);
   // On iOS, Paper centres an outer view but applies `maxWidth` to an inner one.

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { spacing, type ToneName } from '@/theme';
 
 import { ActionButton, type ActionButtonProps } from './ActionButton';
+import { useAnnouncement } from './announcements';
 import { Column } from './Flex';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -43,11 +44,13 @@ export function NoMatchesView({
   message = 'Check the spelling, or try fewer characters.',
   action,
 }: Partial<Pick<EmptyViewProps, 'message' | 'action'>>) {
+  const title = 'No matches';
+  useAnnouncement(title);
   return (
     <EmptyView
       icon="search-outline"
       tone="neutral"
-      title="No matches"
+      title={title}
       message={message}
       secondaryAction={action}
     />
@@ -65,6 +68,7 @@ export function FailureView({
   message = 'Nothing was lost. Try again.',
   onRetry,
 }: FailureViewProps) {
+  useAnnouncement(title);
   return (
     <EmptyView
       icon="alert-circle-outline"

@@ -38,6 +38,7 @@ export * from './TabBar';
 export * from './TextBox';
 export * from './Touchable';
 export * from './Typography';
+export * from './announcements';
 export * from './getRevealOffset';
 export * from './keyboardHooks';
 export * from './useElementSize';

@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Column, IconDisc, Panel, Typography, type IconName } from '@/components/ui';
+import {
+  Column,
+  IconDisc,
+  Panel,
+  Typography,
+  useAnnouncement,
+  type IconName,
+} from '@/components/ui';
 import type { ToneName } from '@/theme';
 
 interface HeroPanelProps {
@@ -13,11 +20,12 @@ interface HeroPanelProps {
 
 /** Opens a step with an icon, a title and one sentence. */
 export function HeroPanel({ icon, tone, title, message, children }: HeroPanelProps) {
+  useAnnouncement(title);
   return (
     <Panel gap="lg">
       <Column align="center" gap="sm">
         <IconDisc icon={icon} tone={tone} size={64} />
-        <Typography variant="title" role="heading" aria-live="polite" align="center">
+        <Typography variant="title" role="heading" align="center">
           {title}
         </Typography>
         <Typography color="muted" align="center">

@@ -2,7 +2,7 @@ import type { LabState } from '@tankside/domain/state';
 import { planDistribution, sumFishCounts, type StockLocation } from '@tankside/domain/stocks';
 
 import { formatTankLocation } from '@/components/lab';
-import { Column, Meter, Row, Typography } from '@/components/ui';
+import { Column, Meter, Row, Typography, useAnnouncement } from '@/components/ui';
 import { useLabState } from '@/hooks';
 import { formatFishCount, formatNumber } from '@/utils';
 
@@ -33,15 +33,17 @@ export function DistributionSummary(props: DistributionSummaryProps) {
   const { sources, distributedCount } = props;
   const fishCount = sumFishCounts(sources);
   const isExceeded = distributedCount > fishCount;
+  const remainderText = describeRemainder(state, props);
+  useAnnouncement(remainderText);
 
   return (
-    <Column gap="xs" aria-live="polite">
+    <Column gap="xs">
       <Row justify="space-between" gap="xs" wrap>
         <Typography variant="strong">
           {formatNumber(distributedCount)} of {formatFishCount(fishCount)}
         </Typography>
         <Typography color={isExceeded ? 'error' : 'secondary'} numberOfLines={2}>
-          {describeRemainder(state, props)}
+          {remainderText}
         </Typography>
       </Row>
       <Meter

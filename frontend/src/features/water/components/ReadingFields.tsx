@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Field, NumberEntry, PastTimeInput, type FieldBinding } from '@/components/form';
 import { WATER_PARAM_LABELS, WATER_PARAM_UNITS } from '@/components/lab';
-import { Column, Grid, Icon, Notice, Row, Typography } from '@/components/ui';
+import { Column, Grid, Icon, Notice, Row, Typography, useAnnouncement } from '@/components/ui';
 import { useLabState } from '@/hooks';
 import { colors, spacing } from '@/theme';
 import { joinDetails } from '@/utils';
@@ -48,6 +48,10 @@ function MeasurementEntry({ param, ...field }: FieldBinding<string> & { param: W
   const value = parseReadingText(param, field.value);
   const level = value === null ? undefined : getWaterLevel(state, { param, value });
   const isFlagged = level === 'low' || level === 'high';
+  const warningText = isFlagged
+    ? joinDetails(LEVEL_APPEARANCES[level].label, formatWaterRange(getWaterRange(state, param)))
+    : undefined;
+  useAnnouncement(warningText);
 
   const trailing = (
     <Row gap="xs" style={styles.trailing}>
@@ -62,11 +66,8 @@ function MeasurementEntry({ param, ...field }: FieldBinding<string> & { param: W
     <Column gap="xs">
       <NumberEntry {...field} label={WATER_PARAM_LABELS[param]} trailing={trailing} />
       {isFlagged && (
-        <Typography variant="tag" color="error" aria-live="polite">
-          {joinDetails(
-            LEVEL_APPEARANCES[level].label,
-            formatWaterRange(getWaterRange(state, param)),
-          )}
+        <Typography variant="tag" color="error">
+          {warningText}
         </Typography>
       )}
     </Column>
