@@ -17,7 +17,9 @@ import {
   createHistoryResponse,
   createPullResponse,
   createUnknownCursorError,
+  findEntries,
   formatCursor,
+  listTouchedKeys,
   parseCursor,
   type Cursor,
   type EntryKey,
@@ -73,9 +75,10 @@ export class MemoryLab {
     const { writtenEntries, acceptedChangeSets, revisions } = outcome;
     if (acceptedChangeSets.length > 0)
       this.storeCommit({ writtenEntries, acceptedChangeSets, revisions });
+    const touchedKeys = omitRecords ? [] : listTouchedKeys(changeSets, this.keysByChangeSetId);
     return {
       results: outcome.results,
-      records: omitRecords ? [] : outcome.touchedEntries,
+      records: findEntries(this.state, touchedKeys),
       cursor: cursor && formatCursor({ ...this.head, sequence }),
     };
   }

@@ -49,7 +49,12 @@ export class Database {
   private readonly pool: Pool;
 
   constructor(url: string) {
-    this.pool = new Pool({ ...getConnectionConfig(url), max: MAX_CONNECTION_COUNT });
+    this.pool = new Pool({
+      ...getConnectionConfig(url),
+      max: MAX_CONNECTION_COUNT,
+      // A connection sends each statement without waiting for the results of earlier ones.
+      pipeline: true,
+    });
     // An unhandled `error` event would end the process. The pool replaces a dropped connection,
     // and a statement that was using it rejects.
     const ignoreError = () => {};

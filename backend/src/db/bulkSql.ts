@@ -7,34 +7,46 @@ import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 const ISO_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
+interface WritableColumn {
+  field: string;
+  sqlType: string;
+}
+
 function quoteColumnName(field: string): string {
   return `"${toSnakeCase(field)}"`;
 }
 
-function listWritableColumns(table: PgTable): { field: string; sqlType: string }[] {
+function listWritableColumns(table: PgTable): WritableColumn[] {
   return Object.entries(getTableColumns(table))
     .filter(([field, column]) => field !== 'labId' && !column.generatedIdentity)
     .map(([field, column]) => ({ field, sqlType: column.getSQLType() }));
+}
+
+/** Builds a FROM item named `input`, with the `columns` of `rows`. */
+function buildInputTable(columns: readonly WritableColumn[], rows: readonly object[]): SQL {
+  const definitions = columns.map(({ field, sqlType }) => `"${field}" ${sqlType}`);
+  return sql`json_to_recordset(${JSON.stringify(rows)}) AS input (${sql.raw(definitions.join())})`;
 }
 
 /** Builds one INSERT of `rows`, whose properties are named like the fields of `table`. */
 export function buildBulkInsert(table: PgTable, labId: string, rows: readonly object[]): SQL {
   const columns = listWritableColumns(table);
   const names = columns.map(({ field }) => quoteColumnName(field));
-  const definitions = columns.map(({ field, sqlType }) => `"${field}" ${sqlType}`);
   return sql`
     INSERT INTO ${table} (lab_id, ${sql.raw(names.join())})
-    SELECT ${labId}, *
-    FROM json_to_recordset(${JSON.stringify(rows)}) AS (${sql.raw(definitions.join())})`;
+    SELECT ${labId}, * FROM ${buildInputTable(columns, rows)}`;
 }
 
-/** Like `buildBulkInsert`, but a row replaces the stored row with its `id`. */
-export function buildBulkUpsert(table: PgTable, labId: string, rows: readonly object[]): SQL {
-  const assignments = listWritableColumns(table)
+/** Builds one UPDATE. Each of `rows` has an `id`, and the same fields of `table` to write. */
+export function buildBulkUpdate(table: PgTable, labId: string, rows: readonly object[]): SQL {
+  const columns = listWritableColumns(table).filter(({ field }) => rows[0] && field in rows[0]);
+  const assignments = columns
     .filter(({ field }) => field !== 'id')
-    .map(({ field }) => `${quoteColumnName(field)} = excluded.${quoteColumnName(field)}`);
-  return sql`${buildBulkInsert(table, labId, rows)}
-    ON CONFLICT (lab_id, id) DO UPDATE SET ${sql.raw(assignments.join())}`;
+    .map(({ field }) => `${quoteColumnName(field)} = input."${field}"`);
+  return sql`
+    UPDATE ${table} AS stored SET ${sql.raw(assignments.join())}
+    FROM ${buildInputTable(columns, rows)}
+    WHERE stored.lab_id = ${labId} AND stored.id = input.id`;
 }
 
 /** Builds a select list that gives `fields` their model names and formats. */
@@ -49,11 +61,15 @@ export function buildSelectList(table: PgTable, fields: readonly string[]): SQL 
   return sql.raw(expressions.join());
 }
 
+/** Builds a SELECT of `ids`, with one parameter for all of them. */
+export function buildIdSelect(ids: readonly string[]): SQL {
+  return sql`SELECT unnest(${sql.param(ids)}::uuid[])`;
+}
+
 /**
- * Like Drizzle's `inArray`, with one parameter for all of `ids`. The subquery hides their number
- * from the planner, which otherwise scans the whole lab while a table has no statistics.
+ * Like `column IN (idSelect)`. The array hides the number of IDs from the planner, which otherwise
+ * scans the whole lab while a table has no statistics.
  */
-export function buildIdCondition(column: AnyPgColumn, ids: readonly string[]): SQL {
-  if (ids.length === 0) return sql`false`;
-  return sql`${column} = ANY(ARRAY(SELECT unnest(${sql.param(ids)}::uuid[])))`;
+export function buildIdCondition(column: AnyPgColumn, idSelect: SQL): SQL {
+  return sql`${column} = ANY(ARRAY(${idSelect}))`;
 }

@@ -6,6 +6,7 @@ import {
   parseChangeSet,
   type ApplyContext,
   type ChangeSet,
+  type EntryWrite,
   type ParsedChangeSet,
 } from '../sync';
 import { listRevisions, type RecordRevision } from './revisions';
@@ -23,10 +24,13 @@ export interface AcceptedChangeSet {
   writtenKeys: EntryKey[];
 }
 
-/** What a server stores in one transaction. */
+/** The `writtenKeys` of accepted change sets. */
+export type WrittenKeysByChangeSetId = ReadonlyMap<string, EntryKey[]>;
+
+/** What a server stores in one transaction, or a part of that. */
 export interface LabCommit {
   /** The final version of each row that changed. */
-  writtenEntries: readonly Entry[];
+  writtenEntries: readonly EntryWrite[];
   acceptedChangeSets: AcceptedChangeSet[];
   revisions: RecordRevision[];
 }
@@ -34,8 +38,6 @@ export interface LabCommit {
 export interface BatchOutcome extends LabCommit {
   state: LabState;
   results: PushResult[];
-  /** The `records` of the push response. */
-  touchedEntries: Entry[];
 }
 
 /** Returns the commit of rows that only a server creates: a lab and its users. */
@@ -44,30 +46,31 @@ export function createServerCommit(writtenEntries: readonly Entry[]): LabCommit 
 }
 
 /** Returns the rows that `changeSet` contains, or none if it is invalid. */
-export function listEntryKeys(changeSet: ChangeSet): EntryKey[] {
+function listEntryKeys(changeSet: ChangeSet): EntryKey[] {
   const result = parseChangeSet(changeSet);
   if (!result.ok) return [];
   return [...result.changeSet.records, ...result.changeSet.events].map(getEntryKey);
 }
 
 /**
- * Applies the change sets of one push in order, each accepted or rejected on its own.
- * `storedKeysByChangeSetId` has the `writtenKeys` of those that an earlier push stored.
+ * Applies `changeSets` in order, each accepted or rejected on its own.
+ * One that is in `writtenKeysByChangeSetId` gets 200 and is not applied again.
  */
 export function applyBatch(
   initialState: LabState,
   changeSets: readonly ChangeSet[],
-  storedKeysByChangeSetId: ReadonlyMap<string, EntryKey[]>,
+  writtenKeysByChangeSetId: WrittenKeysByChangeSetId,
   serverContext: Omit<ApplyContext, 'maxEventTime'>,
 ): BatchOutcome {
   const context = { ...serverContext, maxEventTime: serverContext.now };
   const acceptedById = new Map<string, AcceptedChangeSet>();
   const revisions: RecordRevision[] = [];
+  const batchWrites: EntryWrite[] = [];
   let state = initialState;
 
   const results = changeSets.map((changeSet): PushResult => {
     const { id } = changeSet;
-    if (storedKeysByChangeSetId.has(id) || acceptedById.has(id)) return { id, status: 200 };
+    if (writtenKeysByChangeSetId.has(id) || acceptedById.has(id)) return { id, status: 200 };
     const parseResult = parseChangeSet(changeSet);
     if (!parseResult.ok) return { id, ...parseResult.rejection };
     const result = applyChangeSet(state, changeSet, context);
@@ -79,27 +82,37 @@ export function applyBatch(
       receivedAt: context.now,
       writtenKeys: result.entries.map(getEntryKey),
     });
-    revisions.push(...listRevisions(state, result.entries, parseResult.changeSet, context));
+    const writes = result.listWrites();
+    batchWrites.push(...writes);
+    revisions.push(...listRevisions(writes, parseResult.changeSet, context));
     state = result.state;
     return { id, status: 200 };
   });
 
   const acceptedChangeSets = [...acceptedById.values()];
-  const writtenKeys = acceptedChangeSets.flatMap((accepted) => accepted.writtenKeys);
-  const touchedKeys = changeSets.flatMap(
-    (changeSet) =>
-      acceptedById.get(changeSet.id)?.writtenKeys ??
-      storedKeysByChangeSetId.get(changeSet.id) ??
-      listEntryKeys(changeSet),
+  const writtenEntries = mergeWrites(batchWrites);
+  return { state, results, writtenEntries, acceptedChangeSets, revisions };
+}
+
+/** Returns one write per row: its last `data`, and the `stored` row of its first write. */
+function mergeWrites(writes: readonly EntryWrite[]): EntryWrite[] {
+  const writesByKey = new Map<string, EntryWrite>();
+  for (const write of writes) {
+    const key = `${write.type}/${write.data.id}`;
+    const earlierWrite = writesByKey.get(key);
+    writesByKey.set(key, earlierWrite ? { ...write, stored: earlierWrite.stored } : write);
+  }
+  return [...writesByKey.values()];
+}
+
+/** Returns the rows that each accepted change set wrote, and those that any other contains. */
+export function listTouchedKeys(
+  changeSets: readonly ChangeSet[],
+  writtenKeysByChangeSetId: WrittenKeysByChangeSetId,
+): EntryKey[] {
+  return changeSets.flatMap(
+    (changeSet) => writtenKeysByChangeSetId.get(changeSet.id) ?? listEntryKeys(changeSet),
   );
-  return {
-    state,
-    results,
-    touchedEntries: findEntries(state, touchedKeys),
-    writtenEntries: findEntries(state, writtenKeys),
-    acceptedChangeSets,
-    revisions,
-  };
 }
 
 function getEntryKey({ type, data }: Entry): EntryKey {
@@ -107,7 +120,7 @@ function getEntryKey({ type, data }: Entry): EntryKey {
 }
 
 /** Returns each of the rows that exist, once. */
-function findEntries(state: LabState, keys: readonly EntryKey[]): Entry[] {
+export function findEntries(state: LabState, keys: readonly EntryKey[]): Entry[] {
   const entriesByRow = new Map<Entry['data'], Entry>();
   for (const { type, id } of keys) {
     const data = state[type].get(id);

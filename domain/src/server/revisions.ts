@@ -1,7 +1,12 @@
 import { HISTORY_PAGE_SIZE, type HistoryParams, type HistoryResponse, type Revision } from '../api';
-import { isEventEntry, type Entry, type RecordType, type RowByType, type Stock } from '../model';
-import type { LabState } from '../state';
-import { listChangedFields, type ApplyContext, type ParsedChangeSet } from '../sync';
+import { isEventEntry, type RecordType, type RowByType, type Stock } from '../model';
+import {
+  capEventTime,
+  listChangedFields,
+  type ApplyContext,
+  type EntryWrite,
+  type ParsedChangeSet,
+} from '../sync';
 
 export type RecordRevision = Revision & HistoryParams;
 
@@ -15,16 +20,15 @@ const UNREPORTED_FIELDS: readonly string[] = [
   'lastEventAt',
 ] satisfies (keyof Stock)[];
 
-/** Compares the rows that `changeSet` wrote with their versions in `previousState`. */
+/** Compares the records that `changeSet` wrote with the rows that they replace. */
 export function listRevisions(
-  previousState: LabState,
-  writtenEntries: readonly Entry[],
+  writes: readonly EntryWrite[],
   changeSet: ParsedChangeSet,
   { userId, now }: ApplyContext,
 ): RecordRevision[] {
-  return writtenEntries.flatMap((entry) => {
+  return writes.flatMap((entry) => {
     if (isEventEntry(entry) || entry.type === 'tankAssignment') return [];
-    const difference = compareRecords(previousState[entry.type].get(entry.data.id), entry.data);
+    const difference = compareRecords(entry.stored as typeof entry.data | undefined, entry.data);
     if (!difference) return [];
     return {
       ...difference,
@@ -32,7 +36,7 @@ export function listRevisions(
       recordId: entry.data.id,
       changeSetId: changeSet.id,
       userId,
-      at: changeSet.createdAt < now ? changeSet.createdAt : now,
+      at: capEventTime(changeSet.createdAt, now),
       receivedAt: now,
     };
   });

@@ -17,6 +17,9 @@ export interface Write<Row> {
   next: Row;
 }
 
+/** A written row. `stored` is the row that it replaces, if any. */
+export type EntryWrite = Entry & { stored?: Entry['data'] };
+
 /** The rows written so far while one change set is applied. */
 export class Transaction {
   state: LabState;
@@ -67,5 +70,12 @@ export class Transaction {
       writesById.forEach(({ next }) => entries.push({ type, data: next } as Entry)),
     );
     return entries;
+  }
+
+  listWrites(): EntryWrite[] {
+    return this.listWrittenEntries().map((entry) => ({
+      ...entry,
+      stored: this.getStoredRow(entry.type, entry.data.id),
+    }));
   }
 }

@@ -6,18 +6,20 @@ import { deriveStockCounts } from './derivation/deriveStockCounts';
 import { deriveTransferStates } from './derivation/deriveTransferStates';
 import { deriveVoids } from './derivation/deriveVoids';
 import { resolveTankConflicts } from './derivation/resolveTankConflicts';
-import { parseChangeSet, type ParsedChangeSet } from './parseChangeSet';
+import { parseChangeSet } from './parseChangeSet';
 import { assertReferencesExist, restoreReferencedRecords } from './references';
-import { assertEntryValid, RejectionError, type Rejection } from './rejections';
+import { RejectionError, type Rejection } from './rejections';
 import { entryRules } from './rules';
-import { Transaction, type ApplyContext } from './Transaction';
-import { appendEvent, assertVersionNewer, writeRecord } from './writeEntries';
+import { Transaction, type ApplyContext, type EntryWrite } from './Transaction';
+import { writeEntries } from './writeEntries';
 
 export interface Acceptance {
   status: 200;
   state: LabState;
   /** Every row that changed, derived ones included. */
   entries: Entry[];
+  /** Returns `entries`, each with the row that it replaces. */
+  listWrites(): EntryWrite[];
 }
 
 /**
@@ -50,21 +52,12 @@ export function applyChangeSet(
     if (error instanceof RejectionError) return error.rejection;
     throw error;
   }
-  return { status: 200, state: transaction.state, entries: transaction.listWrittenEntries() };
-}
-
-function writeEntries(transaction: Transaction, { records, events }: ParsedChangeSet): void {
-  for (const edit of records) {
-    if (edit.type === 'tankAssignment') continue;
-    // A second creation of one stock is a duplicate, whether or not its author may edit the first.
-    if (events.length > 0) assertVersionNewer(transaction, edit);
-    writeRecord(transaction, edit);
-    assertEntryValid(
-      events.length === 0 || !transaction.getStoredRow(edit.type, edit.data.id),
-      `A change set with events cannot edit the existing ${edit.type} ${edit.data.id}`,
-    );
-  }
-  for (const event of events) appendEvent(transaction, event);
+  return {
+    status: 200,
+    state: transaction.state,
+    entries: transaction.listWrittenEntries(),
+    listWrites: () => transaction.listWrites(),
+  };
 }
 
 function validateEntry<Type extends EntryType>(

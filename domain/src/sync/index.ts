@@ -1,11 +1,12 @@
 export * from './applyChangeSet';
 export * from './changeSet';
+export * from './listChangedFields';
 export * from './listRequiredEvents';
 export * from './parseChangeSet';
 export { listReferences, type RecordReference } from './references';
 export { REJECTION_STATUSES, type Rejection, type RejectionCode } from './rejections';
 export { isLabEmpty } from './rules/labRules';
-export { listChangedFields } from './rules/ruleTypes';
 export { getInheritedFields } from './rules/stockRules';
 export { getEventStockId, isEventKindVoidable, type VoidableEvent } from './rules/voidEventRule';
-export type { ApplyContext } from './Transaction';
+export type { ApplyContext, EntryWrite } from './Transaction';
+export { capEventTime } from './writeEntries';

@@ -6,7 +6,7 @@ import {
   type RecordType,
   type RowByType,
 } from '../model';
-import type { RecordEdit } from './parseChangeSet';
+import type { ParsedChangeSet, RecordEdit } from './parseChangeSet';
 import { assertEntryValid, RejectionError } from './rejections';
 import { entryRules } from './rules';
 import type { Transaction, Write } from './Transaction';
@@ -14,7 +14,21 @@ import type { Transaction, Write } from './Transaction';
 /** Far above any run of offline edits. It keeps one push from exhausting a record's versions. */
 const MAX_VERSION_INCREASE = 1_000_000;
 
-export function assertVersionNewer<Type extends RecordType>(
+export function writeEntries(transaction: Transaction, { records, events }: ParsedChangeSet): void {
+  for (const edit of records) {
+    if (edit.type === 'tankAssignment') continue;
+    // A second creation of one stock is a duplicate, whether or not its author may edit the first.
+    if (events.length > 0) assertVersionNewer(transaction, edit);
+    writeRecord(transaction, edit);
+    assertEntryValid(
+      events.length === 0 || !transaction.getStoredRow(edit.type, edit.data.id),
+      `A change set with events cannot edit the existing ${edit.type} ${edit.data.id}`,
+    );
+  }
+  for (const event of events) appendEvent(transaction, event);
+}
+
+function assertVersionNewer<Type extends RecordType>(
   transaction: Transaction,
   { type, data }: RecordEdit<Type>,
 ): void {
@@ -28,7 +42,7 @@ export function assertVersionNewer<Type extends RecordType>(
 }
 
 /** Merges `edit` into the stored record by last-writer-wins. */
-export function writeRecord<Type extends RecordType>(
+function writeRecord<Type extends RecordType>(
   transaction: Transaction,
   edit: RecordEdit<Type>,
 ): void {
@@ -65,7 +79,7 @@ export function capEventTime(at: string, maxEventTime = at): string {
   return at > maxEventTime ? maxEventTime : at;
 }
 
-export function appendEvent<Type extends EventType>(
+function appendEvent<Type extends EventType>(
   transaction: Transaction,
   { type, data }: Entry<Type>,
 ): void {

@@ -1,26 +1,13 @@
-import { EVENT_TYPES, isEventEntry, RECORD_TYPES, type Entry } from '@tankside/domain/model';
-import type { Cursor, LabCommit } from '@tankside/domain/server';
-import { createLabState, putEntries, Table, type LabState } from '@tankside/domain/state';
+import { RECORD_TYPES } from '@tankside/domain/model';
+import type { Cursor } from '@tankside/domain/server';
+import { createLabState } from '@tankside/domain/state';
 import { LRUCache } from 'lru-cache';
 
 import type { Database, Executor } from '../../db/Database';
-import { insertCommit, isCursorKnown, selectHead } from './commitRepository';
+import { isCursorKnown, selectHead } from './commitRepository';
+import { CommitWriter } from './CommitWriter';
 import { selectEntries, selectEntryRange } from './entryRepository';
-
-/** Every record of a lab at `head`, and some of its events. */
-export interface LabVersion {
-  head: Cursor;
-  state: LabState;
-  /** An upper bound of the events in `state`. */
-  eventCount: number;
-}
-
-/** `version` is the locked version, plus any events that were loaded for the commit. */
-interface PreparedCommit extends LabCommit {
-  version: LabVersion;
-  /** The state after the commit. */
-  state: LabState;
-}
+import { addEntries, removeEvents, type LabVersion } from './LabVersion';
 
 const MAX_CACHED_LAB_COUNT = 8;
 const MAX_CACHED_EVENT_COUNT = 150_000;
@@ -34,24 +21,19 @@ export class LabStore {
 
   constructor(private readonly database: Database) {}
 
-  /** Stores the commit that `prepareCommit` derives from the lab's current version, under its lock. */
-  async writeLab<Commit extends PreparedCommit>(
+  /** Commits what `operation` writes, under the lab's lock. Returns its result and the new head. */
+  async writeLab<Result>(
     labId: string,
-    prepareCommit: (transaction: Executor, version: LabVersion) => Promise<Commit>,
-    writeDependentRows?: (transaction: Executor) => Promise<void>,
-  ): Promise<{ commit: Commit; head: Cursor }> {
-    const result = await this.database.runTransaction(async (transaction) => {
-      const lockedHead = await selectHead(transaction, labId, { shouldLock: true });
-      const version = await loadVersion(transaction, labId, lockedHead, this.cache.get(labId));
-      const commit = await prepareCommit(transaction, version);
-      const head = await insertCommit(transaction, labId, lockedHead, commit);
-      await writeDependentRows?.(transaction);
-      return { commit, head };
+    operation: (writer: CommitWriter) => Promise<Result>,
+  ): Promise<{ result: Result; head: Cursor }> {
+    const [result, nextVersion] = await this.database.runTransaction(async (transaction) => {
+      const head = await selectHead(transaction, labId, { shouldLock: true });
+      const version = await loadVersion(transaction, labId, head, this.cache.get(labId));
+      const writer = new CommitWriter(transaction, labId, version);
+      return [await operation(writer), await writer.finishCommit()] as const;
     });
-    const { state, version, writtenEntries } = result.commit;
-    const eventCount = version.eventCount + countEvents(writtenEntries);
-    this.cacheVersion(labId, { head: result.head, state, eventCount });
-    return result;
+    this.cacheVersion(labId, nextVersion);
+    return { result, head: nextVersion.head };
   }
 
   /** Runs `operation` on the lab's current version, in a snapshot of the database at that version. */
@@ -76,13 +58,6 @@ export class LabStore {
   }
 }
 
-export function addEntries(
-  { head, state, eventCount }: LabVersion,
-  entries: readonly Entry[],
-): LabVersion {
-  return { head, state: putEntries(state, entries), eventCount: eventCount + countEvents(entries) };
-}
-
 async function loadVersion(
   transaction: Executor,
   labId: string,
@@ -100,13 +75,4 @@ async function loadVersion(
   }
   const records = await selectEntries(transaction, labId, RECORD_TYPES);
   return { head, state: createLabState(records), eventCount: 0 };
-}
-
-function countEvents(entries: readonly Entry[]): number {
-  return entries.filter(isEventEntry).length;
-}
-
-function removeEvents({ head, state }: LabVersion): LabVersion {
-  const emptyTables = Object.fromEntries(EVENT_TYPES.map((type) => [type, Table.createEmpty()]));
-  return { head, state: { ...state, ...emptyTables }, eventCount: 0 };
 }

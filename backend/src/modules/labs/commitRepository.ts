@@ -3,18 +3,16 @@ import { randomUUID } from 'node:crypto';
 import type { Cursor, EntryKey, LabCommit } from '@tankside/domain/server';
 import { and, eq, gte, sql } from 'drizzle-orm';
 
-import { buildBulkInsert, buildIdCondition } from '../../db/bulkSql';
+import { buildBulkInsert, buildIdCondition, buildIdSelect } from '../../db/bulkSql';
 import type { Executor } from '../../db/Database';
 import { changeSets, commits, labHeads, revisions } from '../../db/schema';
-import { upsertEntries } from './entryRepository';
+import { buildEntryWrites } from './buildEntryWrites';
 
 /** The NOTIFY channel. The payload is the lab's ID. */
 export const COMMIT_CHANNEL = 'lab_commits';
 
-export async function insertEmptyHead(transaction: Executor, labId: string): Promise<Cursor> {
-  const head = { commitId: randomUUID(), sequence: 0 };
-  await transaction.insert(labHeads).values({ labId, ...head });
-  return head;
+export async function insertEmptyHead(transaction: Executor, labId: string): Promise<void> {
+  await transaction.insert(labHeads).values({ labId, commitId: randomUUID(), sequence: 0 });
 }
 
 export async function selectHead(
@@ -59,31 +57,44 @@ export async function selectWrittenKeys(
   const rows = await transaction
     .select({ id: changeSets.id, writtenKeys: changeSets.writtenKeys })
     .from(changeSets)
-    .where(and(eq(changeSets.labId, labId), buildIdCondition(changeSets.id, changeSetIds)));
+    .where(
+      and(
+        eq(changeSets.labId, labId),
+        buildIdCondition(changeSets.id, buildIdSelect(changeSetIds)),
+      ),
+    );
   return new Map(rows.map(({ id, writtenKeys }) => [id, writtenKeys]));
 }
 
-/** Appends `commit` to `head`, which `transaction` must have locked. Returns the new head. */
-export async function insertCommit(
+/** Writes the rows of `commit`, with the sequence numbers that follow `afterSequence`. */
+export async function insertCommitRows(
   transaction: Executor,
   labId: string,
-  head: Cursor,
+  afterSequence: number,
   commit: LabCommit,
-): Promise<Cursor> {
-  if (commit.writtenEntries.length === 0 && commit.acceptedChangeSets.length === 0) return head;
-
-  await upsertEntries(transaction, labId, commit.writtenEntries, head.sequence);
+): Promise<void> {
   const changeSetRows = commit.acceptedChangeSets.map(({ changeSet, ...receipt }) => ({
     ...changeSet,
     ...receipt,
   }));
-  await transaction.execute(buildBulkInsert(changeSets, labId, changeSetRows));
-  await transaction.execute(buildBulkInsert(revisions, labId, commit.revisions));
+  const statements = buildEntryWrites(labId, commit.writtenEntries, afterSequence);
+  if (changeSetRows.length > 0) statements.push(buildBulkInsert(changeSets, labId, changeSetRows));
+  if (commit.revisions.length > 0)
+    statements.push(buildBulkInsert(revisions, labId, commit.revisions));
+  await Promise.all(statements.map((statement) => transaction.execute(statement)));
+}
 
+/** Records a commit that ends at `sequence` as the head, which `transaction` must have locked. */
+export async function advanceHead(
+  transaction: Executor,
+  labId: string,
+  sequence: number,
+): Promise<Cursor> {
   const commitId = randomUUID();
-  const sequence = head.sequence + commit.writtenEntries.length;
-  await transaction.insert(commits).values({ labId, id: commitId, sequence });
-  await transaction.update(labHeads).set({ commitId, sequence }).where(eq(labHeads.labId, labId));
-  await transaction.execute(sql`SELECT pg_notify(${COMMIT_CHANNEL}, ${labId})`);
+  await Promise.all([
+    transaction.insert(commits).values({ labId, id: commitId, sequence }),
+    transaction.update(labHeads).set({ commitId, sequence }).where(eq(labHeads.labId, labId)),
+    transaction.execute(sql`SELECT pg_notify(${COMMIT_CHANNEL}, ${labId})`),
+  ]);
   return { commitId, sequence };
 }

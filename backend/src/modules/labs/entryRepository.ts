@@ -6,20 +6,20 @@ import {
   type EntryType,
 } from '@tankside/domain/model';
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
-import { buildBulkUpsert, buildSelectList } from '../../db/bulkSql';
+import { buildIdCondition, buildIdSelect, buildSelectList } from '../../db/bulkSql';
 import type { Executor } from '../../db/Database';
 import { entryTables, type EntryTable } from '../../db/entryTables';
 
 const rowSchemas = { ...recordSchemas, ...eventSchemas };
 
-/** Reads the lab's rows of `types` that meet the condition, in one statement. */
-export async function selectEntries<Type extends EntryType>(
-  executor: Executor,
+/** Builds one statement that reads the lab's rows of `types` that meet the condition. */
+function buildEntrySelect<Type extends EntryType>(
   labId: string,
   types: readonly Type[],
   buildCondition?: (table: EntryTable<Type>) => SQL | undefined,
-): Promise<Entry[]> {
+): SQL {
   const selects = types.map((type) => {
     const table = entryTables[type];
     return sql`
@@ -30,36 +30,45 @@ export async function selectEntries<Type extends EntryType>(
         WHERE ${and(eq(table.labId, labId), buildCondition?.(table))}
       ) AS model`;
   });
-  const { rows } = await executor.execute<Entry>(sql.join(selects, sql` UNION ALL `));
+  return sql.join(selects, sql` UNION ALL `);
+}
+
+export async function selectEntries(
+  executor: Executor,
+  labId: string,
+  types: readonly EntryType[],
+): Promise<Entry[]> {
+  const { rows } = await executor.execute<Entry>(buildEntrySelect(labId, types));
   return rows;
 }
 
 /** Reads the rows whose last write is after `afterSequence` and not after `lastSequence`. */
-export function selectEntryRange(
+export async function selectEntryRange(
   executor: Executor,
   labId: string,
   afterSequence: number,
   lastSequence: number,
 ): Promise<Entry[]> {
-  return selectEntries(executor, labId, ENTRY_TYPES, ({ sequence }) =>
-    and(gt(sequence, afterSequence), lte(sequence, lastSequence)),
+  const { rows } = await executor.execute<Entry>(
+    buildEntrySelect(labId, ENTRY_TYPES, ({ sequence }) =>
+      and(gt(sequence, afterSequence), lte(sequence, lastSequence)),
+    ),
   );
+  return rows;
 }
 
-/** Writes `entries` with the sequence numbers that follow `afterSequence`. */
-export async function upsertEntries(
-  transaction: Executor,
+/** Reads the rows of `types` that have one of `ids` in the column that `getColumn` returns. */
+export async function selectEntriesByIds<Type extends EntryType>(
+  executor: Executor,
   labId: string,
-  entries: readonly Entry[],
-  afterSequence: number,
-): Promise<void> {
-  let nextSequence = afterSequence + 1;
-  // `ENTRY_TYPES` lists each type after those that it references.
-  for (const type of ENTRY_TYPES) {
-    const rows = entries
-      .filter((entry) => entry.type === type)
-      .map(({ data }, index) => ({ ...data, sequence: nextSequence + index }));
-    if (rows.length > 0) await transaction.execute(buildBulkUpsert(entryTables[type], labId, rows));
-    nextSequence += rows.length;
-  }
+  types: readonly Type[],
+  getColumn: (table: EntryTable<Type>) => AnyPgColumn,
+  ids: readonly string[],
+): Promise<Entry[]> {
+  if (ids.length === 0) return [];
+  // The tables share one parameter, which PostgreSQL then parses only once.
+  const { rows } = await executor.execute<Entry>(sql`
+    WITH requested AS (${buildIdSelect(ids)})
+    ${buildEntrySelect(labId, types, (table) => buildIdCondition(getColumn(table), sql`TABLE requested`))}`);
+  return rows;
 }

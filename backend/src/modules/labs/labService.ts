@@ -5,7 +5,7 @@ import { createServerCommit, type LabCommit } from '@tankside/domain/server';
 
 import type { Database, Executor } from '../../db/Database';
 import { issueInvitation } from '../members/invitationService';
-import { insertCommit, insertEmptyHead } from './commitRepository';
+import { advanceHead, insertCommitRows, insertEmptyHead } from './commitRepository';
 
 export interface CreateLabInput {
   name: string;
@@ -20,7 +20,9 @@ export async function insertLab(
   labId: string,
   firstCommit: LabCommit,
 ): Promise<void> {
-  await insertCommit(transaction, labId, await insertEmptyHead(transaction, labId), firstCommit);
+  await insertEmptyHead(transaction, labId);
+  await insertCommitRows(transaction, labId, 0, firstCommit);
+  await advanceHead(transaction, labId, firstCommit.writtenEntries.length);
 }
 
 /** Creates a lab without members, and returns the invitation code of its first admin. */

@@ -96,13 +96,10 @@ async function createAccount(
   passwordHash: string,
 ): Promise<void> {
   const commit = createServerCommit([{ type: 'user', data: user }]);
-  await labStore.writeLab(
-    user.labId,
-    async (transaction, version) => {
-      if (!(await deleteInvitation(transaction, user.labId, invitationId)))
-        throw createAccountError('invalidCode');
-      return { ...commit, version, state: putEntries(version.state, commit.writtenEntries) };
-    },
-    (transaction) => upsertPassword(transaction, user, passwordHash),
-  );
+  await labStore.writeLab(user.labId, async (writer) => {
+    if (!(await deleteInvitation(writer.transaction, user.labId, invitationId)))
+      throw createAccountError('invalidCode');
+    await writer.writePart(commit, putEntries(writer.version.state, commit.writtenEntries));
+    await upsertPassword(writer.transaction, user, passwordHash);
+  });
 }

@@ -11,7 +11,7 @@ import {
 import { countEventSchema, type Stock, type StockEvent, type TankAssignment } from '../../model';
 import { byStockId } from '../../state';
 import { deriveTankState } from '../rules/facilityRules';
-import { listChangedFields } from '../rules/ruleTypes';
+import { listChangedFields } from '../listChangedFields';
 import type { Transaction } from '../Transaction';
 
 interface StockFold {

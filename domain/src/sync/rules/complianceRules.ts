@@ -1,7 +1,8 @@
 import { isProtocolInUse } from '../../integrity';
 import type { Protocol, Transfer, TransferEvent } from '../../model';
 import { RejectionError } from '../rejections';
-import { listChangedFields, permitManagers, type EntryRule, type Reference } from './ruleTypes';
+import { listChangedFields } from '../listChangedFields';
+import { permitManagers, type EntryRule, type Reference } from './EntryRule';
 
 export const protocolRule: EntryRule<Protocol> = {
   isPermitted: permitManagers,

@@ -2,7 +2,8 @@ import { isInsideRack, isRoomInUse, listRackTanks } from '../../integrity';
 import type { Rack, Room, RoundEvent, Tank } from '../../model';
 import { canEditTank } from '../../permissions';
 import { assertEntryValid, RejectionError } from '../rejections';
-import { listChangedFields, permitEveryMember, permitManagers, type EntryRule } from './ruleTypes';
+import { listChangedFields } from '../listChangedFields';
+import { permitEveryMember, permitManagers, type EntryRule } from './EntryRule';
 
 export const roomRule: EntryRule<Room> = {
   getAssignedFields: (_write, { author }) => ({ labId: author.labId }),

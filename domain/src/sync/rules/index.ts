@@ -3,7 +3,7 @@ import { protocolRule, transferEventRule, transferRule } from './complianceRules
 import { rackRule, roomRule, roundEventRule, tankRule } from './facilityRules';
 import { labRule, userRule } from './labRules';
 import { bioToolRule, crossRule, experimentRule } from './researchRules';
-import { permitEveryMember, type EntryRule } from './ruleTypes';
+import { permitEveryMember, type EntryRule } from './EntryRule';
 import { countEventRule, healthEventRule } from './stockEventRules';
 import { stockRule, strainRule } from './stockRules';
 import { voidEventRule } from './voidEventRule';

@@ -3,7 +3,8 @@ import { RECORD_TYPES, type Lab, type User } from '../../model';
 import { canManageFacility, canManageMembers } from '../../permissions';
 import type { LabState } from '../../state';
 import { RejectionError } from '../rejections';
-import { listChangedFields, type EntryRule } from './ruleTypes';
+import { listChangedFields } from '../listChangedFields';
+import { type EntryRule } from './EntryRule';
 
 /** Whether the lab has nothing but its members, so that a solo rack can be uploaded to it. */
 export function isLabEmpty(state: LabState): boolean {

@@ -1,7 +1,7 @@
 import type { BioTool, Cross, Experiment } from '../../model';
 import { canEditCreatedRecord } from '../../permissions';
 import type { Transaction, Write } from '../Transaction';
-import { assignCreator, permitEveryMember, type EntryRule, type Reference } from './ruleTypes';
+import { assignCreator, permitEveryMember, type EntryRule, type Reference } from './EntryRule';
 
 function permitCreator({ next }: Write<{ createdBy: string }>, { author }: Transaction): boolean {
   return canEditCreatedRecord(author, next);

@@ -2,7 +2,7 @@ import type { CountEvent, HealthEvent, StockEvent } from '../../model';
 import { canEditStock, canManageFacility } from '../../permissions';
 import { assertEntryValid } from '../rejections';
 import type { Transaction, Write } from '../Transaction';
-import { permitEveryMember, type EntryRule } from './ruleTypes';
+import { permitEveryMember, type EntryRule } from './EntryRule';
 
 function getStockEventFields(event: StockEvent, transaction: Transaction) {
   const storedEventCount = transaction.getStoredRow('stock', event.stockId)?.eventCount ?? 0;

@@ -8,7 +8,7 @@ import {
 import { canDeleteStock, canEditStock, canManageFacility } from '../../permissions';
 import { assertEntryValid, RejectionError } from '../rejections';
 import type { Transaction, Write } from '../Transaction';
-import { assignCreator, permitManagers, type EntryRule } from './ruleTypes';
+import { assignCreator, permitManagers, type EntryRule } from './EntryRule';
 
 export const strainRule: EntryRule<Strain> = {
   getAssignedFields: assignCreator,

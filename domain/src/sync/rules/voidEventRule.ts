@@ -1,7 +1,7 @@
 import type { RowByType, VoidableEventType, VoidEvent } from '../../model';
 import { canVoidEvent } from '../../permissions';
 import { assertEntryValid, RejectionError } from '../rejections';
-import type { EntryRule } from './ruleTypes';
+import type { EntryRule } from './EntryRule';
 
 export type VoidableEvent = RowByType[VoidableEventType];
 

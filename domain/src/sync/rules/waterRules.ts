@@ -6,7 +6,7 @@ import {
 } from '../../model';
 import { racksByWaterSystemId } from '../../state';
 import { assertEntryValid } from '../rejections';
-import { permitEveryMember, permitManagers, type EntryRule } from './ruleTypes';
+import { permitEveryMember, permitManagers, type EntryRule } from './EntryRule';
 
 export const waterSystemRule: EntryRule<WaterSystem> = {
   isPermitted: permitManagers,

@@ -1,5 +1,3 @@
-import isEqual from 'fast-deep-equal';
-
 import type { RecordType } from '../../model';
 import { canManageFacility } from '../../permissions';
 import type { LabState } from '../../state';
@@ -21,19 +19,6 @@ export interface EntryRule<Row> {
   isInUse?(state: LabState, id: string): boolean;
   /** Throws a `RejectionError`. Runs after every entry is written and before counts are derived. */
   validate?(write: Write<Row>, transaction: Transaction): void;
-}
-
-const SYNC_META_FIELDS = ['version', 'updatedAt', 'updatedBy'];
-
-/** Returns the fields whose values differ, apart from `version`, `updatedAt` and `updatedBy`. */
-export function listChangedFields<Row extends object>(
-  stored: Row,
-  next: Row,
-): (keyof Row & string)[] {
-  const fields = Object.keys(next) as (keyof Row & string)[];
-  return fields.filter(
-    (field) => !SYNC_META_FIELDS.includes(field) && !isEqual(stored[field], next[field]),
-  );
 }
 
 export function permitEveryMember(): boolean {
