@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Database } from './db/Database';
@@ -15,9 +13,4 @@ export interface ServerContext {
   logger: FastifyBaseLogger;
   mailer?: Mailer;
   publicUrl?: string;
-}
-
-/** Returns the clock and the ID generator that domain functions take as parameters. */
-export function createDomainContext(): { now: string; generateId: () => string } {
-  return { now: new Date().toISOString(), generateId: randomUUID };
 }

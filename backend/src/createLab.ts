@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { emailSchema, INVITATION_LIFETIME_DAYS } from '@tankside/domain/api';
+import { getSystemTimeZone } from '@tankside/domain/dates';
 import { labSchema } from '@tankside/domain/model';
 import { z } from 'zod';
 
@@ -19,7 +20,7 @@ function parseArguments(): CreateLabInput {
     options: {
       name: { type: 'string' },
       email: { type: 'string' },
-      'time-zone': { type: 'string', default: Intl.DateTimeFormat().resolvedOptions().timeZone },
+      'time-zone': { type: 'string', default: getSystemTimeZone() },
     },
   });
   const result = inputSchema.safeParse({ ...values, timeZone: values['time-zone'] });

@@ -4,12 +4,12 @@ import { nameSchema, userSchema } from '../model';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
-export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 const currentPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 const tokenSchema = z.string().min(1).max(200);
 
 /** An invitation or reset code, such as `K7M2-9XQD-4HTW-B3NP`. Case, spaces and dashes are ignored. */
-export const oneTimeCodeSchema = z.string().trim().min(1).max(100);
+const oneTimeCodeSchema = z.string().trim().min(1).max(100);
 
 /** The response of a sign-in, a refresh, an accepted invitation and a confirmed password reset. */
 export const sessionResponseSchema = z.object({

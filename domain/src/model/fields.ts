@@ -4,7 +4,7 @@ export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 4_000;
 export const MAX_CODE_LENGTH = 40;
 export const MAX_FISH_COUNT = 100_000;
-export const MAX_LIST_LENGTH = 500;
+const MAX_LIST_LENGTH = 500;
 const MAX_VERSION = 2_000_000_000;
 
 /** NUL and unpaired surrogates, which PostgreSQL cannot store. */

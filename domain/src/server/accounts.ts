@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   ApiError,
   INVITATION_LIFETIME_DAYS,
@@ -7,9 +9,7 @@ import {
 import { deriveCodeCharacters, userSchema, type User } from '../model';
 import type { ApplyContext } from '../sync';
 
-type ServerContext = Pick<ApplyContext, 'now' | 'generateId'>;
-
-const DAY_MS = 86_400_000;
+type CreationContext = Pick<ApplyContext, 'now' | 'generateId'>;
 
 const ACCOUNT_ERROR_MESSAGES = {
   unauthorized: 'The access token is missing, expired or revoked',
@@ -43,15 +43,17 @@ export function normalizeOneTimeCode(code: string): string {
 
 export function buildInvitation(
   request: CreateInvitationRequest,
-  { now, generateId }: ServerContext,
+  { now, generateId }: CreationContext,
 ): Invitation {
-  const expiresAt = new Date(Date.parse(now) + INVITATION_LIFETIME_DAYS * DAY_MS).toISOString();
+  const expiresAt = new Date(
+    Date.parse(now) + INVITATION_LIFETIME_DAYS * millisecondsInDay,
+  ).toISOString();
   return { ...request, id: generateId(), createdAt: now, expiresAt };
 }
 
 export function buildInvitedUser(
   fields: Pick<User, 'labId' | 'email' | 'role' | 'displayName'>,
-  { now, generateId }: ServerContext,
+  { now, generateId }: CreationContext,
 ): User {
   const id = generateId();
   return userSchema.parse({ ...fields, id, active: true, updatedAt: now, updatedBy: id });

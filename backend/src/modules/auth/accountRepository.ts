@@ -12,10 +12,9 @@ export interface Account {
   passwordHash: string;
 }
 
+/** The columns of a `User`. */
 const { sequence: _sequence, ...userColumns } = getTableColumns(users);
-
-/** Selects a `User`. */
-export const userSelection = userColumns;
+export { userColumns };
 
 export function buildUserJoin(table: { labId: AnyPgColumn; userId: AnyPgColumn }) {
   return and(eq(users.labId, table.labId), eq(users.id, table.userId));
@@ -23,7 +22,7 @@ export function buildUserJoin(table: { labId: AnyPgColumn; userId: AnyPgColumn }
 
 export async function findAccount(executor: Executor, email: string): Promise<Account | undefined> {
   const [account] = await executor
-    .select({ user: userSelection, passwordHash: passwords.passwordHash })
+    .select({ user: userColumns, passwordHash: passwords.passwordHash })
     .from(passwords)
     .innerJoin(users, buildUserJoin(passwords))
     .where(eq(users.email, email));
@@ -70,7 +69,7 @@ export async function findPasswordResetUser(
   codeHash: string,
 ): Promise<User | undefined> {
   const [user] = await executor
-    .select(userSelection)
+    .select(userColumns)
     .from(passwordResets)
     .innerJoin(users, buildUserJoin(passwordResets))
     .where(

@@ -16,7 +16,8 @@ import {
   requestPasswordReset,
   signIn,
 } from './passwordService';
-import { refreshSession, revokeSession } from './sessionService';
+import { deleteSession } from './sessionRepository';
+import { refreshSession } from './sessionService';
 
 export function registerAuthRoutes(app: App, context: ServerContext): void {
   app.post('/auth/login', {
@@ -47,7 +48,7 @@ export function registerAuthRoutes(app: App, context: ServerContext): void {
       response: NO_CONTENT_RESPONSE,
     },
     handler: async ({ body }, reply) => {
-      await revokeSession(context.database.executor, body.refreshToken);
+      await deleteSession(context.database.executor, body.refreshToken);
       return reply.code(204).send(null);
     },
   });

@@ -23,7 +23,8 @@ import {
 } from './accountRepository';
 import { countAttempt, limitFailures, type RateLimit } from './rateLimits';
 import { generateCode, hashCode } from './secrets';
-import { createSession, revokeUserSessions, type Caller } from './sessionService';
+import { deleteUserSessions } from './sessionRepository';
+import { createSession, type Caller } from './sessionService';
 
 /** The library's defaults are Argon2id with 19 MiB and 2 passes. */
 export function hashPassword(password: string): Promise<string> {
@@ -131,5 +132,5 @@ async function replacePassword(
 ): Promise<void> {
   await upsertPassword(transaction, user, passwordHash);
   await deletePasswordResets(transaction, user.id);
-  await revokeUserSessions(transaction, user.id, keptSessionId);
+  await deleteUserSessions(transaction, user.id, keptSessionId);
 }

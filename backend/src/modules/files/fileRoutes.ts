@@ -8,7 +8,7 @@ import { assertManager, assertPdf } from '@tankside/domain/server';
 
 import { NO_CONTENT_RESPONSE, type App } from '../../http/App';
 import type { ServerContext } from '../../ServerContext';
-import { listFileIds, readFile, storeFile } from './fileService';
+import { listFileIds, readFile, storeFile } from './fileRepository';
 
 export function registerFileRoutes(app: App, { database }: ServerContext): void {
   app.addContentTypeParser(PDF_MEDIA_TYPE, { parseAs: 'buffer' }, (_request, body, done) =>

@@ -15,12 +15,13 @@ import {
 import { createLabState, getLab, putEntries } from '@tankside/domain/state';
 import { v5 as deriveUuid } from 'uuid';
 
+import { createDomainContext } from '../../createDomainContext';
 import type { Executor } from '../../db/Database';
 import { isConstraintViolation } from '../../db/databaseErrors';
 import { USER_EMAIL_CONSTRAINT } from '../../db/schema';
 import { deliverMail } from '../../mail/Mailer';
 import { composeInvitationMail } from '../../mail/messages';
-import { createDomainContext, type ServerContext } from '../../ServerContext';
+import type { ServerContext } from '../../ServerContext';
 import { findAccount, upsertPassword } from '../auth/accountRepository';
 import { hashPassword } from '../auth/passwordService';
 import { countAttempt, limitFailures } from '../auth/rateLimits';

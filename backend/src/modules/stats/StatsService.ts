@@ -4,7 +4,7 @@ import { getToday } from '@tankside/domain/commands';
 import { getLab } from '@tankside/domain/state';
 import { LRUCache } from 'lru-cache';
 
-import { createDomainContext } from '../../ServerContext';
+import { createDomainContext } from '../../createDomainContext';
 import type { LabStore } from '../labs/LabStore';
 import { selectPeriodSums } from './statsRepository';
 

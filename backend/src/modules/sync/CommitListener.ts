@@ -53,7 +53,7 @@ export class CommitListener {
 
   /** Resolves at the lab's next commit, after `timeoutMs`, when `signal` aborts, or at shutdown. */
   waitForCommit(labId: string, timeoutMs: number, signal: AbortSignal): Promise<void> {
-    if (this.isStopped) return Promise.resolve();
+    if (this.isStopped || signal.aborted) return Promise.resolve();
     return new Promise((resolve) => {
       const endWait = () => {
         clearTimeout(timer);

@@ -10,8 +10,9 @@ import {
 } from '@tankside/domain/server';
 import { listRequiredEvents, type RequiredEvents } from '@tankside/domain/sync';
 
+import { createDomainContext } from '../../createDomainContext';
 import { mapPipelined } from '../../db/mapPipelined';
-import { createDomainContext, type ServerContext } from '../../ServerContext';
+import type { ServerContext } from '../../ServerContext';
 import { selectWrittenKeys } from '../labs/commitRepository';
 import type { CommitWriter } from '../labs/CommitWriter';
 import { selectEntriesByIds } from '../labs/entryRepository';
