@@ -73,9 +73,13 @@ export class Transaction {
   }
 
   listWrites(): EntryWrite[] {
-    return this.listWrittenEntries().map((entry) => ({
-      ...entry,
-      stored: this.getStoredRow(entry.type, entry.data.id),
-    }));
+    return this.listWrittenEntries().map(
+      ({ type, data }) =>
+        ({
+          type,
+          data,
+          stored: this.getStoredRow(type, data.id),
+        }) as EntryWrite,
+    );
   }
 }

@@ -21,7 +21,12 @@ export function buildEntryWrites(
   afterSequence: number,
 ): SQL[] {
   const writesByType = groupBy(
-    writes.map((write, index) => ({ ...write, sequence: afterSequence + index + 1 })),
+    writes.map(({ type, data, stored }, index) => ({
+      type,
+      data,
+      stored,
+      sequence: afterSequence + index + 1,
+    })),
     (write) => write.type,
   );
   const statements: SQL[] = [];

@@ -73,10 +73,14 @@ export async function insertCommitRows(
   afterSequence: number,
   commit: LabCommit,
 ): Promise<void> {
-  const changeSetRows = commit.acceptedChangeSets.map(({ changeSet, ...receipt }) => ({
-    ...changeSet,
-    ...receipt,
-  }));
+  const changeSetRows = commit.acceptedChangeSets.map(
+    ({ changeSet, userId, receivedAt, writtenKeys }) => ({
+      userId,
+      receivedAt,
+      writtenKeys,
+      ...changeSet,
+    }),
+  );
   const statements = buildEntryWrites(labId, commit.writtenEntries, afterSequence);
   if (changeSetRows.length > 0) statements.push(buildBulkInsert(changeSets, labId, changeSetRows));
   if (commit.revisions.length > 0)

@@ -1,21 +1,12 @@
 import type { PushRequest, PushResponse } from '@tankside/domain/api';
 import { splitIntoBatches } from '@tankside/domain/collections';
-import { EVENT_TYPES, isEventType, type User } from '@tankside/domain/model';
-import {
-  applyBatch,
-  findEntries,
-  formatCursor,
-  listTouchedKeys,
-  type EntryKey,
-} from '@tankside/domain/server';
-import { listRequiredEvents, type RequiredEvents } from '@tankside/domain/sync';
+import type { User } from '@tankside/domain/model';
+import { applyBatch, findEntries, formatCursor, listTouchedKeys } from '@tankside/domain/server';
 
 import { createDomainContext } from '../../createDomainContext';
 import { mapPipelined } from '../../db/mapPipelined';
 import type { ServerContext } from '../../ServerContext';
-import { selectWrittenKeys } from '../labs/commitRepository';
-import type { CommitWriter } from '../labs/CommitWriter';
-import { selectEntriesByIds } from '../labs/entryRepository';
+import { loadBatchData } from './loadBatchData';
 import { resolveCursor } from './resolveCursor';
 
 /** PostgreSQL writes one part of a batch while this process applies the next. */
@@ -30,14 +21,8 @@ export async function pushBatch(
   const { result, head } = await labStore.writeLab(labId, async (writer) => {
     const { transaction, version } = writer;
     const pulledSequence = await resolveCursor(transaction, labId, cursor, version.head);
-    const changeSetIds = changeSets.map(({ id }) => id);
-    const writtenKeysById = await selectWrittenKeys(transaction, labId, changeSetIds);
     const context = { ...createDomainContext(), userId };
-    await loadEvents(
-      writer,
-      listRequiredEvents(version.state, changeSets, context.now),
-      listTouchedKeys(changeSets, writtenKeysById),
-    );
+    const writtenKeysById = await loadBatchData(writer, changeSets, context.now);
 
     const parts = splitIntoBatches(changeSets, PART_CHANGE_SET_COUNT);
     const partResults = await mapPipelined(parts, async (part) => {
@@ -57,27 +42,4 @@ export async function pushBatch(
     records: result.records,
     cursor: cursor && formatCursor({ commitId: head.commitId, sequence: result.pulledSequence }),
   };
-}
-
-/** Loads the `required` events, and the stored events that have the ID of an event in `touchedKeys`. */
-async function loadEvents(
-  writer: CommitWriter,
-  required: RequiredEvents,
-  touchedKeys: readonly EntryKey[],
-): Promise<void> {
-  const { transaction, labId } = writer;
-  const eventIds = [...touchedKeys, ...required.events]
-    .filter(({ type }) => isEventType(type))
-    .map(({ id }) => id);
-  const eventLists = await Promise.all([
-    selectEntriesByIds(
-      transaction,
-      labId,
-      ['healthEvent', 'countEvent'],
-      (table) => table.stockId,
-      required.stockIds,
-    ),
-    selectEntriesByIds(transaction, labId, EVENT_TYPES, (table) => table.id, eventIds),
-  ]);
-  writer.addStoredEvents(eventLists.flat());
 }
