@@ -11,7 +11,9 @@ const filePath = path.resolve(process.env.INIT_CWD ?? '.', process.argv[2] ?? ''
 if (statSync(filePath, { throwIfNoEntry: false })?.isFile()) {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const today = getCalendarDate(new Date().toISOString(), timeZone);
-  console.log(JSON.stringify(previewImport(readFileSync(filePath), today), null, 2));
+  void previewImport(readFileSync(filePath), today).then((preview) =>
+    console.log(JSON.stringify(preview, null, 2)),
+  );
 } else {
   console.error(`Usage: npm run import:preview -- FILE\nFILE must be a file, got ${filePath}`);
   process.exitCode = 1;

@@ -35,7 +35,7 @@ function createRefusal(message: string, lineNumber: number | null = null): Impor
 }
 
 /** Reads `bytes` as the app does when the user accepts every suggestion. */
-export function previewImport(bytes: Uint8Array, today: string): ImportPreview {
+export async function previewImport(bytes: Uint8Array, today: string): Promise<ImportPreview> {
   const result = readSpreadsheet(bytes);
   if (!result.ok) return createRefusal(describeReadFailure(result), result.lineNumber);
   const [table] = result.value;
@@ -57,7 +57,7 @@ export function previewImport(bytes: Uint8Array, today: string): ImportPreview {
   }
 
   const [dateOrder = 'dayFirst'] = orders;
-  const { rows, problems } = parseTable(table, { columns, dateOrder }, today);
+  const { rows, problems } = await parseTable(table, { columns, dateOrder }, today);
   const resolveStrain = createStrainResolver(createLabState());
   return {
     rows: rows.map((row) => ({

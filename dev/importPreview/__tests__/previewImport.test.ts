@@ -2,8 +2,8 @@ import { previewImport } from '../previewImport';
 
 const previewText = (text) => previewImport(Buffer.from(text), '2027-01-08');
 
-it('lists the rows and the errors', () => {
-  const preview = previewText(
+it('lists the rows and the errors', async () => {
+  const preview = await previewText(
     'Tank,Strain,Born,Fish,Status\nK1,AB,2026-03-14,5,Dead\nK2,,2026-03-14,5,',
   );
 
@@ -16,16 +16,16 @@ it('lists the rows and the errors', () => {
   });
 });
 
-it('reads no row while the date order is open', () => {
-  expect(previewText('Strain,Born,Fish\nAB,01/02/2026,5')).toEqual({
+it('reads no row while the date order is open', async () => {
+  expect(await previewText('Strain,Born,Fish\nAB,01/02/2026,5')).toEqual({
     rows: [],
     errors: [],
     ambiguities: [{ lineNumber: 2, message: expect.stringContaining('“01/02/2026”') }],
   });
 });
 
-it('names a missing column', () => {
-  expect(previewText('Strain,Fish\nAB,5').errors).toEqual([
+it('names a missing column', async () => {
+  expect((await previewText('Strain,Fish\nAB,5')).errors).toEqual([
     { lineNumber: null, message: 'No column holds the birth date.' },
   ]);
 });

@@ -1,3 +1,4 @@
+import { mapInBatches, memoizeByText, type Checkpoint } from '../collections';
 import {
   createHeadingBlock,
   createRowBlock,
@@ -20,15 +21,21 @@ const PAGE_MARGIN = 36;
 /** Includes a tolerance for the print engine's rounding. */
 const FOOTER_HEIGHT = 26;
 
-function writeTable(
+async function writeTable(
   writer: PageWriter,
   table: ExportTable,
   width: number,
   context: ExportContext,
-): void {
-  const layout = layoutTable(table, width, context);
+  checkpoint?: Checkpoint,
+): Promise<void> {
+  const formatDate = memoizeByText(context.formatDate);
+  const layout = await layoutTable(table, width, { ...context, formatDate }, checkpoint);
   const tableStart = createTableStartBlock(layout);
-  const rows = layout.rows.map((row) => createRowBlock(layout, row, 'body'));
+  const rows = await mapInBatches(
+    layout.rows,
+    (row) => createRowBlock(layout, row, 'body'),
+    checkpoint,
+  );
   // One block, so that the totals and the note are never alone on a page.
   const ending = joinBlocks([
     ...rows.slice(-1),
@@ -56,10 +63,11 @@ function writeTable(
  * Lays `document` out on pages. The page breaks are computed here because WebKit, which prints on
  * iOS, neither repeats a table's header nor numbers pages.
  */
-export function renderPrintDocument(
+export async function renderPrintDocument(
   document: ExportDocument,
   context: ExportContext,
-): PrintDocument {
+  checkpoint?: Checkpoint,
+): Promise<PrintDocument> {
   const { short, long } = PAPER_SIDES[getPaperSize(context.timeZone)];
   const [pageWidth, pageHeight] = document.isLandscape ? [long, short] : [short, long];
   const contentWidth = pageWidth - 2 * PAGE_MARGIN;
@@ -67,7 +75,8 @@ export function renderPrintDocument(
 
   const writer = new PageWriter(contentHeight);
   writer.writeBlock(createHeadingBlock(document, context, contentWidth));
-  document.tables.forEach((table) => writeTable(writer, table, contentWidth, context));
+  for (const table of document.tables)
+    await writeTable(writer, table, contentWidth, context, checkpoint);
 
   const footerText = [context.labName, document.title, context.formatDate(context.today)].join(
     ' · ',

@@ -1,3 +1,4 @@
+import { forEachInBatches, mapInBatches, memoizeByText, type Checkpoint } from '../collections';
 import type { ExportCell, ExportColumn, ExportContext, ExportTable } from './exportDocument';
 import { estimateTextWidth, wrapText } from './textLayout';
 
@@ -37,9 +38,13 @@ function getPaddingWidth(column: ExportColumn): number {
   return CELL_PADDING + (column.type === 'number' ? NUMBER_PADDING_RIGHT : CELL_PADDING);
 }
 
-/** Returns the width at which none of `texts` wraps. */
-function getContentWidth(column: ExportColumn, texts: readonly string[]): number {
-  const textWidths = [...new Set(texts)].map(estimateTextWidth);
+/** Resolves to the width at which none of `texts` wraps. */
+async function getContentWidth(
+  column: ExportColumn,
+  texts: readonly string[],
+  checkpoint?: Checkpoint,
+): Promise<number> {
+  const textWidths = await mapInBatches([...new Set(texts)], estimateTextWidth, checkpoint);
   // A long report has more texts than a call accepts arguments.
   const maxTextWidth = textWidths.reduce((first, second) => Math.max(first, second), 0);
   return Math.floor(maxTextWidth * FONT_SIZE + 1) + getPaddingWidth(column);
@@ -71,36 +76,42 @@ function createBodyRows(cells: string[][]): RowLayout[] {
 }
 
 /** Formats the printed columns of `table`, and wraps their text to fit `tableWidth`. */
-export function layoutTable(
+export async function layoutTable(
   table: ExportTable,
   tableWidth: number,
   context: ExportContext,
-): TableLayout {
+  checkpoint?: Checkpoint,
+): Promise<TableLayout> {
   const printedColumns = table.columns
     .map((column, cellIndex) => ({ ...column, cellIndex }))
     .filter((column) => !column.isCsvOnly);
   const formatRow = (row: readonly ExportCell[]) =>
     printedColumns.map((column) => formatCell(row[column.cellIndex] ?? null, column, context));
-  const rows = table.rows.map(formatRow);
+  const textRows = await mapInBatches(table.rows, formatRow, checkpoint);
   const totals = formatRow(table.totals ?? []);
 
-  const contentWidths = printedColumns.map((column, index) =>
-    getContentWidth(column, [
-      ...column.header.split(' '),
-      ...[...rows, totals].map((row) => row[index] ?? ''),
-    ]),
-  );
+  const contentWidths = [];
+  for (const [index, column] of printedColumns.entries()) {
+    const cellTexts = [...textRows, totals].map((row) => row[index] ?? '');
+    const texts = column.header.split(' ').concat(cellTexts);
+    contentWidths.push(await getContentWidth(column, texts, checkpoint));
+  }
   const widths = distributeWidth(contentWidths, tableWidth);
   const columns = printedColumns.map((column, index) => ({ ...column, width: widths[index] ?? 0 }));
+
+  // Most columns repeat a few texts.
+  const cellWrappers = columns.map((column) =>
+    memoizeByText((text) => wrapText(text, (column.width - getPaddingWidth(column)) / FONT_SIZE)),
+  );
   const wrapRow = (texts: readonly string[]) =>
-    columns.map((column, index) =>
-      wrapText(texts[index] ?? '', (column.width - getPaddingWidth(column)) / FONT_SIZE),
-    );
+    cellWrappers.map((wrapCell, index) => wrapCell(texts[index] ?? ''));
+  const rows: RowLayout[] = [];
+  await forEachInBatches(textRows, (row) => rows.push(...createBodyRows(wrapRow(row))), checkpoint);
 
   return {
     columns,
     header: createRow(wrapRow(columns.map((column) => column.header))),
-    rows: rows.flatMap((row) => createBodyRows(wrapRow(row))),
+    rows,
     totals: table.totals && createRow(wrapRow(totals)),
   };
 }

@@ -1,3 +1,4 @@
+import { mapInBatches, type Checkpoint } from '../collections';
 import type { ExportTable } from '../exports';
 import type { LabState } from '../state';
 import { getReportColumn, type ReportColumnId } from './reportColumns';
@@ -54,12 +55,13 @@ const CSV_ONLY_COLUMN_IDS: Record<ReportType, readonly ReportColumnId[]> = {
   strain: [],
 };
 
-/** Returns the table that a report exports, with `rows` in the given order. */
-export function createReportTable(
+/** Resolves to the table that a report exports, with `rows` in the given order. */
+export async function createReportTable(
   state: LabState,
   type: ReportType,
   rows: readonly ReportRow[],
-): ExportTable {
+  checkpoint?: Checkpoint,
+): Promise<ExportTable> {
   const columns = EXPORTED_COLUMN_IDS[type].map((columnId) => ({
     ...getReportColumn(columnId),
     isCsvOnly: CSV_ONLY_COLUMN_IDS[type].includes(columnId),
@@ -67,9 +69,10 @@ export function createReportTable(
   const sums = columns.map(({ hasTotal, getValue }) =>
     hasTotal ? rows.reduce((sum, row) => sum + Number(getValue(row, state)), 0) : null,
   );
+  const listCells = (row: ReportRow) => columns.map(({ getValue }) => getValue(row, state) ?? null);
   return {
     columns,
-    rows: rows.map((row) => columns.map((column) => column.getValue(row, state) ?? null)),
+    rows: await mapInBatches(rows, listCells, checkpoint),
     totals: ['Total', ...sums.slice(1)],
   };
 }

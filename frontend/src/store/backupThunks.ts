@@ -146,7 +146,10 @@ async function previewBackup(
   readBytes: () => Promise<Uint8Array>,
 ): Promise<RestorePreviewResult> {
   try {
-    const result = decodeBackup(await wrapStorageErrors(readBytes));
+    const result = await decodeBackup(
+      await wrapStorageErrors(readBytes),
+      createYieldingCheckpoint(),
+    );
     return result.ok ? { ok: true, value: await createPreview(services, result.value) } : result;
   } catch (error) {
     ignoreStorageError(error);

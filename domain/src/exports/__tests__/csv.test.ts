@@ -3,22 +3,30 @@ import Papa from 'papaparse';
 
 import { renderCsv, unescapeCsvText } from '..';
 
-function renderCell(cell) {
-  const csv = renderCsv([
+async function renderCell(cell) {
+  const csv = await renderCsv([
     { columns: [{ header: 'Value' }, { header: 'Fish' }], rows: [[cell, 1]] },
   ]);
   return Papa.parse(csv, { delimiter: ',', newline: '\r\n' }).data[1][0];
 }
 
-it('starts with a byte order mark and ends each row with CRLF', () => {
-  const csv = renderCsv([
+it('starts with a byte order mark and ends each row with CRLF', async () => {
+  const csv = await renderCsv([
     { columns: [{ header: 'Strain' }, { header: 'Fish' }], rows: [['Tübingen', 1200]] },
   ]);
 
   expect(csv).toBe('\uFEFFStrain,Fish\r\nTübingen,1200\r\n');
 });
 
-it('omits the title, totals and note of a single table', () => {
+it('writes each row of a long table once, in order', async () => {
+  const rows = Array.from({ length: 250 }, (_, index) => [index]);
+
+  const csv = await renderCsv([{ columns: [{ header: 'Fish' }], rows }]);
+
+  expect(csv).toBe(`\uFEFFFish\r\n${rows.join('\r\n')}\r\n`);
+});
+
+it('omits the title, totals and note of a single table', async () => {
   const table = {
     title: 'Tanks',
     columns: [{ header: 'Fish' }],
@@ -27,11 +35,11 @@ it('omits the title, totals and note of a single table', () => {
     note: 'Live fish',
   };
 
-  expect(renderCsv([table])).toBe('\uFEFFFish\r\n3\r\n');
+  expect(await renderCsv([table])).toBe('\uFEFFFish\r\n3\r\n');
 });
 
-it('puts each of several tables under its title', () => {
-  const csv = renderCsv([
+it('puts each of several tables under its title', async () => {
+  const csv = await renderCsv([
     { title: 'Usage', columns: [{ header: 'Used' }], rows: [[950]] },
     { title: 'Deaths', columns: [{ header: 'Fish' }], rows: [[4]] },
   ]);
@@ -41,21 +49,21 @@ it('puts each of several tables under its title', () => {
 
 it.each(['-3.5ubb:EGFP', '=1+1', '+/-', '@home', '=1+1\nsecond line'])(
   'escapes the formula-like text %j',
-  (text) => {
-    expect(renderCell(text)).toBe(`'${text}`);
+  async (text) => {
+    expect(await renderCell(text)).toBe(`'${text}`);
   },
 );
 
-it('does not escape a negative number', () => {
-  expect(renderCell(-3.5)).toBe('-3.5');
+it('does not escape a negative number', async () => {
+  expect(await renderCell(-3.5)).toBe('-3.5');
 });
 
-it('restores any text that it escaped', () => {
+it('restores any text that it escaped', async () => {
   const unit = fc.constantFrom("'", '=', '-', '+', '@', '"', ',', '\n', '\r', '\t', ' ', 'a', 'β');
 
-  fc.assert(
-    fc.property(fc.string({ unit }), (text) => {
-      expect(unescapeCsvText(renderCell(text))).toBe(text);
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit }), async (text) => {
+      expect(unescapeCsvText(await renderCell(text))).toBe(text);
     }),
   );
 });

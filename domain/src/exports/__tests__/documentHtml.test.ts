@@ -20,55 +20,55 @@ const listPages = ({ html }) => html.split('<section>').slice(1);
 
 it.each(['Stock report', 'Test Lab', 'date(2027-01-08)', 'Researcher One'])(
   'has "%s" above the table',
-  (text) => {
-    const [heading] = listPages(renderTable({}))[0].split('<table>');
+  async (text) => {
+    const [heading] = listPages(await renderTable({}))[0].split('<table>');
 
     expect(heading).toContain(text);
   },
 );
 
-it('repeats the column headers on every page', () => {
-  const pages = listPages(renderTable({ rows: createRows(100) }));
+it('repeats the column headers on every page', async () => {
+  const pages = listPages(await renderTable({ rows: createRows(100) }));
 
   expect(pages.map((page) => page.includes('>Strain</th>'))).toEqual([true, true, true]);
 });
 
-it('prints every row once, in order', () => {
+it('prints every row once, in order', async () => {
   const rows = createRows(100);
 
-  expect(renderTable({ rows }).html.match(/row\d+/g)).toEqual(rows.flat());
+  expect((await renderTable({ rows })).html.match(/row\d+/g)).toEqual(rows.flat());
 });
 
-it('numbers the pages', () => {
-  const { html } = renderTable({ rows: createRows(50) });
+it('numbers the pages', async () => {
+  const { html } = await renderTable({ rows: createRows(50) });
 
   expect(html.match(/Page \d of \d/g)).toEqual(['Page 1 of 2', 'Page 2 of 2']);
 });
 
-it('keeps the totals on the page of the last row', () => {
+it('keeps the totals on the page of the last row', async () => {
   for (let rowCount = 30; rowCount < 50; rowCount += 1) {
-    const lastPage = listPages(renderTable({ rows: createRows(rowCount), totals: ['Total'] })).at(
-      -1,
-    );
+    const lastPage = listPages(
+      await renderTable({ rows: createRows(rowCount), totals: ['Total'] }),
+    ).at(-1);
 
     expect(lastPage).toMatch(new RegExp(`row${rowCount - 1}<.*>Total<`));
   }
 });
 
-it('continues a cell that is taller than a page on the next page', () => {
-  const pages = listPages(renderTable({ rows: [[createRows(100).join('\n')]] }));
+it('continues a cell that is taller than a page on the next page', async () => {
+  const pages = listPages(await renderTable({ rows: [[createRows(100).join('\n')]] }));
 
   expect(pages[1]).toContain('row99');
 });
 
-it('keeps markup in a cell as text', () => {
-  expect(renderTable({ rows: [['<b>&amp;']] }).html).toContain('>&lt;b&gt;&amp;amp;<');
+it('keeps markup in a cell as text', async () => {
+  expect((await renderTable({ rows: [['<b>&amp;']] })).html).toContain('>&lt;b&gt;&amp;amp;<');
 });
 
-it('omits CSV-only columns', () => {
+it('omits CSV-only columns', async () => {
   const columns = [{ header: 'Notes', isCsvOnly: true }, { header: 'Strain' }];
 
-  const { html } = renderTable({ columns, rows: [['bleached', 'casper']] });
+  const { html } = await renderTable({ columns, rows: [['bleached', 'casper']] });
 
   expect(html.match(/Notes|Strain|bleached|casper/g)).toEqual(['Strain', 'casper']);
 });
@@ -76,8 +76,8 @@ it('omits CSV-only columns', () => {
 it.each([
   ['America/Chicago', 612],
   ['Europe/Oslo', 595],
-])('uses the paper size of %s', (timeZone, pageWidth) => {
-  expect(renderTable({}, { ...CONTEXT, timeZone }).pageWidth).toBe(pageWidth);
+])('uses the paper size of %s', async (timeZone, pageWidth) => {
+  expect((await renderTable({}, { ...CONTEXT, timeZone })).pageWidth).toBe(pageWidth);
 });
 
 describe('wrapText', () => {

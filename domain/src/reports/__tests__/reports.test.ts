@@ -109,13 +109,13 @@ it("groups a stock's tanks by rack", () => {
   expect(listValues(lab, 'stock', 'tanks')).toEqual(['Rack 1 · A1, A2']);
 });
 
-it("sums a strain's stocks in one row", () => {
+it("sums a strain's stocks in one row", async () => {
   const lab = new TestLab();
   lab.addStockedTank({ ageDays: 90, count: 5, ownerId: lab.otherMember.id });
   lab.addStockedTank({ ageDays: 400, count: 6 });
   lab.addStockedTank({ ageDays: 20, count: 7 });
 
-  expect(createReportTable(lab.state, 'strain', listRows(lab, 'strain')).rows).toEqual([
+  expect((await createReportTable(lab.state, 'strain', listRows(lab, 'strain'))).rows).toEqual([
     ['AB', '', 3, 3, 18, 20, 400, 'Researcher One, Researcher Two'],
   ]);
 });
@@ -163,7 +163,7 @@ it('reports the new age of unchanged records after midnight', () => {
   expect(listValues(lab, 'tank', 'age')).toEqual([11]);
 });
 
-it('exports the tank report as one header row and one row per tank', () => {
+it('exports the tank report as one header row and one row per tank', async () => {
   const lab = new TestLab();
   lab.addStockedTank({
     code: 'S1',
@@ -174,7 +174,7 @@ it('exports the tank report as one header row and one row per tank', () => {
     maleCount: 4,
   });
 
-  const csv = renderCsv([createReportTable(lab.state, 'tank', listRows(lab, 'tank'))]);
+  const csv = await renderCsv([await createReportTable(lab.state, 'tank', listRows(lab, 'tank'))]);
 
   expect(csv.trim().split('\r\n')).toEqual([
     'Label,Room,Rack,Position,Strain,Stock,Genotype,Birth date,Age (days),Fish,Females,Males,Volume (L),Owner,Protocol,State,Notes',

@@ -25,18 +25,18 @@ export function parseLines(lines, settings = {}) {
 }
 
 /** Plans the admin's import of a CSV file, with every suggestion accepted. */
-export function planLines(lab, lines) {
+export async function planLines(lab, lines) {
   const { table, columns } = readLines(lines);
   const listSpellings = (index) => listColumnValues(table, index).map((value) => value.spelling);
   const mappings = {
     ownerIds: suggestOwners(lab.state, listSpellings(columns.owner)),
     protocols: suggestProtocols(lab.state, listSpellings(columns.protocol)),
   };
-  return planImport(lab.state, parseLines(lines), mappings, lab.admin.id);
+  return planImport(lab.state, await parseLines(lines), mappings, lab.admin.id);
 }
 
-export function importLines(lab, lines) {
-  const plan = planLines(lab, lines);
+export async function importLines(lab, lines) {
+  const plan = await planLines(lab, lines);
   listImportBatches(plan).forEach((batch) => lab.runCommand(importBatch, batch));
   return plan;
 }

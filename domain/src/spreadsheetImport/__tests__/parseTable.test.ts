@@ -46,12 +46,12 @@ describe('statuses', () => {
     expect(suggestStatus(spelling)).toBe(expectedStatus);
   });
 
-  it('prefers the chosen status to the suggested one', () => {
+  it('prefers the chosen status to the suggested one', async () => {
     const statuses = new Map([['Retired', 'live']]);
 
-    expect(parseLines([HEADER, '1;AB;2026-03-14;5;Retired'], { statuses }).rows[0].status).toBe(
-      'live',
-    );
+    expect(
+      (await parseLines([HEADER, '1;AB;2026-03-14;5;Retired'], { statuses })).rows[0].status,
+    ).toBe('live');
   });
 
   it.each([
@@ -59,8 +59,8 @@ describe('statuses', () => {
     ['no fish', '1;AB;2026-03-14;0;Active', 'removed'],
     ['no strain and no fish', '1;;;0', 'emptyTank'],
     ['placeholders', '1;NA;2026-03-14;5;-;n/a', 'live'],
-  ])('derives the status of a row with %s', (_name, line, expectedStatus) => {
-    expect(parseLines([HEADER, line]).rows[0].status).toBe(expectedStatus);
+  ])('derives the status of a row with %s', async (_name, line, expectedStatus) => {
+    expect((await parseLines([HEADER, line])).rows[0].status).toBe(expectedStatus);
   });
 });
 
@@ -73,29 +73,31 @@ describe('values', () => {
     ['8 fish', 8],
     ['1.20E+01', 12],
     ['１２', 12],
-  ])('reads the count %s', (text, expectedCount) => {
-    expect(parseLines([HEADER, `1;AB;2026-03-14;${text};;`]).rows[0].fishCount).toBe(expectedCount);
+  ])('reads the count %s', async (text, expectedCount) => {
+    expect((await parseLines([HEADER, `1;AB;2026-03-14;${text};;`])).rows[0].fishCount).toBe(
+      expectedCount,
+    );
   });
 
   it.each([
     ['3,5', 3.5],
     ['1.8L', 1.8],
     ['800 mL', 0.8],
-  ])('reads the volume %s', (text, expectedVolume) => {
-    expect(parseLines(['Strain;Born;Fish;Volume', `AB;2026-03-14;5;${text}`]).rows[0].volumeL).toBe(
-      expectedVolume,
-    );
-  });
-
-  it('adds the sexes up if the total is missing', () => {
-    expect(parseLines(['Strain;Born;Females;Males', 'AB;2026-03-14;5;3']).rows[0].fishCount).toBe(
-      8,
-    );
-  });
-
-  it('joins a shelf column and a slot column', () => {
+  ])('reads the volume %s', async (text, expectedVolume) => {
     expect(
-      parseLines(['Strain;Born;Fish;Shelf;Slot', 'AB;2026-03-14;5;c;04']).rows[0].slot,
+      (await parseLines(['Strain;Born;Fish;Volume', `AB;2026-03-14;5;${text}`])).rows[0].volumeL,
+    ).toBe(expectedVolume);
+  });
+
+  it('adds the sexes up if the total is missing', async () => {
+    expect(
+      (await parseLines(['Strain;Born;Females;Males', 'AB;2026-03-14;5;3'])).rows[0].fishCount,
+    ).toBe(8);
+  });
+
+  it('joins a shelf column and a slot column', async () => {
+    expect(
+      (await parseLines(['Strain;Born;Fish;Shelf;Slot', 'AB;2026-03-14;5;c;04'])).rows[0].slot,
     ).toEqual({ row: 3, col: 4 });
   });
 });
@@ -115,22 +117,22 @@ describe('errors', () => {
     ['1;AB;2026-03-14;5;Empty', 'The tank is marked as empty, but its fish count is 5.'],
     ['1;AB;2026-03-14;5;;;x', 'The row has more cells than the header.'],
     [`${'1'.repeat(41)};AB;2026-03-14;5`, 'Label is longer than 40 characters.'],
-  ])('leaves out the row %s', (line, expectedMessage) => {
-    const table = parseLines([HEADER, line]);
+  ])('leaves out the row %s', async (line, expectedMessage) => {
+    const table = await parseLines([HEADER, line]);
 
     expect(table.rows).toEqual([]);
     expect(listMessages(table)).toEqual([expect.stringContaining(`2: ${expectedMessage}`)]);
   });
 
-  it('leaves out the second live row with a label', () => {
-    const table = parseLines([HEADER, 'K1;AB;2026-03-14;5', 'k1;TU;2026-03-14;5']);
+  it('leaves out the second live row with a label', async () => {
+    const table = await parseLines([HEADER, 'K1;AB;2026-03-14;5', 'k1;TU;2026-03-14;5']);
 
     expect(listMessages(table)).toEqual(['3: Label “k1” is already used on line 2.']);
   });
 
-  it('lets a live row reuse the label of a dead row', () => {
-    expect(parseLines([HEADER, 'K1;AB;2025-03-14;5;Dead', 'K1;TU;2026-03-14;5']).rows).toHaveLength(
-      2,
-    );
+  it('lets a live row reuse the label of a dead row', async () => {
+    expect(
+      (await parseLines([HEADER, 'K1;AB;2025-03-14;5;Dead', 'K1;TU;2026-03-14;5'])).rows,
+    ).toHaveLength(2);
   });
 });

@@ -20,78 +20,82 @@ describe('importing again', () => {
     'K3,,,,Empty',
   ];
 
-  it('keeps two identical rows as two stocks', () => {
+  it('keeps two identical rows as two stocks', async () => {
     const lab = new TestLab();
 
-    importLines(lab, LINES);
+    await importLines(lab, LINES);
 
     expect(lab.state.stock.getAll()).toHaveLength(5);
   });
 
-  it('finds nothing to add, in whatever order the rows are', () => {
+  it('finds nothing to add, in whatever order the rows are', async () => {
     const lab = new TestLab();
-    importLines(lab, LINES);
+    await importLines(lab, LINES);
 
-    const plan = planLines(lab, [HEADER, ...LINES.slice(1).reverse()]);
+    const plan = await planLines(lab, [HEADER, ...LINES.slice(1).reverse()]);
 
     expect(listImportBatches(plan)).toEqual([]);
     expect(plan.existingRows).toHaveLength(6);
   });
 
-  it('recognizes its records after they were renamed', () => {
+  it('recognizes its records after they were renamed', async () => {
     const lab = new TestLab();
-    importLines(lab, LINES);
+    await importLines(lab, LINES);
     const { tank, contents } = getLabelledTank(lab, 'K1');
     lab.runCommand(relabelTank, { tankId: tank.id, labelCode: 'NEW' });
     lab.runCommand(editStrain, { strainId: contents.strain.id, name: 'AB wild type' });
 
-    expect(listImportBatches(planLines(lab, LINES))).toEqual([]);
+    expect(listImportBatches(await planLines(lab, LINES))).toEqual([]);
   });
 
-  it('adds only the rest after an interruption', () => {
+  it('adds only the rest after an interruption', async () => {
     const lab = new TestLab();
     const lines = [HEADER, ...Array(80).fill(LINES[3]), ...Array(130).fill(LINES[5])];
-    const [strainBatch, stockBatch] = listImportBatches(planLines(lab, lines));
+    const [strainBatch, stockBatch] = listImportBatches(await planLines(lab, lines));
     [strainBatch, stockBatch].forEach((batch) => lab.runCommand(importBatch, batch));
 
-    const plan = importLines(lab, lines);
+    const plan = await importLines(lab, lines);
 
     expect(plan.existingRows).toHaveLength(stockBatch.stocks.length);
     expect(lab.state.stock.getAll()).toHaveLength(210);
   });
 
-  it('saves nothing for a batch that another device imported after the review', () => {
+  it('saves nothing for a batch that another device imported after the review', async () => {
     const lab = new TestLab();
-    const batches = listImportBatches(importLines(lab, LINES));
+    const batches = listImportBatches(await importLines(lab, LINES));
 
     expect(batches.flatMap((batch) => lab.prepareCommand(importBatch, batch).changeSets)).toEqual(
       [],
     );
   });
 
-  it('adds only the row that was corrected', () => {
+  it('adds only the row that was corrected', async () => {
     const lab = new TestLab();
-    importLines(lab, [HEADER, ',AB,2026-03-14,many', ',AB,2026-03-14,5']);
+    await importLines(lab, [HEADER, ',AB,2026-03-14,many', ',AB,2026-03-14,5']);
 
-    importLines(lab, [HEADER, ',AB,2026-03-14,20', ',AB,2026-03-14,5']);
+    await importLines(lab, [HEADER, ',AB,2026-03-14,20', ',AB,2026-03-14,5']);
 
     expect(lab.state.stock.getAll().map((stock) => stock.currentCount)).toEqual([5, 20]);
   });
 
-  it('imports every tank of a stock after one of its rows was corrected', () => {
+  it('imports every tank of a stock after one of its rows was corrected', async () => {
     const lab = new TestLab();
-    importLines(lab, [HEADER, 'K1,AB,2026-03-14,5,,,,S1', 'K2,AB,2026-03-14,many,,,,S1']);
+    await importLines(lab, [HEADER, 'K1,AB,2026-03-14,5,,,,S1', 'K2,AB,2026-03-14,many,,,,S1']);
 
-    importLines(lab, [HEADER, 'K1,AB,2026-03-14,5,,,,S1', 'K2,AB,2026-03-14,7,,,,S1']);
+    await importLines(lab, [HEADER, 'K1,AB,2026-03-14,5,,,,S1', 'K2,AB,2026-03-14,7,,,,S1']);
 
     expect(lab.state.stock.getAll()).toMatchObject([{ code: 'S1', currentCount: 12 }]);
   });
 
-  it('leaves out a whole stock if one of its tanks holds other fish', () => {
+  it('leaves out a whole stock if one of its tanks holds other fish', async () => {
     const lab = new TestLab();
     lab.addStockedTank({ strainName: 'casper', tank: { labelCode: 'K2' } });
 
-    const plan = planLines(lab, [HEADER, 'K1,AB,2026-03-14,5,,,,S1', 'K2,AB,2026-03-14,7,,,,S1']);
+    const plan = await planLines(lab, [
+      HEADER,
+      'K1,AB,2026-03-14,5,,,,S1',
+      'K2,AB,2026-03-14,7,,,,S1',
+    ]);
 
     expect(plan.stocks).toEqual([]);
     expect(listMessages(plan)[0]).toBe(
@@ -99,38 +103,38 @@ describe('importing again', () => {
     );
   });
 
-  it('reports a new row of a stock that is already imported', () => {
+  it('reports a new row of a stock that is already imported', async () => {
     const lab = new TestLab();
     const lines = [HEADER, 'K1,AB,2026-03-14,5,,,,S1'];
-    importLines(lab, lines);
+    await importLines(lab, lines);
 
-    const plan = planLines(lab, [...lines, 'K2,AB,2026-03-14,7,,,,S1']);
+    const plan = await planLines(lab, [...lines, 'K2,AB,2026-03-14,7,,,,S1']);
 
     expect(listMessages(plan)[1]).toContain(
       '3: Stock S1 is already in the lab with 5 fish, and the file says 12.',
     );
   });
 
-  it('imports a row again after its stock was deleted', () => {
+  it('imports a row again after its stock was deleted', async () => {
     const lab = new TestLab();
-    importLines(lab, LINES);
+    await importLines(lab, LINES);
     lab.runCommand(deleteStock, { stockId: getLabelledTank(lab, 'K1').tank.stockId });
 
-    importLines(lab, LINES);
+    await importLines(lab, LINES);
 
     expect(getLabelledTank(lab, 'K1').contents.assignment.count).toBe(5);
   });
 });
 
 describe('the Tank report', () => {
-  function exportTankReport({ state }) {
+  async function exportTankReport({ state }) {
     const rows = listReportRows(
       state,
       'tank',
       { minAgeDays: null, maxAgeDays: null, ownerId: null },
       TODAY,
     );
-    return renderCsv([createReportTable(state, 'tank', rows)]);
+    return renderCsv([await createReportTable(state, 'tank', rows)]);
   }
 
   function createSourceLab() {
@@ -160,20 +164,20 @@ describe('the Tank report', () => {
     return lab;
   }
 
-  it('imports into an empty lab, whose report is then the same', () => {
-    const report = exportTankReport(createSourceLab());
+  it('imports into an empty lab, whose report is then the same', async () => {
+    const report = await exportTankReport(createSourceLab());
     const lab = new TestLab();
 
-    const plan = importLines(lab, [report]);
+    const plan = await importLines(lab, [report]);
 
     expect(plan.problems).toEqual([]);
-    expect(exportTankReport(lab).split('\r\n').sort()).toEqual(report.split('\r\n').sort());
+    expect((await exportTankReport(lab)).split('\r\n').sort()).toEqual(report.split('\r\n').sort());
   });
 
-  it('adds nothing to the lab that exported it', () => {
+  it('adds nothing to the lab that exported it', async () => {
     const lab = createSourceLab();
 
-    const plan = planLines(lab, [exportTankReport(lab)]);
+    const plan = await planLines(lab, [await exportTankReport(lab)]);
 
     expect(listImportBatches(plan)).toEqual([]);
     expect(plan.existingRows).toHaveLength(3);

@@ -1,5 +1,6 @@
-import { groupBy, memoizeByText } from '../../collections';
+import { forEachInBatches, groupBy, memoizeByText, type Checkpoint } from '../../collections';
 import { normalizeCode } from '../../model';
+import type { SheetRow } from '../importFile';
 import { getCellText, getCellValue } from './cellValues';
 import type { ColumnMapping } from './columns';
 import { isOrderDependent, listPossibleOrders, parseDate, type DateOrder } from './dates';
@@ -104,11 +105,12 @@ function createRowContext(
 }
 
 /** Reads every row, without comparing it with the lab's records. */
-export function parseTable(
+export async function parseTable(
   table: ImportTable,
   settings: ParseSettings,
   today: string,
-): ParsedTable {
+  checkpoint?: Checkpoint,
+): Promise<ParsedTable> {
   const context = createRowContext(table, settings, today);
   const rows: ImportRow[] = [];
   const problems: RowProblem[] = [];
@@ -124,10 +126,10 @@ export function parseTable(
     lineNumbersByLabel.set(normalizeCode(labelCode), lineNumber);
   }
 
-  for (const sheetRow of table.rows) {
+  function addRow(sheetRow: SheetRow): void {
     try {
       const row = parseRow(sheetRow, context);
-      if (!row) continue;
+      if (!row) return;
       claimLabel(row);
       rows.push(row);
     } catch (error) {
@@ -139,5 +141,7 @@ export function parseTable(
       if (stockCode !== '') errorLineNumbersByStockCode.set(normalizeCode(stockCode), lineNumber);
     }
   }
+
+  await forEachInBatches(table.rows, addRow, checkpoint);
   return { rows, problems, errorLineNumbersByStockCode };
 }

@@ -30,13 +30,18 @@ export class RowMatcher {
     this.resolveStrain = createStrainResolver(state);
   }
 
-  matchEmptyTank({ identity, rows: [row] }: RowGroup): void {
+  matchGroup(group: RowGroup): void {
+    if (group.rows[0].status === 'emptyTank') this.matchEmptyTank(group);
+    else this.matchStock(group);
+  }
+
+  private matchEmptyTank({ identity, rows: [row] }: RowGroup): void {
     const tank = this.planTank(row, identity);
     if (this.state.tank.get(tank.id)) this.existingRows.push(row);
     else this.emptyTanks.push(tank);
   }
 
-  matchStock(group: RowGroup): void {
+  private matchStock(group: RowGroup): void {
     const id = deriveId(this.state.stock, `stock/${group.identity}`);
     const existingStock = this.state.stock.get(id) ?? this.findStockByCode(group.rows[0]);
     if (existingStock) {

@@ -10,7 +10,7 @@ export function createStrainResolver(state: LabState): (name: string) => Strain 
   return memoizeByText((name) => {
     const similarStrain = findSimilarStrain(draftState, name);
     if (similarStrain) return similarStrain;
-    const strain = strainSchema.parse({ id: deriveId(state.strain, `strain/${name}`), name });
+    const strain = strainSchema.parse({ id: deriveId(draftState.strain, `strain/${name}`), name });
     draftState = putRows(draftState, 'strain', [strain]);
     return strain;
   });

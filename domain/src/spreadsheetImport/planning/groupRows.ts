@@ -1,4 +1,4 @@
-import { groupBy } from '../../collections';
+import { forEachInBatches, type Checkpoint } from '../../collections';
 import { normalizeSearchText } from '../../search';
 import type { ImportRow } from '../parsing/parseRow';
 
@@ -33,13 +33,19 @@ function listIdentifyingValues(row: ImportRow): unknown[] {
 }
 
 /** Rows form one stock if they share a stock code and everything else that a stock has once. */
-export function groupRows(rows: readonly ImportRow[]): RowGroup[] {
-  const rowsByKey = groupBy(rows, (row) =>
-    normalizeSearchText(JSON.stringify(listIdentifyingValues(row))),
-  );
-  return [...rowsByKey].flatMap(([key, equalRows]): RowGroup[] =>
-    hasStockCode(equalRows[0])
-      ? [{ identity: key, rows: equalRows }]
-      : equalRows.map((row, index) => ({ identity: `${key}/${index}`, rows: [row] })),
-  );
+export async function groupRows(
+  rows: readonly ImportRow[],
+  checkpoint?: Checkpoint,
+): Promise<RowGroup[]> {
+  const groupsByKey = new Map<string, RowGroup[]>();
+  function addRow(row: ImportRow): void {
+    const key = normalizeSearchText(JSON.stringify(listIdentifyingValues(row)));
+    const groups = groupsByKey.get(key) ?? [];
+    groupsByKey.set(key, groups);
+    if (!hasStockCode(row)) groups.push({ identity: `${key}/${groups.length}`, rows: [row] });
+    else if (groups[0]) groups[0].rows.push(row);
+    else groups.push({ identity: key, rows: [row] });
+  }
+  await forEachInBatches(rows, addRow, checkpoint);
+  return [...groupsByKey.values()].flat();
 }

@@ -1,4 +1,4 @@
-import { groupBy } from '../../collections';
+import { forEachInBatches, groupBy, type Checkpoint } from '../../collections';
 import { findTankByLabel } from '../../integrity';
 import { normalizeCode, type Stock } from '../../model';
 import { stocksByCode, type LabState } from '../../state';
@@ -14,9 +14,15 @@ const PARENT_FIELDS = [
 type Candidate = Pick<Stock, 'id' | 'birthDate'>;
 
 /** Sets the parent IDs of `stocks`. A parent is named by its stock code, or else by its tank's label. */
-export function linkParents(state: LabState, stocks: readonly PlannedStock[]): RowProblem[] {
+export async function linkParents(
+  state: LabState,
+  stocks: readonly PlannedStock[],
+  checkpoint?: Checkpoint,
+): Promise<RowProblem[]> {
   const fileRows = stocks.flatMap(({ fields, rows }) => rows.map((row) => ({ fields, row })));
+  await checkpoint?.();
   const fileRowsByCode = groupBy(fileRows, ({ row }) => normalizeCode(row.stockCode));
+  await checkpoint?.();
   const fileRowsByLabel = groupBy(fileRows, ({ row }) => normalizeCode(row.labelCode));
 
   function listParentIds(reference: string, offspring: Candidate): string[] {
@@ -38,7 +44,7 @@ export function linkParents(state: LabState, stocks: readonly PlannedStock[]): R
   }
 
   const problems: RowProblem[] = [];
-  for (const { fields, rows } of stocks) {
+  function linkStock({ fields, rows }: PlannedStock): void {
     for (const { name, rowField, stockField } of PARENT_FIELDS) {
       const row = rows.find((candidate) => candidate[rowField] !== '');
       if (!row) continue;
@@ -58,5 +64,6 @@ export function linkParents(state: LabState, stocks: readonly PlannedStock[]): R
       fields.notes = joinNotes([fields.notes, `${name}: ${row[rowField]}`]);
     }
   }
+  await forEachInBatches(stocks, linkStock, checkpoint);
   return problems;
 }

@@ -1,3 +1,4 @@
+import { forEachInBatches, sortByStringKey, type Checkpoint } from '../../collections';
 import { compareStrings } from '../../search';
 import type { LabState } from '../../state';
 import { createProblem, type ParsedTable } from '../parsing/parseTable';
@@ -19,23 +20,22 @@ function listNewRecords<Row extends { id: string }>(
 }
 
 /** Works out what `table` adds to the lab when the user `userId` imports it. */
-export function planImport(
+export async function planImport(
   state: LabState,
   table: ParsedTable,
   mappings: ValueMappings,
   userId: string,
-): ImportPlan {
+  checkpoint?: Checkpoint,
+): Promise<ImportPlan> {
   const matcher = new RowMatcher(state, table, mappings, userId);
-  for (const group of groupRows(table.rows)) {
-    if (group.rows[0].status === 'emptyTank') matcher.matchEmptyTank(group);
-    else matcher.matchStock(group);
-  }
+  const groups = await groupRows(table.rows, checkpoint);
+  await forEachInBatches(groups, (group) => matcher.matchGroup(group), checkpoint);
   const { stocks, emptyTanks, existingRows } = matcher;
 
   const newTanks = listPlannedTanks(matcher).filter((tank) => !state.tank.get(tank.id));
-  const positions = planPositions(state, newTanks);
-  const codeProblems = assignStockCodes(state, stocks);
-  const parentProblems = linkParents(state, stocks);
+  const positions = await planPositions(state, newTanks, checkpoint);
+  const codeProblems = await assignStockCodes(state, stocks, checkpoint);
+  const parentProblems = await linkParents(state, stocks, checkpoint);
   const newRows = stocks.flatMap((stock) => stock.rows).concat(emptyTanks.map((tank) => tank.row));
   const valueProblems = newRows.flatMap((row) =>
     row.warnings.map((message) => createProblem('warning', row, message)),
@@ -52,9 +52,7 @@ export function planImport(
       firstRows.flatMap((row) => mappings.protocols.get(row.protocol) ?? []),
     ),
     racks: positions.racks,
-    stocks: stocks.sort((first, second) =>
-      compareStrings(first.fields.birthDate, second.fields.birthDate),
-    ),
+    stocks: sortByStringKey(stocks, ({ fields }) => fields.birthDate),
     emptyTanks,
     existingRows,
     problems: table.problems

@@ -1,4 +1,4 @@
-import { groupBy } from '../../collections';
+import { forEachInBatches, groupBy, mapInBatches, type Checkpoint } from '../../collections';
 import { formatPosition, listRacks, listRooms } from '../../facility';
 import { isSlotRangeFree } from '../../integrity';
 import type { Rack } from '../../model';
@@ -90,12 +90,17 @@ class SlotAllocator {
 }
 
 /** Sets `position` on each of the new `tanks` whose slot is free, and returns the racks to create. */
-export function planPositions(
+export async function planPositions(
   state: LabState,
   tanks: readonly PlannedTank[],
-): { racks: PlannedRack[]; problems: RowProblem[] } {
-  const requests = tanks.flatMap((tank) => (tank.row.slot ? { tank, slot: tank.row.slot } : []));
-  const requestsByAddress = groupBy(requests, ({ tank }) => getAddressKey(tank.row));
+  checkpoint?: Checkpoint,
+): Promise<{ racks: PlannedRack[]; problems: RowProblem[] }> {
+  const requests = await mapInBatches(
+    tanks.flatMap((tank) => (tank.row.slot ? { tank, slot: tank.row.slot } : [])),
+    (request) => ({ ...request, addressKey: getAddressKey(request.tank.row) }),
+    checkpoint,
+  );
+  const requestsByAddress = groupBy(requests, ({ addressKey }) => addressKey);
   // A solo lab's rack is the one rack in the file, whatever the file calls it.
   const isSingleRack = getLab(state).mode === 'solo' && requestsByAddress.size === 1;
   const soloRack = isSingleRack ? state.rack.getAll()[0] : undefined;
@@ -106,7 +111,7 @@ export function planPositions(
     const address = soloRack
       ? getRackAddress(state, soloRack)
       : completeAddress(state, rackRequests[0].tank.row);
-    for (const { tank, slot } of rackRequests) {
+    const positionTank = ({ tank, slot }: { tank: PlannedTank; slot: Slot }) => {
       const refusal = address
         ? allocator.reserveSlot(address, slot, tank.row.lineNumber)
         : 'The row fits several racks';
@@ -115,7 +120,8 @@ export function planPositions(
         problems.push(
           createProblem('warning', tank.row, `${refusal}, so the tank gets no position.`),
         );
-    }
+    };
+    await forEachInBatches(rackRequests, positionTank, checkpoint);
   }
   return { racks: [...allocator.newRacks.values()], problems };
 }

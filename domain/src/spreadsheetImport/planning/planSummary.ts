@@ -1,4 +1,4 @@
-import { groupBy } from '../../collections';
+import { groupBy, sortByNumberKey } from '../../collections';
 import { protocolSchema, stockSchema, type Protocol } from '../../model';
 import { getProtocolUsage, type ProtocolUsage } from '../../protocols';
 import { sortByText } from '../../search';
@@ -29,9 +29,10 @@ export interface ProtocolEffect {
 }
 
 export function summarizePlan({ stocks, emptyTanks, problems }: ImportPlan): PlanSummary {
-  const rows = stocks
-    .flatMap((stock) => stock.rows)
-    .sort((first, second) => first.lineNumber - second.lineNumber);
+  const rows = sortByNumberKey(
+    stocks.flatMap((stock) => stock.rows),
+    (row) => row.lineNumber,
+  );
   const liveRows = rows.filter((row) => isLiveStatus(row.status));
   const archivedRows = rows.filter((row) => !isLiveStatus(row.status));
   return {
@@ -50,10 +51,8 @@ export function listPlannedTanks({
   stocks,
   emptyTanks,
 }: Pick<ImportPlan, 'stocks' | 'emptyTanks'>): PlannedTank[] {
-  return stocks
-    .flatMap((stock) => stock.tanks)
-    .concat(emptyTanks)
-    .sort((first, second) => first.row.lineNumber - second.row.lineNumber);
+  const tanks = stocks.flatMap((stock) => stock.tanks).concat(emptyTanks);
+  return sortByNumberKey(tanks, ({ row }) => row.lineNumber);
 }
 
 /** Dead fish count too: usage is every fish that a protocol has covered. */

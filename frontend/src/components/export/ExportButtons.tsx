@@ -1,11 +1,9 @@
-import type { ExportDocument } from '@tankside/domain/exports';
-
 import { ActionButton, Row } from '@/components/ui';
 
-import { useExport } from './useExport';
+import { useExport, type DocumentFactory } from './useExport';
 
 interface ExportButtonsProps {
-  createDocument: () => ExportDocument;
+  createDocument: DocumentFactory;
   isDisabled?: boolean;
   /** Shares the parent's width between the buttons, as in the footer of a `Page`. */
   fill?: boolean;

@@ -1,8 +1,10 @@
+import type { Checkpoint } from '@tankside/domain/collections';
 import { renderCsv, renderPrintDocument, type ExportDocument } from '@tankside/domain/exports';
 
 import { useFeedback, type ActionButtonProps, type IconName } from '@/components/ui';
 import { useAdapters } from '@/device';
 import { useLab, useToday } from '@/hooks';
+import { createYieldingCheckpoint } from '@/services/timeSlicing';
 import { colors } from '@/theme';
 import { formatDate, formatNumber } from '@/utils';
 
@@ -12,11 +14,14 @@ import { useFileTask } from './useFileTask';
 /** About 400 pages. The device's web view holds all of them in memory. */
 const MAX_PDF_ROW_COUNT = 10_000;
 
+/** A factory for a long document awaits `checkpoint` between batches of rows. */
+export type DocumentFactory = (checkpoint: Checkpoint) => ExportDocument | Promise<ExportDocument>;
+
 /** Fits `ActionButton`, and the `actions` and `menuActions` of a `Page`. */
 type ExportAction = ActionButtonProps & { icon: IconName };
 
 /** Returns the two export actions of a screen. `createDocument` runs only when one is pressed. */
-export function useExport(createDocument: () => ExportDocument): {
+export function useExport(createDocument: DocumentFactory): {
   csvAction: ExportAction;
   pdfAction: ExportAction;
 } {
@@ -27,16 +32,18 @@ export function useExport(createDocument: () => ExportDocument): {
   const { runningTaskName, runTask } = useFileTask<'csv' | 'pdf'>();
 
   async function exportCsv() {
-    const { title, tables } = createDocument();
+    const checkpoint = createYieldingCheckpoint();
+    const { title, tables } = await createDocument(checkpoint);
     await adapters.fileExchange.shareFile({
       name: `${title} ${today}.csv`,
       mimeType: 'text/csv',
-      content: renderCsv(tables),
+      content: await renderCsv(tables, checkpoint),
     });
   }
 
   async function exportPdf() {
-    const document = createDocument();
+    const checkpoint = createYieldingCheckpoint();
+    const document = await createDocument(checkpoint);
     const rowCount = document.tables.reduce((sum, table) => sum + table.rows.length, 0);
     if (rowCount > MAX_PDF_ROW_COUNT) {
       showSnackbar(
@@ -44,14 +51,8 @@ export function useExport(createDocument: () => ExportDocument): {
       );
       return;
     }
-    const printDocument = renderPrintDocument(document, {
-      labName,
-      timeZone,
-      today,
-      colors,
-      formatDate,
-      formatNumber,
-    });
+    const context = { labName, timeZone, today, colors, formatDate, formatNumber };
+    const printDocument = await renderPrintDocument(document, context, checkpoint);
     await sharePdf(adapters, `${document.title} ${today}`, printDocument);
   }
 

@@ -1,4 +1,5 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
+import { mapInBatches, type Checkpoint } from '@tankside/domain/collections';
 import { createFailure } from '@tankside/domain/commands';
 import { buf as computeCrc32 } from 'crc-32';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
@@ -25,20 +26,24 @@ export type BackupFileErrorCode = 'notBackup' | 'damaged' | 'tooLarge' | 'newerF
 type DecodeResult = Result<BackupFileErrorCode, Backup>;
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const CHECKSUM_BLOCK_BYTES = 64 * 1024;
 
 /** Checks the format version, the size, each checksum, and every row with its references. */
-export function decodeBackup(bytes: Uint8Array): DecodeResult {
+export async function decodeBackup(
+  bytes: Uint8Array,
+  checkpoint?: Checkpoint,
+): Promise<DecodeResult> {
   const isZip = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
   if (!isZip) return createFailure('notBackup');
   try {
-    return decodeZip(bytes);
+    return await decodeZip(bytes, checkpoint);
   } catch {
     return createFailure('damaged');
   }
 }
 
-/** Throws if the file is damaged. */
-function decodeZip(bytes: Uint8Array): DecodeResult {
+/** Rejects if the file is damaged. */
+async function decodeZip(bytes: Uint8Array, checkpoint?: Checkpoint): Promise<DecodeResult> {
   const members = listMembers(bytes);
   if (!members.some((member) => member.name === MANIFEST_PATH)) return createFailure('notBackup');
   const contentByteCount = members.reduce((sum, member) => sum + member.originalSize, 0);
@@ -48,35 +53,42 @@ function decodeZip(bytes: Uint8Array): DecodeResult {
   const { data: header } = formatHeaderSchema.safeParse(manifest);
   if (!header) return createFailure('notBackup');
   if (header.formatVersion > BACKUP_FORMAT_VERSION) return createFailure('newerFormat');
-  return { ok: true, value: extractBackup(bytes, manifestSchema.parse(manifest)) };
+  return {
+    ok: true,
+    value: await extractBackup(bytes, manifestSchema.parse(manifest), checkpoint),
+  };
 }
 
-function extractBackup(bytes: Uint8Array, { checksums }: Manifest): Backup {
+async function extractBackup(
+  bytes: Uint8Array,
+  { checksums }: Manifest,
+  checkpoint?: Checkpoint,
+): Promise<Backup> {
   // fflate does not verify the checksums in the ZIP headers.
-  function extractVerifiedMember(path: string): Uint8Array {
+  async function extractVerifiedMember(path: string): Promise<Uint8Array> {
     const content = extractMember(bytes, path);
-    const checksum = computeCrc32(content) >>> 0;
+    const checksum = await computeChecksum(content, checkpoint);
     if (checksum !== checksums[path]) {
       throw new Error(`The CRC-32 of ${path} must be ${checksums[path]}, got ${checksum}`);
     }
     return content;
   }
 
-  const metadata = metadataSchema.parse(parseJson(extractVerifiedMember(METADATA_PATH)));
+  const metadata = metadataSchema.parse(parseJson(await extractVerifiedMember(METADATA_PATH)));
   const archive = parseSoloLabArchive({
     userId: metadata.userId,
-    entries: parseJsonLines(extractVerifiedMember(ENTRIES_PATH)),
-    changeSets: parseJsonLines(extractVerifiedMember(CHANGE_SETS_PATH)),
+    entries: await parseJsonLines(await extractVerifiedMember(ENTRIES_PATH), checkpoint),
+    changeSets: await parseJsonLines(await extractVerifiedMember(CHANGE_SETS_PATH), checkpoint),
   });
   if (!archive) throw new Error('The rows of the backup are not a complete solo lab');
 
   // A PDF that only the manifest or only the ZIP directory names fails its verification.
   const paths = new Set([...Object.keys(checksums), ...listMembers(bytes).map(({ name }) => name)]);
-  const pdfsByFileRef = new Map(
-    listFileRefs(archive)
-      .filter((fileRef) => paths.has(getDocumentPath(fileRef)))
-      .map((fileRef) => [fileRef, extractVerifiedMember(getDocumentPath(fileRef))]),
-  );
+  const pdfsByFileRef = new Map<string, Uint8Array>();
+  for (const fileRef of listFileRefs(archive)) {
+    const path = getDocumentPath(fileRef);
+    if (paths.has(path)) pdfsByFileRef.set(fileRef, await extractVerifiedMember(path));
+  }
   return { createdAt: metadata.createdAt, archive, pdfsByFileRef };
 }
 
@@ -102,7 +114,17 @@ function parseJson(bytes: Uint8Array): unknown {
   return JSON.parse(utf8toString(bytes));
 }
 
-function parseJsonLines(bytes: Uint8Array): unknown[] {
-  const lines = utf8toString(bytes).split('\n');
-  return lines.filter((line) => line !== '').map((line): unknown => JSON.parse(line));
+async function parseJsonLines(bytes: Uint8Array, checkpoint?: Checkpoint): Promise<unknown[]> {
+  const lines = utf8toString(bytes).split('\n').filter(Boolean);
+  return mapInBatches(lines, (line): unknown => JSON.parse(line), checkpoint);
+}
+
+/** Resolves to the CRC-32 of `bytes`, as an unsigned integer. */
+async function computeChecksum(bytes: Uint8Array, checkpoint?: Checkpoint): Promise<number> {
+  let checksum = 0;
+  for (let offset = 0; offset < bytes.length; offset += CHECKSUM_BLOCK_BYTES) {
+    checksum = computeCrc32(bytes.subarray(offset, offset + CHECKSUM_BLOCK_BYTES), checksum);
+    await checkpoint?.();
+  }
+  return checksum >>> 0;
 }

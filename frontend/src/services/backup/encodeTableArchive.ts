@@ -1,5 +1,10 @@
-import { groupBy, splitIntoBatches, type Checkpoint } from '@tankside/domain/collections';
-import { renderCsv, type ExportCell } from '@tankside/domain/exports';
+import {
+  groupBy,
+  sortByStringKey,
+  splitIntoBatches,
+  type Checkpoint,
+} from '@tankside/domain/collections';
+import { BYTE_ORDER_MARK, renderCsvRows, type ExportCell } from '@tankside/domain/exports';
 import {
   ENTRY_TYPES,
   eventSchemas,
@@ -49,11 +54,10 @@ export async function encodeTableArchive(
 
   function* generateCsvChunks(type: EntryType): Iterable<string> {
     const columns = listColumns(state, type);
-    const headerText = renderCsv([{ columns, rows: [] }]);
-    yield headerText;
+    yield BYTE_ORDER_MARK + renderCsvRows([columns.map((column) => column.header)]);
     for (const batch of generateRowBatches(entriesByType.get(type) ?? [])) {
       const rows = batch.map((row) => columns.map((column) => column.getCell(row)));
-      yield renderCsv([{ columns, rows }]).slice(headerText.length);
+      yield renderCsvRows(rows);
       writtenRowCount += rows.length;
       onProgress(writtenRowCount / entries.length);
     }
@@ -68,7 +72,9 @@ export async function encodeTableArchive(
 function* generateRowBatches(entries: readonly Entry[]): Iterable<Row[]> {
   const entriesByDay = groupBy(entries, (entry) => getEventTime(entry).slice(0, 10));
   for (const day of [...entriesByDay.keys()].sort()) {
-    const rows = (entriesByDay.get(day) ?? []).sort(compareEventTimes).map((entry) => entry.data);
+    const rows = sortByStringKey(entriesByDay.get(day) ?? [], getEventTime).map(
+      (entry) => entry.data,
+    );
     yield* splitIntoBatches(rows, ROWS_PER_BATCH);
   }
 }
@@ -76,11 +82,6 @@ function* generateRowBatches(entries: readonly Entry[]): Iterable<Row[]> {
 /** Returns an empty string for a record. */
 function getEventTime({ data }: Entry): string {
   return 'at' in data ? data.at : '';
-}
-
-function compareEventTimes(first: Entry, second: Entry): number {
-  if (getEventTime(first) === getEventTime(second)) return 0;
-  return getEventTime(first) < getEventTime(second) ? -1 : 1;
 }
 
 function listColumns(state: LabState, type: EntryType): Column[] {

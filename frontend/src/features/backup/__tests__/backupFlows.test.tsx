@@ -54,7 +54,7 @@ describe('Backup and export', () => {
     await waitFor(() =>
       expect(fileExchange.sharedFiles).toMatchObject([{ name: 'Tankside backup 2027-01-08.zip' }]),
     );
-    expect(decodeBackup(fileExchange.sharedFiles[0].content).ok).toBe(true);
+    expect((await decodeBackup(fileExchange.sharedFiles[0].content)).ok).toBe(true);
   });
 
   it('compares a backup with the current records before it writes anything', async () => {

@@ -1,3 +1,4 @@
+import type { Checkpoint } from '@tankside/domain/collections';
 import type { ExportDocument } from '@tankside/domain/exports';
 import {
   createReportTable,
@@ -22,7 +23,7 @@ export interface Report {
   heading: string;
   /** Such as `334 fish, aged 30 to 120 days`. */
   summary: string;
-  createDocument: () => ExportDocument;
+  createDocument: (checkpoint: Checkpoint) => Promise<ExportDocument>;
 }
 
 export function createReport(
@@ -43,14 +44,14 @@ export function createReport(
     rows,
     heading,
     summary: ageRange ? `${fishText}, aged ${ageRange}` : fishText,
-    createDocument: () => ({
+    createDocument: async (checkpoint) => ({
       title: `${typeLabel} report`,
       details: [
         { label: 'Age', value: ageRange ?? 'Any' },
         { label: 'Owner', value: state.user.get(filter.ownerId)?.displayName ?? 'Everyone' },
         { label: 'Total', value: `${heading}, ${fishText}` },
       ],
-      tables: [createReportTable(state, type, rows)],
+      tables: [await createReportTable(state, type, rows, checkpoint)],
       isLandscape: true,
     }),
   };

@@ -4,12 +4,12 @@ import { ListRow, Notice, SectionLabel } from '@/components/ui';
 import { useLabNavigation } from '@/navigation/routes';
 import { formatCount } from '@/utils';
 
+import type { ImportReview } from '../services/importReview';
 import { HeroPanel } from './HeroPanel';
 import { ImportPage } from './ImportPage';
 import { ImportTotals } from './ImportTotals';
 import { PlaceTanksRow } from './PlaceTanksRow';
 import { ReviewListSheet } from './ReviewListSheet';
-import type { ImportReview } from './useImportReview';
 
 export function FinishedStep({
   draft,

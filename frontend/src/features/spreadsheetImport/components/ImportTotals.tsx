@@ -4,8 +4,8 @@ import { Grid, StatTile } from '@/components/ui';
 import { useLayout } from '@/theme';
 import { formatNumber } from '@/utils';
 
+import type { ImportReview } from '../services/importReview';
 import { LIST_TITLES, ReviewListSheet, type ListName } from './ReviewListSheet';
-import type { ImportReview } from './useImportReview';
 
 /** What the import adds. Each total opens the rows behind it. */
 export function ImportTotals({ plan, summary }: Pick<ImportReview, 'plan' | 'summary'>) {

@@ -4,9 +4,9 @@ import type { ImportRow, PlannedTank } from '@tankside/domain/spreadsheetImport'
 import { EmptyView, ListRow, RecordList, Sheet, type ListRowProps } from '@/components/ui';
 import { formatDate, formatFishCount, joinDetails } from '@/utils';
 
+import type { ImportReview } from '../services/importReview';
 import { STATUS_LABELS } from '../services/importText';
 import { ProblemList } from './ProblemList';
-import type { ImportReview } from './useImportReview';
 
 export const LIST_TITLES = {
   tanks: 'Tanks',

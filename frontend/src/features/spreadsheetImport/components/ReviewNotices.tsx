@@ -4,8 +4,8 @@ import { Notice } from '@/components/ui';
 import { useLayout } from '@/theme';
 import { formatCount } from '@/utils';
 
+import type { ImportReview } from '../services/importReview';
 import { ReviewListSheet, type ListName } from './ReviewListSheet';
-import type { ImportReview } from './useImportReview';
 
 /** Accounts for the rows that the totals leave out or that need a second look. */
 export function ReviewNotices({ plan, summary }: Pick<ImportReview, 'plan' | 'summary'>) {

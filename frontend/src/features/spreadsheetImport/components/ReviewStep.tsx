@@ -8,13 +8,14 @@ import { spacing } from '@/theme';
 import { formatCount, formatNumber, joinDetails } from '@/utils';
 
 import type { DraftProps } from '../services/importDraft';
+import type { ImportReview } from '../services/importReview';
 import { ImportPage } from './ImportPage';
 import { ImportTotals } from './ImportTotals';
 import { ListPanel } from './ListPanel';
 import { ProblemList } from './ProblemList';
 import { ProtocolEffectRow } from './ProtocolEffectRow';
 import { ReviewNotices } from './ReviewNotices';
-import { useImportReview, type ImportReview } from './useImportReview';
+import { useImportReview } from './useImportReview';
 import { OwnerMappingPanel, ProtocolMappingPanel, StatusMappingPanel } from './ValueMappingPanels';
 
 interface ReviewStepProps extends DraftProps {

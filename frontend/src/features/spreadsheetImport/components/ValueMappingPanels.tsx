@@ -12,9 +12,9 @@ import { useLayout } from '@/theme';
 import { formatCount } from '@/utils';
 
 import type { DraftProps } from '../services/importDraft';
+import type { ImportReview } from '../services/importReview';
 import { STATUS_LABELS } from '../services/importText';
 import { ListPanel } from './ListPanel';
-import type { ImportReview } from './useImportReview';
 
 const STATUS_CHOICES = listChoices(STATUS_LABELS);
 

@@ -1,65 +1,37 @@
-import {
-  listColumnValues,
-  listProtocolEffects,
-  parseTable,
-  planImport,
-  suggestOwners,
-  suggestProtocols,
-  summarizePlan,
-} from '@tankside/domain/spreadsheetImport';
-import type { LabState } from '@tankside/domain/state';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useCurrentUser, useLabState, useToday } from '@/hooks';
-import { waitForRender } from '@/services/timeSlicing';
+import { createYieldingCheckpoint } from '@/services/timeSlicing';
 
 import type { ImportDraft } from '../services/importDraft';
+import { createReview, type ImportReview } from '../services/importReview';
 
-function createReview(state: LabState, draft: ImportDraft, userId: string, today: string) {
-  const { table, columns, statuses } = draft;
-  const ownerValues = listColumnValues(table, columns.owner);
-  const protocolValues = listColumnValues(table, columns.protocol);
-  const ownerSpellings = ownerValues.map(({ spelling }) => spelling);
-  const protocolSpellings = protocolValues.map(({ spelling }) => spelling);
-  const mappings = {
-    ownerIds: new Map([...suggestOwners(state, ownerSpellings), ...draft.ownerIds]),
-    protocols: new Map([...suggestProtocols(state, protocolSpellings), ...draft.protocols]),
-  };
-  const settings = { columns, statuses, dateOrder: draft.dateOrder ?? 'dayFirst' };
-  const plan = planImport(state, parseTable(table, settings, today), mappings, userId);
-  return {
-    draft,
-    statusValues: listColumnValues(table, columns.status),
-    ownerValues,
-    protocolValues,
-    mappings,
-    plan,
-    summary: summarizePlan(plan),
-    protocolEffects: listProtocolEffects(state, plan),
-  };
-}
-
-export type ImportReview = ReturnType<typeof createReview>;
+/** The draft changed, or the step was left, while it was being planned. */
+class StaleDraftError extends Error {}
 
 /**
- * Plans the import of `draft` after the next frame, since a large file takes a while. Until then
- * the result is that of the previous draft, or undefined. A sync does not start a new plan.
+ * Plans the import of `draft` in time slices, since a large file takes a while. Until then the
+ * result is that of the previous draft, or undefined. A sync does not start a new plan.
  */
 export function useImportReview(draft: ImportDraft): ImportReview | undefined {
-  const state = useLabState();
-  const user = useCurrentUser();
-  const today = useToday();
+  const context = { state: useLabState(), userId: useCurrentUser().id, today: useToday() };
+  const getContext = useEffectEvent(() => context);
   const [review, setReview] = useState<ImportReview>();
-  const updateReview = useEffectEvent(() => setReview(createReview(state, draft, user.id, today)));
 
   useEffect(() => {
     let isCurrent = true;
-    void waitForRender().then(() => {
-      if (isCurrent) updateReview();
+    const yieldingCheckpoint = createYieldingCheckpoint();
+    async function checkpoint() {
+      await yieldingCheckpoint();
+      if (!isCurrent) throw new StaleDraftError();
+    }
+    createReview(draft, getContext(), checkpoint).then(setReview, (error: unknown) => {
+      if (!(error instanceof StaleDraftError)) throw error;
     });
     return () => {
       isCurrent = false;
     };
   }, [draft]);
+
   return review;
 }
