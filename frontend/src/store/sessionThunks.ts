@@ -9,6 +9,7 @@ import {
   restoreSoloLab,
 } from '@/services/session/soloSession';
 import { isSoloUploadRunning } from '@/services/sync/soloUpload';
+import { createYieldingCheckpoint } from '@/services/timeSlicing';
 
 import type { AppThunk } from './createAppStore';
 import { getStorageResult, type StorageResult } from './thunkResults';
@@ -60,7 +61,7 @@ export function replaceSoloLab(
   value: unknown,
 ): AppThunk<Result<'invalidArchive' | 'storageFailed', void>> {
   return async (_dispatch, _getState, services) => {
-    const archive = parseSoloLabArchive(value);
+    const archive = await parseSoloLabArchive(value, createYieldingCheckpoint());
     if (!archive) return createFailure('invalidArchive');
     return getStorageResult(restoreSoloLab(services, archive));
   };

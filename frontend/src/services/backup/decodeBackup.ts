@@ -75,11 +75,12 @@ async function extractBackup(
   }
 
   const metadata = metadataSchema.parse(parseJson(await extractVerifiedMember(METADATA_PATH)));
-  const archive = parseSoloLabArchive({
+  const content = {
     userId: metadata.userId,
     entries: await parseJsonLines(await extractVerifiedMember(ENTRIES_PATH), checkpoint),
     changeSets: await parseJsonLines(await extractVerifiedMember(CHANGE_SETS_PATH), checkpoint),
-  });
+  };
+  const archive = await parseSoloLabArchive(content, checkpoint);
   if (!archive) throw new Error('The rows of the backup are not a complete solo lab');
 
   // A PDF that only the manifest or only the ZIP directory names fails its verification.

@@ -43,7 +43,7 @@ describe.each([
   it('matches the current schemas', async () => {
     const archive = await readArchive(await openFixture());
 
-    expect(parseSoloLabArchive(archive)).toEqual(archive);
+    expect(await parseSoloLabArchive(archive)).toEqual(archive);
   });
 
   it('has its whole log', async () => {
