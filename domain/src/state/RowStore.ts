@@ -9,8 +9,8 @@ export interface TableRow {
  */
 export type TableIndex<Row> = (row: Row) => string | readonly string[] | null;
 
-/** Row values by ID. Undefined removes the row. */
-export type RowChanges<Row> = Map<string, Row | undefined>;
+/** They apply in order. An undefined `row` removes the row. */
+export type RowChanges<Row> = readonly { id: string; row: Row | undefined }[];
 
 type Lookup<Row> = Map<string, Row[]>;
 
@@ -19,9 +19,12 @@ const MAX_INCREMENTAL_WRITE_RATIO = 0.25;
 
 /** The mutable rows behind the versions of a `Table`, with indexes that are built on first use. */
 export class RowStore<Row extends TableRow> {
+  readonly rowsById = new Map<string, Row>();
   private readonly lookups = new Map<TableIndex<Row>, Lookup<Row>>();
 
-  constructor(readonly rowsById: Map<string, Row>) {}
+  constructor(rows: readonly Row[]) {
+    rows.forEach((row) => this.rowsById.set(row.id, row));
+  }
 
   /** The arrays in a lookup are replaced, never changed, so a caller can keep them. */
   getLookup(index: TableIndex<Row>): ReadonlyMap<string, readonly Row[]> {
@@ -36,18 +39,16 @@ export class RowStore<Row extends TableRow> {
   /** Applies `changes`, and returns the changes that reverse them. */
   applyChanges(changes: RowChanges<Row>): RowChanges<Row> {
     const { rowsById, lookups } = this;
-    if (changes.size > rowsById.size * MAX_INCREMENTAL_WRITE_RATIO) lookups.clear();
+    if (changes.length > rowsById.size * MAX_INCREMENTAL_WRITE_RATIO) lookups.clear();
 
-    const reverseChanges: RowChanges<Row> = new Map();
-    changes.forEach((row, id) => {
-      reverseChanges.set(id, rowsById.get(id));
+    const reverseChanges = changes.map(({ id, row }) => {
+      const previousRow = rowsById.get(id);
       if (row) rowsById.set(id, row);
       else rowsById.delete(id);
+      lookups.forEach((lookup, index) => updateLookup(lookup, index, previousRow, row));
+      return { id, row: previousRow };
     });
-    lookups.forEach((lookup, index) => {
-      changes.forEach((row, id) => updateLookup(lookup, index, reverseChanges.get(id), row));
-    });
-    return reverseChanges;
+    return reverseChanges.reverse();
   }
 }
 

@@ -33,7 +33,7 @@ export class Table<Row extends TableRow> {
   private constructor(private readonly store: RowStore<Row>) {}
 
   static createEmpty<Row extends TableRow>(): Table<Row> {
-    return new Table(new RowStore<Row>(new Map()));
+    return new Table(new RowStore<Row>([]));
   }
 
   /** Returns the row even if it is soft-deleted, since history still names deleted rows. */
@@ -87,15 +87,13 @@ export class Table<Row extends TableRow> {
   /** Returns a table in which `rows` are added, or replace the rows with their IDs. */
   put(rows: readonly Row[]): Table<Row> {
     if (rows.length === 0) return this;
-    const rowsById = new Map<string, Row>();
-    rows.forEach((row) => rowsById.set(row.id, row));
-
     // Unrelated labs can start from one empty table, so it shares its store with none of them.
     const store = this.getStore();
-    if (store.rowsById.size === 0) return new Table(new RowStore(rowsById));
+    if (store.rowsById.size === 0) return new Table(new RowStore(rows));
 
     const table = new Table(store);
-    this.passStoreTo(table, rowsById);
+    const changes = rows.map((row) => ({ id: row.id, row }));
+    this.passStoreTo(table, changes);
     return table;
   }
 

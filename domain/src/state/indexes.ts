@@ -33,5 +33,7 @@ export const stocksByProtocolId: TableIndex<Stock> = (stock) => stock.protocolId
 
 export const stocksBySourceStockId: TableIndex<Stock> = (stock) => stock.sourceStockId;
 
-export const stocksByParentId: TableIndex<Stock> = (stock) =>
-  [stock.femaleParentId, stock.maleParentId].filter((parentId) => parentId !== null);
+export const stocksByParentId: TableIndex<Stock> = ({ femaleParentId, maleParentId }) =>
+  femaleParentId && maleParentId && femaleParentId !== maleParentId
+    ? [femaleParentId, maleParentId]
+    : (femaleParentId ?? maleParentId);
