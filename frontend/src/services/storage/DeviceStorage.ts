@@ -44,7 +44,7 @@ export interface DeviceData {
   isSessionExpired: boolean;
 }
 
-export const EMPTY_DEVICE_DATA: DeviceData = {
+const EMPTY_DEVICE_DATA: DeviceData = {
   session: null,
   accounts: [],
   soloLab: null,

@@ -1,12 +1,17 @@
+import { splitIntoBatches } from '@tankside/domain/collections';
+
 import type { KeyValueStorage } from '@/device';
 
 import { NewerFormatError, wrapStorageErrors } from './errors';
 
 const FORMAT_VERSION = 1;
 
-/** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a part stays under 512 KB. */
-const MAX_PART_LENGTH = 170_000;
+const MAX_PART_BYTES = 510_000;
+/** A UTF-16 code unit takes at most 3 bytes in UTF-8. */
+const SAFE_PART_LENGTH = MAX_PART_BYTES / 3;
 const PART_SEPARATOR = '#';
+/** Bounds the text that is in memory at once, and the parsing between two reads. */
+const READ_BATCH_SIZE = 32;
 
 /** JSON values under one key prefix. Every failure is a `StorageError`. */
 export class JsonStorage {
@@ -49,11 +54,15 @@ export class JsonStorage {
   }
 
   /** Reads values that `writeValue` wrote. All of them must exist. */
-  async readValues<Value>(names: readonly string[]): Promise<Value[]> {
-    if (names.length === 0) return [];
+  readValues<Value>(names: readonly string[]): Promise<Value[]> {
     return wrapStorageErrors(async () => {
-      const items = await this.readItems(names.map((name) => this.prefix + name));
-      return Promise.all(items.map(({ key, text }) => this.parseParts<Value>(key, text)));
+      const values: Value[] = [];
+      for (const batch of splitIntoBatches(names, READ_BATCH_SIZE)) {
+        const items = await this.readItems(batch.map((name) => this.prefix + name));
+        const texts = await Promise.all(items.map(({ key, text }) => this.joinParts(key, text)));
+        values.push(...texts.map((text) => JSON.parse(text) as Value));
+      }
+      return values;
     });
   }
 
@@ -88,13 +97,15 @@ export class JsonStorage {
     });
   }
 
-  private async parseParts<Value>(key: string, firstText: string): Promise<Value> {
-    const laterKeys = Array.from({ length: Number.parseInt(firstText, 10) - 1 }, (_, index) =>
-      getLaterPartKey(key, index),
-    );
-    const laterItems = laterKeys.length > 0 ? await this.readItems(laterKeys) : [];
+  /** Returns the JSON text whose first part is `firstText`. */
+  private async joinParts(key: string, firstText: string): Promise<string> {
+    const partCount = Number.parseInt(firstText, 10);
     const firstPart = firstText.slice(firstText.indexOf(':') + 1);
-    return JSON.parse([firstPart, ...laterItems.map((item) => item.text)].join('')) as Value;
+    if (partCount === 1) return firstPart;
+    const laterItems = await this.readItems(
+      Array.from({ length: partCount - 1 }, (_, index) => getLaterPartKey(key, index)),
+    );
+    return firstPart + laterItems.map((item) => item.text).join('');
   }
 }
 
@@ -104,10 +115,11 @@ function getLaterPartKey(key: string, index: number): string {
 
 /** Keeps each surrogate pair in one part, since half a pair does not survive UTF-8 encoding. */
 function splitText(text: string): string[] {
+  if (new TextEncoder().encode(text).length <= MAX_PART_BYTES) return [text];
   const parts: string[] = [];
   let start = 0;
   while (start < text.length) {
-    let end = start + MAX_PART_LENGTH;
+    let end = start + SAFE_PART_LENGTH;
     if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end -= 1;
     parts.push(text.slice(start, end));
     start = end;
