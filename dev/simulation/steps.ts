@@ -6,6 +6,7 @@ import {
   retryChange,
   selectDependantChanges,
   signOut,
+  warmUpLab,
 } from '@/store';
 
 import { SeededRandom } from '../demoLab/SeededRandom';
@@ -85,6 +86,7 @@ const ACTIONS = {
   failStorage: { weight: 2, run: failStorage },
   repairStorage: { weight: 2, run: ({ device }) => device.clearStorageFailures() },
   crashAndRestart: { weight: 4, run: ({ device }) => device.crashAndRestart() },
+  warmUp: { weight: 3, run: ({ device }) => void device.app.dispatch(warmUpLab()) },
   switchUser: { weight: 4, run: switchUser },
   retryChange: { weight: 3, run: retryRefusedChange },
   discardChange: { weight: 1, run: discardRefusedChange },

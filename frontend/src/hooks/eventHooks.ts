@@ -1,4 +1,5 @@
 import type { TimeRange } from '@tankside/domain/dates';
+import type { EventType } from '@tankside/domain/model';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import {
@@ -25,10 +26,24 @@ export function useStockEvents(stockId: string | undefined): EventLoad {
   return useEventLoad(isLoaded, loadThunk);
 }
 
-/** Loads the events of every type in a time range into the lab state, once `isEnabled` is true. */
-export function useEventRange({ start, end }: TimeRange, { isEnabled = true } = {}): EventLoad {
-  const isLoaded = useFocusedSelector((state) => selectIsEventRangeLoaded(state, { start, end }));
-  const loadThunk = useMemo(() => loadEventRange({ start, end }), [start, end]);
+interface EventRangeOptions {
+  /** Define it at module level. The default is every type. */
+  eventTypes?: readonly EventType[];
+  isEnabled?: boolean;
+}
+
+/** Loads the events of a time range into the lab state, once `isEnabled` is true. */
+export function useEventRange(
+  { start, end }: TimeRange,
+  { eventTypes, isEnabled = true }: EventRangeOptions = {},
+): EventLoad {
+  const isLoaded = useFocusedSelector((state) =>
+    selectIsEventRangeLoaded(state, { start, end }, eventTypes),
+  );
+  const loadThunk = useMemo(
+    () => loadEventRange({ start, end }, eventTypes),
+    [start, end, eventTypes],
+  );
   return useEventLoad(isLoaded, loadThunk, isEnabled);
 }
 

@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 
 import { SyncAnnouncement } from '@/components/layout';
 import { EmptyView } from '@/components/ui';
@@ -9,8 +10,8 @@ import {
   WelcomeNavigator,
 } from '@/features/auth';
 import { StorageErrorScreen } from '@/features/backup';
-import { useAppSelector, useLab } from '@/hooks';
-import { selectSessionStatus } from '@/store';
+import { useAppDispatch, useAppSelector, useLab } from '@/hooks';
+import { selectSessionStatus, warmUpLab } from '@/store';
 
 import { LabNavigator } from './LabNavigator';
 
@@ -52,7 +53,9 @@ function SessionScreen({ status }: { status: ReturnType<typeof selectSessionStat
 
 /** Connecting a solo lab to a server resets the navigation, whose screens name solo records. */
 function OpenLab() {
-  const { mode } = useLab();
+  const { id: labId, mode } = useLab();
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(warmUpLab()), [dispatch, labId]);
   return (
     <>
       <LabNavigator key={mode} />

@@ -1,10 +1,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { areStockEventsLoaded } from '@tankside/domain/counts';
 import { getCalendarDate, type TimeRange } from '@tankside/domain/dates';
-import type { Lab, User } from '@tankside/domain/model';
+import { EVENT_TYPES, type EventType, type Lab, type User } from '@tankside/domain/model';
 import { getLab, type LabState } from '@tankside/domain/state';
 
-import { isPeriodInTimeRange } from '@/services/storage/chunks';
+import { findPartitions } from '@/services/storage/partitions';
 
 import type { RootState } from './rootState';
 
@@ -36,6 +36,10 @@ export function selectAreStockEventsLoaded({ lab }: RootState, stockId?: string)
   return !stock || areStockEventsLoaded(lab.state, stock);
 }
 
-export function selectIsEventRangeLoaded({ lab }: RootState, timeRange: TimeRange): boolean {
-  return !lab.unloadedPeriods.some((period) => isPeriodInTimeRange(period, timeRange));
+export function selectIsEventRangeLoaded(
+  { lab }: RootState,
+  timeRange: TimeRange,
+  eventTypes: readonly EventType[] = EVENT_TYPES,
+): boolean {
+  return findPartitions(lab.unloadedPartitions, timeRange, eventTypes).length === 0;
 }

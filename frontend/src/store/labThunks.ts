@@ -1,8 +1,11 @@
 import { createFailure, type Command } from '@tankside/domain/commands';
 import type { TimeRange } from '@tankside/domain/dates';
+import { EVENT_TYPES, type EventType } from '@tankside/domain/model';
 
 import type { LabReplica } from '@/services/replica/LabReplica';
+import { warmUpReplica } from '@/services/replica/warmUp';
 import type { SaveResult } from '@/services/result';
+import { createYieldingCheckpoint } from '@/services/timeSlicing';
 
 import type { AppThunk } from './createAppStore';
 import { createStorageFailure, getStorageResult, type StorageResult } from './thunkResults';
@@ -28,9 +31,17 @@ export function loadStockEvents(stockIds: string[]): AppThunk<StorageResult> {
   return createLoadThunk((replica) => replica.loadStockEvents(stockIds));
 }
 
-/** Adds the events of every type in `timeRange` to the lab state. */
-export function loadEventRange(timeRange: TimeRange): AppThunk<StorageResult> {
-  return createLoadThunk((replica) => replica.loadEventRange(timeRange));
+/** Adds the events of `eventTypes` in `timeRange` to the lab state. */
+export function loadEventRange(
+  timeRange: TimeRange,
+  eventTypes: readonly EventType[] = EVENT_TYPES,
+): AppThunk<StorageResult> {
+  return createLoadThunk((replica) => replica.loadEventRange(timeRange, eventTypes));
+}
+
+/** Runs `warmUpReplica` in time slices. After a failure, each screen still loads what it needs. */
+export function warmUpLab(): AppThunk<StorageResult> {
+  return createLoadThunk((replica) => warmUpReplica(replica, createYieldingCheckpoint()));
 }
 
 function createLoadThunk(load: (replica: LabReplica) => Promise<void>): AppThunk<StorageResult> {

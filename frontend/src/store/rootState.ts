@@ -5,6 +5,7 @@ import type { AutomaticBackupStatus } from '@/services/backup/AutomaticBackups';
 import type { UploadStatus } from '@/services/documents/DocumentSync';
 import type { SoloUploadStatus } from '@/services/storage/DeviceStorage';
 import type { LoggedChange } from '@/services/storage/journal';
+import type { Partition } from '@/services/storage/partitions';
 import { isSoloUploadRunning } from '@/services/sync/soloUpload';
 import { INITIAL_SYNC_STATUS, type SyncStatus } from '@/services/sync/syncContext';
 
@@ -28,7 +29,7 @@ export interface SessionState {
 export interface LabView {
   state: LabState;
   userId: string | null;
-  unloadedPeriods: readonly string[];
+  unloadedPartitions: readonly Partition[];
 }
 
 export interface SyncState extends Omit<SyncStatus, 'connection' | 'lastPulledAt'> {
@@ -59,7 +60,7 @@ export function readRootState(services: AppServices, previous?: RootState): Root
   const previousLab = previous?.lab ?? {
     state: createLabState(),
     userId: null,
-    unloadedPeriods: [],
+    unloadedPartitions: [],
   };
   return {
     session,
@@ -68,7 +69,7 @@ export function readRootState(services: AppServices, previous?: RootState): Root
         ? {
             state: openSession.replica.visibleState,
             userId: openSession.userId,
-            unloadedPeriods: openSession.replica.unloadedPeriods,
+            unloadedPartitions: openSession.replica.unloadedPartitions,
           }
         : previousLab,
     sync: readSyncState(services),

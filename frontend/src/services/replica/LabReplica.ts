@@ -1,7 +1,8 @@
 import type { Checkpoint } from '@tankside/domain/collections';
 import { createFailure, type Command } from '@tankside/domain/commands';
+import { listLiveStocks } from '@tankside/domain/counts';
 import type { TimeRange } from '@tankside/domain/dates';
-import type { Entry } from '@tankside/domain/model';
+import type { Entry, EventType } from '@tankside/domain/model';
 import { listEntries, putEntries, type LabState } from '@tankside/domain/state';
 import {
   applyChangeSet,
@@ -13,18 +14,19 @@ import { listVoidedSeriesKeys } from '@tankside/domain/water';
 import { Mutex } from 'async-mutex';
 
 import type { SaveResult } from '../result';
-import { getChunkPeriod, isPeriodInTimeRange } from '../storage/chunks';
+import type { Chunk } from '../storage/chunks';
 import { ignoreStorageError } from '../storage/errors';
 import type { JournalItem, LoggedChange, SyncData } from '../storage/journal';
-import { LabStorage, type Chunk, type LabStorageOptions } from '../storage/LabStorage';
+import { LabStorage, type LabStorageOptions } from '../storage/LabStorage';
+import { findPartitions, listPartitionChunkNames, type Partition } from '../storage/partitions';
 import { RETAINED_EVENT_COUNT } from '../storage/retainedEvents';
 import { isChangeSetTooLarge } from '../sync/pushBatches';
 import {
   putMissingRows,
-  readPeriods,
+  readEvents,
   readReadingSeries,
   readRecentData,
-  readRequiredEvents,
+  readStockHistories,
   type ConfirmedData,
 } from './eventLoading';
 
@@ -47,6 +49,7 @@ export class LabReplica {
    * the two states costs time per pending change, so a tap does not touch the confirmed one.
    */
   private deferredChunks: Chunk[] = [];
+  private replacementCount = 0;
 
   private constructor(
     private readonly options: ReplicaOptions,
@@ -69,8 +72,8 @@ export class LabReplica {
     return this.storage.syncData;
   }
 
-  get unloadedPeriods(): readonly string[] {
-    return this.confirmed.unloadedPeriods;
+  get unloadedPartitions(): readonly Partition[] {
+    return this.confirmed.unloadedPartitions;
   }
 
   getConfirmedState(): LabState {
@@ -145,6 +148,7 @@ export class LabReplica {
       const { position, ...item } = createItem();
       await this.storage.replaceEntries(item);
       this.confirmed = await readRecentData(this.storage, this.options.getTimestamp());
+      this.replacementCount += 1;
       this.deferredChunks = [];
       await this.replayOutbox();
       // Last, so that the cursor does not advance past rows that memory failed to take in.
@@ -156,16 +160,29 @@ export class LabReplica {
     return this.runOperation(() => this.loadEvents({ stockIds, events: [] }));
   }
 
-  loadEventRange(timeRange: TimeRange): Promise<void> {
+  loadEventRange(timeRange: TimeRange, eventTypes: readonly EventType[]): Promise<void> {
     return this.runOperation(async () => {
-      const { unloadedPeriods } = this.confirmed;
-      const periods = unloadedPeriods.filter((period) => isPeriodInTimeRange(period, timeRange));
-      if (periods.length === 0) return;
-      this.addLoadedRows(await readPeriods(this.storage, periods));
+      const { unloadedPartitions } = this.confirmed;
+      const partitions = findPartitions(unloadedPartitions, timeRange, eventTypes);
+      this.addLoadedRows(await this.storage.readChunks(listPartitionChunkNames(partitions)));
       this.confirmed = {
         ...this.confirmed,
-        unloadedPeriods: unloadedPeriods.filter((period) => !periods.includes(period)),
+        unloadedPartitions: unloadedPartitions.filter((other) => !partitions.includes(other)),
       };
+    });
+  }
+
+  /** Unlike the other loads, it lets saves and pulls run while it reads. */
+  async loadLiveStockEvents(checkpoint: Checkpoint): Promise<void> {
+    if (this.confirmed.hasLiveStockEvents) return;
+    const { storage, unloadedPartitions, replacementCount } = this;
+    const stocks = listLiveStocks(this.visibleState);
+    const chunks = await readStockHistories(storage, unloadedPartitions, stocks, checkpoint);
+    await this.runOperation(async () => {
+      // A replacement can have removed rows that were read before it.
+      if (replacementCount !== this.replacementCount) return;
+      this.addLoadedRows(chunks);
+      this.confirmed = { ...this.confirmed, hasLiveStockEvents: true };
     });
   }
 
@@ -184,12 +201,8 @@ export class LabReplica {
   /** Reads every visible row, without keeping the older events in memory. Saves can run meanwhile. */
   async readVisibleEntries(checkpoint?: Checkpoint): Promise<Entry[]> {
     const state = this.visibleState;
-    const { unloadedPeriods } = this.confirmed;
     const entries = listEntries(state);
-    const chunkNames = this.storage
-      .listChunkNames()
-      .filter((name) => unloadedPeriods.includes(getChunkPeriod(name)));
-    for (const chunkName of chunkNames) {
+    for (const chunkName of listPartitionChunkNames(this.unloadedPartitions)) {
       await checkpoint?.();
       for (const { type, rows } of await this.storage.readChunks([chunkName])) {
         const unloadedRows = rows.filter((row) => !state[type].get(row.id));
@@ -221,12 +234,14 @@ export class LabReplica {
   }
 
   private async loadEvents(
-    requiredEvents: RequiredEvents,
+    { stockIds, events }: RequiredEvents,
     state = this.visibleState,
   ): Promise<void> {
-    this.addLoadedRows(
-      await readRequiredEvents(this.storage, { ...this.confirmed, state }, requiredEvents),
-    );
+    const stocks = stockIds.flatMap((stockId) => state.stock.get(stockId) ?? []);
+    this.addLoadedRows([
+      ...(await readStockHistories(this.storage, this.unloadedPartitions, stocks)),
+      ...(await readEvents(this.storage, events)),
+    ]);
   }
 
   private loadEventsFor(changes: readonly LoggedChange[], state: LabState): Promise<void> {
@@ -250,12 +265,12 @@ export class LabReplica {
 
   /** Once all the retained readings of a series are voided, an older one decides its alert. */
   private async loadVoidedSeries(): Promise<void> {
-    const { unloadedPeriods, loadedSeriesKeys } = this.confirmed;
+    const { unloadedPartitions, loadedSeriesKeys } = this.confirmed;
     const seriesKeys = listVoidedSeriesKeys(this.visibleState, RETAINED_EVENT_COUNT).filter(
       (key) => !loadedSeriesKeys.includes(key),
     );
     if (seriesKeys.length === 0) return;
-    this.addLoadedRows(await readReadingSeries(this.storage, unloadedPeriods, seriesKeys));
+    this.addLoadedRows(await readReadingSeries(this.storage, unloadedPartitions, seriesKeys));
     this.confirmed = { ...this.confirmed, loadedSeriesKeys: [...loadedSeriesKeys, ...seriesKeys] };
   }
 

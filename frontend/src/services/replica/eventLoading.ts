@@ -1,114 +1,133 @@
-import { groupBy } from '@tankside/domain/collections';
-import type { Entry, EntryType, WaterReading } from '@tankside/domain/model';
+import { groupBy, type Checkpoint } from '@tankside/domain/collections';
+import type {
+  Entry,
+  EntryType,
+  Stock,
+  StockEvent,
+  TankAssignment,
+  WaterReading,
+} from '@tankside/domain/model';
 import { createLabState, putEntries, putRows, type LabState } from '@tankside/domain/state';
 import type { RequiredEvents } from '@tankside/domain/sync';
 import { getReadingSeriesKey } from '@tankside/domain/water';
 import { subDays } from 'date-fns/subDays';
 
 import {
-  getChunkPeriod,
-  getChunkType,
+  formatChunkName,
+  getBucket,
   getMonthlyChunkName,
-  getPeriod,
-  getStockHistoryChunkName,
-  isPeriodInTimeRange,
-  listEventPeriods,
+  STOCK_HISTORY_TYPES,
+  type Chunk,
 } from '../storage/chunks';
-import type { Chunk, LabStorage } from '../storage/LabStorage';
+import type { LabStorage } from '../storage/LabStorage';
+import { listPartitionChunkNames, partitionChunks, type Partition } from '../storage/partitions';
 
 const RECENT_EVENT_DAYS = 35;
-const STOCK_HISTORY_TYPES = ['healthEvent', 'countEvent', 'tankAssignment'] as const;
+
+type HistoryRow = StockEvent | TankAssignment;
 
 /** The confirmed rows in memory. They always include the rows of the journal. */
 export interface ConfirmedData {
   state: LabState;
-  /** The quarters of which `state` may lack events. */
-  unloadedPeriods: readonly string[];
+  /** The partitions of which `state` may lack rows. It has those of every other chunk. */
+  unloadedPartitions: readonly Partition[];
   /** The series of water readings that `state` has in full. */
   loadedSeriesKeys: readonly string[];
+  hasLiveStockEvents: boolean;
 }
 
 /** Reads the records, apart from older closed assignments, and the recent events. */
 export async function readRecentData(storage: LabStorage, now: string): Promise<ConfirmedData> {
-  const firstPeriod = getPeriod(subDays(now, RECENT_EVENT_DAYS).toISOString());
-  const chunkNames = storage.listChunkNames();
-  const unloadedPeriods = listEventPeriods(chunkNames).filter((period) => period < firstPeriod);
+  const recentStart = subDays(now, RECENT_EVENT_DAYS).toISOString();
+  const isRecent = (partition: Partition) => partition.timeRange.end > recentStart;
+  const { currentChunkNames, partitions } = partitionChunks(storage.listChunkNames());
   const chunks = await storage.readChunks(
-    chunkNames.filter((name) => !unloadedPeriods.includes(getChunkPeriod(name))),
+    currentChunkNames.concat(listPartitionChunkNames(partitions.filter(isRecent))),
   );
-  const state = putEntries(putChunks(createLabState(), chunks), storage.listJournalEntries());
-  return { state, unloadedPeriods, loadedSeriesKeys: [] };
+  return {
+    state: putEntries(putChunks(createLabState(), chunks), storage.listJournalEntries()),
+    unloadedPartitions: partitions.filter((partition) => !isRecent(partition)),
+    loadedSeriesKeys: [],
+    hasLiveStockEvents: false,
+  };
 }
 
-export function readPeriods(storage: LabStorage, periods: readonly string[]): Promise<Chunk[]> {
-  return storage.readChunks(
-    storage.listChunkNames().filter((name) => periods.includes(getChunkPeriod(name))),
-  );
-}
-
-/** Returns the water readings of `seriesKeys` in `periods`. */
+/** Returns the water readings of `seriesKeys` in `partitions`. */
 export async function readReadingSeries(
   storage: LabStorage,
-  periods: readonly string[],
+  partitions: readonly Partition[],
   seriesKeys: readonly string[],
 ): Promise<Chunk[]> {
-  const chunkNames = storage
-    .listChunkNames()
-    .filter(
-      (name) => getChunkType(name) === 'waterReading' && periods.includes(getChunkPeriod(name)),
-    );
-  const isInSeries = (row: Entry['data']) =>
-    seriesKeys.includes(getReadingSeriesKey(row as WaterReading));
-  const chunks = await storage.readChunks(chunkNames);
-  return chunks.map(({ type, rows }) => ({ type, rows: rows.filter(isInSeries) }));
+  const chunks = await storage.readChunks(
+    listPartitionChunkNames(partitions.filter((partition) => partition.type === 'waterReading')),
+  );
+  return filterRows(chunks, (row) => seriesKeys.includes(getReadingSeriesKey(row as WaterReading)));
 }
 
-/** Returns only the required events and the stocks' closed assignments; their chunks hold more. */
-export async function readRequiredEvents(
+/** Returns the events of `stocks` in `partitions`, and their closed assignments. */
+export async function readStockHistories(
   storage: LabStorage,
-  confirmed: ConfirmedData,
-  { stockIds, events }: RequiredEvents,
+  partitions: readonly Partition[],
+  stocks: readonly Stock[],
+  checkpoint?: Checkpoint,
 ): Promise<Chunk[]> {
-  const chunkNames = new Set([
-    ...stockIds.flatMap((stockId) => listStockChunkNames(confirmed, stockId)),
-    ...events.map(({ type, at }) => getMonthlyChunkName(type, at)),
-  ]);
-  if (chunkNames.size === 0) return [];
+  const chunks: Chunk[] = [];
+  for (const [bucket, bucketStocks] of groupBy(stocks, (stock) => getBucket(stock.id))) {
+    const chunkNames = partitions
+      .filter((partition) => canHoldHistory(partition, bucketStocks))
+      .map(({ type, quarter }) => formatChunkName(type, quarter, bucket));
+    const stockIds = new Set(bucketStocks.map((stock) => stock.id));
+    const bucketChunks = await storage.readChunks(chunkNames);
+    chunks.push(...filterRows(bucketChunks, (row) => stockIds.has((row as HistoryRow).stockId)));
+    await checkpoint?.();
+  }
+  return chunks;
+}
 
-  const requiredIds = new Set([...stockIds, ...events.map((event) => event.id)]);
-  const isRequired = (row: Entry['data']) =>
-    requiredIds.has(('stockId' in row && row.stockId) || row.id);
-  const chunks = await storage.readChunks([...chunkNames]);
-  return chunks.map(({ type, rows }) => ({ type, rows: rows.filter(isRequired) }));
+/** Returns events that belong to no stock. */
+export async function readEvents(
+  storage: LabStorage,
+  events: RequiredEvents['events'],
+): Promise<Chunk[]> {
+  const chunkNames = new Set(events.map(({ type, at }) => getMonthlyChunkName(type, at)));
+  const eventIds = new Set(events.map((event) => event.id));
+  return filterRows(await storage.readChunks([...chunkNames]), (row) => eventIds.has(row.id));
 }
 
 /** A row that `state` already has is at least as new as the stored one, and is kept. */
 export function putMissingRows(state: LabState, chunks: readonly Chunk[]): LabState {
   return putChunks(
     state,
-    chunks.map(({ type, rows }) => ({
-      type,
-      rows: rows.filter((row) => !state[type].get(row.id)),
-    })),
+    filterRows(chunks, (row, type) => !state[type].get(row.id)),
   );
 }
 
 /** Writes each table once, since one large write is cheaper than many small ones. */
 function putChunks(state: LabState, chunks: readonly Chunk[]): LabState {
   let nextState = state;
-  for (const [type, typeChunks] of groupBy(chunks, (chunk) => chunk.type)) {
-    const rows = typeChunks.flatMap((chunk) => chunk.rows);
-    nextState = putRows(nextState, type as EntryType, rows);
+  for (const [type, [firstChunk, ...laterChunks]] of groupBy(chunks, (chunk) => chunk.type)) {
+    // `concat` copies whole arrays, whereas `flatMap` visits each row.
+    const rows = firstChunk.rows.concat(...laterChunks.map((chunk) => chunk.rows));
+    nextState = putRows(nextState, type, rows);
   }
   return nextState;
 }
 
-function listStockChunkNames({ state, unloadedPeriods }: ConfirmedData, stockId: string): string[] {
-  const { firstEventAt: start, lastEventAt: end } = state.stock.get(stockId) ?? {};
-  if (!start || !end) return [];
-  return unloadedPeriods
-    .filter((period) => isPeriodInTimeRange(period, { start, end }))
-    .flatMap((period) =>
-      STOCK_HISTORY_TYPES.map((type) => getStockHistoryChunkName(type, period, stockId)),
-    );
+function filterRows(
+  chunks: readonly Chunk[],
+  isIncluded: (row: Entry['data'], type: EntryType) => boolean,
+): Chunk[] {
+  return chunks.map(({ type, rows }) => ({
+    type,
+    rows: rows.filter((row) => isIncluded(row, type)),
+  }));
+}
+
+function canHoldHistory({ type, timeRange }: Partition, stocks: readonly Stock[]): boolean {
+  const isInPartition = ({ firstEventAt, lastEventAt }: Stock) =>
+    firstEventAt !== null &&
+    lastEventAt !== null &&
+    firstEventAt < timeRange.end &&
+    lastEventAt >= timeRange.start;
+  return STOCK_HISTORY_TYPES.has(type) && stocks.some(isInPartition);
 }

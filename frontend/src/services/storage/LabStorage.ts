@@ -1,11 +1,11 @@
 import { splitIntoBatches, type Checkpoint } from '@tankside/domain/collections';
-import type { Entry, EntryType } from '@tankside/domain/model';
+import type { Entry } from '@tankside/domain/model';
 import { Mutex } from 'async-mutex';
 import { subDays } from 'date-fns/subDays';
 
 import type { KeyValueStorage } from '@/device';
 
-import { getChunkType } from './chunks';
+import { parseChunkName, type Chunk } from './chunks';
 import { ignoreStorageError } from './errors';
 import { applyJournalItem, type JournalItem, type LoggedChange, type SyncData } from './journal';
 import { JsonStorage } from './JsonStorage';
@@ -31,11 +31,6 @@ export interface LabStorageOptions {
   getTimestamp: () => string;
   /** How long confirmed changes are kept. Null keeps them for good. */
   logRetentionDays: number | null;
-}
-
-export interface Chunk {
-  type: EntryType;
-  rows: Entry['data'][];
 }
 
 /** One lab's stored data: a snapshot in chunks, and a journal of the writes since. */
@@ -87,7 +82,9 @@ export class LabStorage {
   }
 
   /** Skips the chunks that do not exist. */
-  readChunks(chunkNames: readonly string[]): Promise<Chunk[]> {
+  async readChunks(chunkNames: readonly string[]): Promise<Chunk[]> {
+    // Most saves read nothing, and must not wait for another read.
+    if (chunkNames.length === 0) return [];
     return this.readMutex.runExclusive(async () => {
       const { chunkGenerations } = this.snapshot;
       const storedNames = chunkNames.filter((name) => name in chunkGenerations);
@@ -95,7 +92,7 @@ export class LabStorage {
         listChunkValueNames(chunkGenerations, storedNames),
       );
       return storedNames.map((name, index) => ({
-        type: getChunkType(name),
+        type: parseChunkName(name).type,
         rows: rowLists[index] ?? [],
       }));
     });

@@ -2,9 +2,9 @@ import type { Entry } from '@tankside/domain/model';
 
 import {
   getChunkName,
-  getChunkType,
   getRetainedEventChunkName,
   listPossibleChunkNames,
+  parseChunkName,
 } from './chunks';
 import type { JsonStorage } from './JsonStorage';
 import { listRetainedEvents, RETAINED_EVENT_TYPES } from './retainedEvents';
@@ -76,7 +76,7 @@ function mergeRows(
     else rowsById.delete(entry.data.id);
   }
   const rows = [...rowsById.values()];
-  return isRetainedChunk ? listRetainedEvents(getChunkType(chunkName), rows) : rows;
+  return isRetainedChunk ? listRetainedEvents(parseChunkName(chunkName).type, rows) : rows;
 }
 
 function getChunkValueName(chunkName: string, generation: number): string {

@@ -6,7 +6,7 @@ import { logDeath } from '@tankside/domain/health';
 import { createStrain } from '@tankside/domain/strains';
 import { recountFish } from '@tankside/domain/tanks';
 
-import { loadEventRange, loadStockEvents } from '..';
+import { loadEventRange, loadStockEvents, selectIsEventRangeLoaded } from '..';
 import { createHistoryFixture, OLD_TIME_RANGE } from './fixtures';
 
 async function createSoloHistory() {
@@ -36,6 +36,26 @@ it('loads the events of a time range on demand', async () => {
   await device.dispatch(loadEventRange(OLD_TIME_RANGE));
 
   expect(device.state.healthEvent.get(oldEventId)).toBeDefined();
+});
+
+it('leaves the other event types of a time range in storage', async () => {
+  const { device } = await createSoloHistory();
+
+  await device.dispatch(loadEventRange(OLD_TIME_RANGE, ['healthEvent']));
+
+  expect(device.state.countEvent.getAll()).toEqual([]);
+});
+
+it.each([
+  ['healthEvent', true],
+  ['countEvent', false],
+])('after a load of health events, reports %s as loaded: %s', async (eventType, expected) => {
+  const { device } = await createSoloHistory();
+
+  await device.dispatch(loadEventRange(OLD_TIME_RANGE, ['healthEvent']));
+
+  const state = device.store.getState();
+  expect(selectIsEventRangeLoaded(state, OLD_TIME_RANGE, [eventType])).toBe(expected);
 });
 
 it('counts the older events of a stock in a save', async () => {
@@ -94,6 +114,14 @@ describe('an assignment that closed after it was stored', () => {
     const { device, stock, assignmentId } = await createClosedAssignment();
 
     await device.dispatch(loadStockEvents([stock.id]));
+
+    expect(device.state.tankAssignment.get(assignmentId).count).toBe(0);
+  });
+
+  it('is loaded with the count events of its time range', async () => {
+    const { device, assignmentId } = await createClosedAssignment();
+
+    await device.dispatch(loadEventRange(OLD_TIME_RANGE, ['countEvent']));
 
     expect(device.state.tankAssignment.get(assignmentId).count).toBe(0);
   });

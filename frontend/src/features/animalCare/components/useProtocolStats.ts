@@ -21,6 +21,8 @@ import {
   type RootState,
 } from '@/store';
 
+import { FIGURE_EVENT_TYPES } from '../services/periodFigures';
+
 /** Whether the server can be reached and has every change that this device made. */
 function selectIsServerCurrent(state: RootState): boolean {
   const { connection, pendingCount } = selectSyncSummary(state);
@@ -65,7 +67,10 @@ export function useProtocolStats({ dateRange, timeRange }: Period): {
   const serverResult = useServerStats(dateRange, isServerCurrent);
 
   const needsEvents = !isServerCurrent || serverResult?.ok === false;
-  const eventLoad = useEventRange(timeRange, { isEnabled: isFocused && needsEvents });
+  const eventLoad = useEventRange(timeRange, {
+    eventTypes: FIGURE_EVENT_TYPES,
+    isEnabled: isFocused && needsEvents,
+  });
   const getLocalStats = useMemo(() => lruMemoize(computeProtocolStats), []);
   if (serverResult?.ok) return { stats: serverResult.value, eventLoad };
   return {

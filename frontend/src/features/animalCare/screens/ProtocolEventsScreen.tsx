@@ -20,6 +20,7 @@ import type { LabRoutes, ScreenProps } from '@/navigation/routes';
 import { formatCount, joinDetails } from '@/utils';
 
 import {
+  FIGURE_EVENT_TYPES,
   FIGURE_LABELS,
   formatFigure,
   isEventInFigure,
@@ -29,7 +30,9 @@ import {
 
 export function ProtocolEventsScreen({ route: { params } }: ScreenProps<'ProtocolEvents'>) {
   const protocol = useLabState().protocol.get(params.protocolId);
-  const { status, retry } = useEventRange(getTimeRange(params, useLab().timeZone));
+  const { status, retry } = useEventRange(getTimeRange(params, useLab().timeZone), {
+    eventTypes: FIGURE_EVENT_TYPES,
+  });
   const subtitle =
     params.protocolId === undefined ? 'All stocks' : (protocol?.title ?? NO_PROTOCOL_TITLE);
   return (

@@ -8,6 +8,8 @@ import { formatNumber, formatSignedNumber } from '@/utils';
 
 export type PeriodFigure = LabRoutes['ProtocolEvents']['figure'];
 
+export const FIGURE_EVENT_TYPES = ['healthEvent', 'countEvent'] as const;
+
 export const PERIOD_FIGURES: readonly PeriodFigure[] = [...DEATH_CAUSES, 'deaths', 'recounts'];
 
 export const FIGURE_LABELS: Record<PeriodFigure, string> = {

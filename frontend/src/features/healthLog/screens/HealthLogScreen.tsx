@@ -25,6 +25,8 @@ import {
 } from '../services/healthFilters';
 import { formatHealthTotals } from '../services/healthText';
 
+const SHOWN_EVENT_TYPES = ['healthEvent'] as const;
+
 export function HealthLogScreen({ route: { params }, navigation }: ScreenProps<'HealthLog'>) {
   const state = useLabState();
   const today = useToday();
@@ -32,7 +34,7 @@ export function HealthLogScreen({ route: { params }, navigation }: ScreenProps<'
   const period = usePeriod(
     params?.from ? { from: params.from, to: params.to ?? today } : undefined,
   );
-  const { status, retry } = useEventRange(period.timeRange);
+  const { status, retry } = useEventRange(period.timeRange, { eventTypes: SHOWN_EVENT_TYPES });
   const [filters, setFilters] = useState<HealthFilters>({
     kind: params?.kind ?? null,
     stockId: params?.stockId ?? null,

@@ -28,6 +28,8 @@ import { ReadingRow } from '../components/ReadingRow';
 import { createReadingsTable } from '../services/readingsExport';
 import { listSourceChoices } from '../services/waterSources';
 
+const SHOWN_EVENT_TYPES = ['waterReading'] as const;
+
 function listShownReadings(
   state: LabState,
   timeRange: TimeRange,
@@ -43,7 +45,7 @@ function listShownReadings(
 export function WaterReadingsScreen({ route }: ScreenProps<'WaterReadings'>) {
   const state = useLabState();
   const period = usePeriod();
-  const { status, retry } = useEventRange(period.timeRange);
+  const { status, retry } = useEventRange(period.timeRange, { eventTypes: SHOWN_EVENT_TYPES });
   const sourceChoices = useLabQuery(listSourceChoices);
   const [sourceId, setSourceId] = useState(route.params?.sourceId ?? null);
   const [param, setParam] = useState(route.params?.param ?? null);
