@@ -1,4 +1,6 @@
+import type { Checkpoint } from '../collections';
 import { memoizeByObject, type LabState } from '../state';
+import { getFirstSource } from './getFirstSource';
 import { KinshipMatrix, type ParentIds } from './KinshipMatrix';
 import { computeDepths, type Link } from './links';
 
@@ -20,27 +22,35 @@ export interface InbreedingEstimate {
 
 const getEstimateCache = memoizeByObject(() => new Map<string, InbreedingEstimate>());
 
-/** Estimates Wright's F for the offspring of two stocks, taking each stock as full siblings. */
-export function estimateInbreeding(
+/**
+ * Estimates Wright's F for the offspring of two stocks, taking each stock as full siblings. Its time
+ * grows with the number of ancestors times the size of a generation, so it awaits `checkpoint`.
+ */
+export async function estimateInbreeding(
   state: StockTable,
   femaleParentId: string | null,
   maleParentId: string | null,
-): InbreedingEstimate {
+  checkpoint?: Checkpoint,
+): Promise<InbreedingEstimate> {
   const parentIds: ParentIds = [
     getSiblingGroupId(state, femaleParentId),
     getSiblingGroupId(state, maleParentId),
   ];
   const cache = getEstimateCache(state.stock);
   const cacheKey = parentIds.join();
-  const estimate = cache.get(cacheKey) ?? computeEstimate(state, parentIds);
+  const estimate = cache.get(cacheKey) ?? (await computeEstimate(state, parentIds, checkpoint));
   cache.set(cacheKey, estimate);
   return estimate;
 }
 
-function computeEstimate(state: StockTable, parentIds: ParentIds): InbreedingEstimate {
-  const { pedigree, links } = collectPedigree(state, parentIds);
+async function computeEstimate(
+  state: StockTable,
+  parentIds: ParentIds,
+  checkpoint?: Checkpoint,
+): Promise<InbreedingEstimate> {
+  const { pedigree, links } = await collectPedigree(state, parentIds, checkpoint);
   const depths = computeDepths(OFFSPRING_ID, links);
-  const coefficient = computeCoefficient(pedigree, [...depths.keys()].reverse());
+  const coefficient = await computeCoefficient(pedigree, [...depths.keys()].reverse(), checkpoint);
   const hasUnknownGrandparent = parentIds.some((parentId) =>
     (pedigree.get(parentId) ?? UNKNOWN_PARENT_IDS).includes(null),
   );
@@ -52,19 +62,20 @@ function computeEstimate(state: StockTable, parentIds: ParentIds): InbreedingEst
 
 /** A distributed stock is the same group of siblings as its source. */
 function getSiblingGroupId(state: StockTable, stockId: string | null): string | null {
-  let stock = state.stock.get(stockId);
-  while (stock?.sourceStockId) stock = state.stock.get(stock.sourceStockId);
-  return stock?.id ?? null;
+  const stock = state.stock.get(stockId);
+  return stock ? getFirstSource(state, stock).id : null;
 }
 
-function collectPedigree(
+async function collectPedigree(
   state: StockTable,
   offspringParentIds: ParentIds,
-): { pedigree: Pedigree; links: Link[] } {
+  checkpoint?: Checkpoint,
+): Promise<{ pedigree: Pedigree; links: Link[] }> {
   const pedigree = new Map([[OFFSPRING_ID, offspringParentIds]]);
   const links: Link[] = [];
   // Iteration over a Map also visits the entries that are added during it.
-  pedigree.forEach((parentIds, stockId) => {
+  for (const [stockId, parentIds] of pedigree) {
+    await checkpoint?.();
     for (const parentId of parentIds) {
       const parent = state.stock.get(parentId);
       if (!parent) continue;
@@ -75,7 +86,7 @@ function collectPedigree(
         getSiblingGroupId(state, parent.maleParentId),
       ]);
     }
-  });
+  }
   return { pedigree, links };
 }
 
@@ -83,15 +94,22 @@ function collectPedigree(
  * The tabular method, which computes each kinship once. `stockIds` lists parents before offspring.
  * A stock leaves the matrix after its last offspring, so the matrix spans about two generations.
  */
-function computeCoefficient(pedigree: Pedigree, stockIds: readonly string[]): number {
+async function computeCoefficient(
+  pedigree: Pedigree,
+  stockIds: readonly string[],
+  checkpoint?: Checkpoint,
+): Promise<number> {
   const lastOffspringIds = new Map<string | null, string>();
-  for (const stockId of stockIds)
+  for (const stockId of stockIds) {
+    await checkpoint?.();
     pedigree.get(stockId)?.forEach((parentId) => lastOffspringIds.set(parentId, stockId));
+  }
 
   const matrix = new KinshipMatrix();
   const coefficients = new Map<string | null, number>();
   const getCoefficient = (stockId: string | null) => coefficients.get(stockId) ?? 0;
   for (const stockId of stockIds) {
+    await checkpoint?.();
     const parentIds = pedigree.get(stockId) ?? UNKNOWN_PARENT_IDS;
     const [femaleId, maleId] = parentIds;
     const coefficient = matrix.getKinship(femaleId, maleId);

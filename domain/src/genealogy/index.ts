@@ -1,3 +1,4 @@
 export * from './genealogyGraph';
 export * from './genealogyLayout';
+export * from './getFirstSource';
 export * from './inbreeding';

@@ -81,6 +81,8 @@ export function NewCrossScreen({ route, navigation }: ScreenProps<'NewCross'>) {
   const femaleTank = state.tank.get(useWatch({ control, name: 'femaleTankId' }));
   const maleTank = state.tank.get(useWatch({ control, name: 'maleTankId' }));
   const tanks = { female: femaleTank, male: maleTank };
+  const femaleStockId = femaleTank?.stockId;
+  const maleStockId = (maleTank ?? femaleTank)?.stockId;
   const scanSex = SEXES.find((sex) => !tanks[sex]);
 
   function setTank(sex: Sex, tankId: string) {
@@ -133,10 +135,9 @@ export function NewCrossScreen({ route, navigation }: ScreenProps<'NewCross'>) {
           </Field>
         ))}
       </Grid>
-      <InbreedingNotice
-        femaleParentId={femaleTank?.stockId ?? null}
-        maleParentId={(maleTank ?? femaleTank)?.stockId ?? null}
-      />
+      {femaleStockId && maleStockId && (
+        <InbreedingNotice femaleParentId={femaleStockId} maleParentId={maleStockId} />
+      )}
       {scanError !== undefined && <Notice tone="error" message={scanError} />}
       {scanSex && (
         <Column fill style={{ minHeight: MIN_SCANNER_HEIGHTS[isWide ? 'wide' : 'stacked'] }}>

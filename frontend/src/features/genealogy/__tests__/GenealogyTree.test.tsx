@@ -2,11 +2,12 @@ import { renderApp } from '@tankside/dev/testing';
 import {
   chooseRadio,
   fillSearch,
-  openSection,
+  openStock,
   pressButton,
   pressTab,
 } from '@tankside/dev/userActions';
 import { logDeath } from '@tankside/domain/health';
+import { distributeStock } from '@tankside/domain/stocks';
 import { TestLab } from '@tankside/domain/testing';
 import { screen } from '@testing-library/react-native';
 
@@ -27,10 +28,9 @@ function createLineFixture() {
   return { lab, youngest, addStock };
 }
 
-async function renderTree(lab, size) {
+async function renderTree(lab, size, code = 'GEN-3') {
   await renderApp({ lab, size });
-  await openSection('Stocks');
-  await pressButton(/GEN-3/);
+  await openStock(code);
   await pressTab('Genealogy');
 }
 
@@ -70,4 +70,29 @@ it('shows the inbreeding coefficient as an estimate', async () => {
   expect(
     await screen.findByLabelText('Inbreeding (F): 0.375 estimate, 3 generations'),
   ).toBeOnTheScreen();
+});
+
+it('estimates again after the parents of an ancestor are corrected', async () => {
+  await renderTree(createLineFixture().lab, 'tablet');
+  await pressButton('Both parents: AB, GEN-2, 10 fish');
+  await pressButton('More actions');
+  await pressButton('Edit stock');
+  await pressButton('Clear male parent');
+  await pressButton('Save');
+
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText(/^Inbreeding \(F\): 0.250/)).toBeOnTheScreen();
+});
+
+it('adds the parents of a distributed stock on its source', async () => {
+  const lab = new TestLab({ mode: 'solo' });
+  const { stock } = lab.addStockedTank({ code: 'SOURCE', count: 10 });
+  const groups = [{ target: { tankId: lab.addTank().id }, count: 10 }];
+  const { stockIds } = lab.runCommand(distributeStock, { stockId: stock.id, groups });
+  await renderTree(lab, 'phone', lab.getRow('stock', stockIds[0]).code);
+
+  await pressButton('Add its parents');
+
+  expect(await screen.findByText('AB · SOURCE')).toBeOnTheScreen();
 });

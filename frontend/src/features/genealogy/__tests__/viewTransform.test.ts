@@ -24,5 +24,5 @@ it('stops a pan at the edges of the content', () => {
 });
 
 it('brings a content point to the middle of the viewport', () => {
-  expect(centerTransform({ x: 800, y: 300 }, 1, BOUNDS)).toEqual({ x: -600, y: -150, scale: 1 });
+  expect(centerTransform({ x: 800, y: 300 }, BOUNDS)).toEqual({ x: -600, y: -150, scale: 1 });
 });

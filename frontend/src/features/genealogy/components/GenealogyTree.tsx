@@ -1,9 +1,10 @@
-import { buildGenealogyGraph } from '@tankside/domain/genealogy';
+import { buildGenealogyGraph, getFirstSource } from '@tankside/domain/genealogy';
+import type { Stock } from '@tankside/domain/model';
 import { canEditStock } from '@tankside/domain/permissions';
 import { useMemo, useState } from 'react';
 
 import { EmptyView, Panel } from '@/components/ui';
-import { useCurrentUser, useLabState } from '@/hooks';
+import { useCurrentUser, useLabQuery, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 
 import { GenerationPicker } from './GenerationPicker';
@@ -14,8 +15,6 @@ const DEFAULT_GENERATION_COUNT = 2;
 /** The ancestors and descendants of a stock. It fills its parent. */
 export function GenealogyTree({ stockId }: { stockId: string }) {
   const stockTable = useLabState().stock;
-  const user = useCurrentUser();
-  const navigation = useLabNavigation();
   const [generationCount, setGenerationCount] = useState(DEFAULT_GENERATION_COUNT);
   const graph = useMemo(() => {
     const stock = stockTable.getUndeleted(stockId);
@@ -23,29 +22,36 @@ export function GenealogyTree({ stockId }: { stockId: string }) {
   }, [stockTable, stockId, generationCount]);
   if (!graph) return null;
 
-  if (graph.ancestors.nodes.length + graph.descendants.nodes.length === 0) {
-    const { stock } = graph.root;
-    return (
-      <Panel fill padding="none">
-        <EmptyView
-          icon="git-network-outline"
-          title="No parents or offspring yet"
-          message="The tree appears once this stock has parents on record, or a stock is spawned from it."
-          secondaryAction={
-            stock.sourceStockId === null &&
-            canEditStock(user, stock) && {
-              label: 'Add its parents',
-              onPress: () => navigation.navigate('StockForm', { stockId }),
-            }
-          }
-        />
-      </Panel>
-    );
-  }
+  if (graph.ancestors.nodes.length + graph.descendants.nodes.length === 0)
+    return <EmptyTree stock={graph.root.stock} />;
+
   return (
     <TreeViewport
       graph={graph}
       accessory={<GenerationPicker value={generationCount} onChange={setGenerationCount} />}
     />
+  );
+}
+
+function EmptyTree({ stock }: { stock: Stock }) {
+  const user = useCurrentUser();
+  const navigation = useLabNavigation();
+  // A distributed stock takes its parents from the stock that its fish first belonged to.
+  const firstSource = useLabQuery(getFirstSource, stock);
+
+  return (
+    <Panel fill padding="none">
+      <EmptyView
+        icon="git-network-outline"
+        title="No parents or offspring yet"
+        message="The tree appears once this stock has parents on record, or a stock is spawned from it."
+        secondaryAction={
+          canEditStock(user, firstSource) && {
+            label: 'Add its parents',
+            onPress: () => navigation.navigate('StockForm', { stockId: firstSource.id }),
+          }
+        }
+      />
+    </Panel>
   );
 }

@@ -1,27 +1,24 @@
-import { estimateInbreeding } from '@tankside/domain/genealogy';
-
 import { Notice } from '@/components/ui';
-import { useLabQuery } from '@/hooks';
 import { formatCount } from '@/utils';
 
 import { formatCoefficient } from '../services/genealogyText';
+import { useInbreedingEstimate } from './useInbreedingEstimate';
 
 /** The coefficient after one full-sibling mating, which is routine. More gets a warning. */
 const SINGLE_INCROSS_COEFFICIENT = 0.25;
 
 interface InbreedingNoticeProps {
-  femaleParentId: string | null;
-  maleParentId: string | null;
+  femaleParentId: string;
+  maleParentId: string;
 }
 
-/** The coefficient that the offspring of two stocks would have. Empty until both are chosen. */
+/** The coefficient that the offspring of two stocks would have. */
 export function InbreedingNotice({ femaleParentId, maleParentId }: InbreedingNoticeProps) {
-  const { coefficient, generationCount } = useLabQuery(
-    estimateInbreeding,
-    femaleParentId,
-    maleParentId,
-  );
-  if (femaleParentId === null || maleParentId === null) return null;
+  const estimate = useInbreedingEstimate(femaleParentId, maleParentId);
+  if (!estimate)
+    return <Notice tone="neutral" icon="git-network-outline" message="Estimating inbreeding…" />;
+
+  const { coefficient, generationCount } = estimate;
   if (coefficient === null) {
     return (
       <Notice

@@ -1,27 +1,24 @@
-import { estimateInbreeding } from '@tankside/domain/genealogy';
+import type { Stock } from '@tankside/domain/model';
 
 import { StatTile } from '@/components/ui';
-import { useLabQuery, useLabState } from '@/hooks';
 import { useLayout } from '@/theme';
 import { formatCount } from '@/utils';
 
 import { formatCoefficient } from '../services/genealogyText';
+import { useInbreedingEstimate } from './useInbreedingEstimate';
 
-const LABEL = 'Inbreeding (F)';
-
-export function InbreedingTile({ stockId }: { stockId: string }) {
+export function InbreedingTile({ stock, onPress }: { stock: Stock; onPress: () => void }) {
   const { isPhone } = useLayout();
-  const { femaleParentId = null, maleParentId = null } = useLabState().stock.get(stockId) ?? {};
-  const { coefficient, generationCount } = useLabQuery(
-    estimateInbreeding,
-    femaleParentId,
-    maleParentId,
-  );
+  const estimate = useInbreedingEstimate(stock.femaleParentId, stock.maleParentId);
+  const tileProps = { label: 'Inbreeding (F)', onPress };
+  if (!estimate) return <StatTile {...tileProps} value="–" caption="estimating…" />;
+
+  const { coefficient, generationCount } = estimate;
   if (coefficient === null)
-    return <StatTile label={LABEL} value="–" caption="pedigree incomplete" />;
+    return <StatTile {...tileProps} value="–" caption="pedigree incomplete" />;
   return (
     <StatTile
-      label={LABEL}
+      {...tileProps}
       value={formatCoefficient(coefficient)}
       caption={isPhone ? 'estimate' : `estimate, ${formatCount(generationCount, 'generation')}`}
     />

@@ -5,11 +5,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { IconAction, Panel, panelStyle, Row, useElementSize } from '@/components/ui';
-import { spacing, useLayout } from '@/theme';
+import { colors, spacing, useLayout } from '@/theme';
 
 import { formatGeneration } from '../services/genealogyText';
-import { getTreeMetrics } from '../services/treeMetrics';
-import { centerTransform, getFitScale } from '../services/viewTransform';
+import { getTreeMetrics, getTreeRowHeight } from '../services/treeMetrics';
+import { centerTransform } from '../services/viewTransform';
 import { TreeColumn } from './TreeColumn';
 import { TreeText } from './TreeText';
 import { usePanZoom } from './usePanZoom';
@@ -23,30 +23,30 @@ interface TreeViewportProps {
 /** Draws `graph` under column headings that follow it sideways. */
 export function TreeViewport({ graph, accessory }: TreeViewportProps) {
   const layout = useLayout();
-  const metrics = getTreeMetrics(layout, useWindowDimensions().fontScale);
-  const { nodeWidth, columnGap, padding } = metrics;
-  const rowHeight = metrics.nodeHeight + metrics.rowGap;
-  const columnWidth = nodeWidth + columnGap;
+  const screen = { ...layout, fontScale: useWindowDimensions().fontScale };
+  const viewport = useElementSize();
+  const rowHeight = getTreeRowHeight(screen);
   const { columns, height, rootY } = useMemo(
     () => layOutGenealogy(graph, rowHeight),
     [graph, rowHeight],
   );
+  const metrics = getTreeMetrics(screen, viewport.width, columns.length);
+  const { nodeWidth, columnGap, padding } = metrics;
+  const columnWidth = nodeWidth + columnGap;
   const getColumnLeft = (index: number) => padding + index * columnWidth;
   const width = getColumnLeft(columns.length - 1) + nodeWidth + padding;
   const rootX =
     getColumnLeft(columns.findIndex(({ generation }) => generation === 0)) + nodeWidth / 2;
 
-  const viewport = useElementSize();
   const bounds = {
     viewportWidth: viewport.width || width,
     viewportHeight: viewport.height || height,
     contentWidth: width,
     contentHeight: height,
   };
-  const initialScale = Math.max(metrics.minInitialScale, getFitScale(bounds));
   const { transform, gesture, isPanEnding, zoomIn, zoomOut, fitContent } = usePanZoom(
     bounds,
-    centerTransform({ x: rootX, y: rootY }, initialScale, bounds),
+    centerTransform({ x: rootX, y: rootY }, bounds),
   );
   const headingsStyle = useAnimatedStyle(() => {
     const { x, scale } = transform.get();
@@ -111,6 +111,12 @@ const styles = StyleSheet.create({
     height: 40,
     transformOrigin: 'left center',
   },
-  viewport: { flex: 1, overflow: 'hidden' },
+  viewport: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   canvas: { position: 'absolute', transformOrigin: 'left top' },
 });

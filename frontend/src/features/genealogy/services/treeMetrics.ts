@@ -1,57 +1,68 @@
 import { maxFontScales } from '@/theme';
 
+const NODE_HEIGHT = 62;
+const MAX_NODE_WIDTH = 224;
+const MAX_COLUMN_GAP = 64;
+/** The width that a node needs for its icon, and for its code and count on one line. */
+const MIN_FULL_NODE_WIDTH = 200;
+
+const PHONE_SPACING = { minNodeWidth: 98, minColumnGap: 22, rowGap: 8, padding: 8 };
+const PORTRAIT_SPACING = { minNodeWidth: 108, minColumnGap: 28, rowGap: 40, padding: 12 };
+const LANDSCAPE_SPACING = { minNodeWidth: 132, minColumnGap: 28, rowGap: 10, padding: 16 };
+
+export interface TreeScreen {
+  isPhone: boolean;
+  isWide: boolean;
+  fontScale: number;
+}
+
 export interface TreeMetrics {
-  /** Narrow nodes, so that a phone shows three generations side by side, and a portrait tablet five. */
+  /** Whether a node has three short lines of text in place of its icon. */
   isCompact: boolean;
   nodeWidth: number;
   nodeHeight: number;
   columnGap: number;
-  rowGap: number;
   padding: number;
-  /** A tree that would have to be smaller than this to fit opens centred on its root instead. */
-  minInitialScale: number;
 }
 
-const LANDSCAPE_METRICS: TreeMetrics = {
-  isCompact: false,
-  nodeWidth: 224,
-  nodeHeight: 68,
-  columnGap: 64,
-  rowGap: 16,
-  padding: 24,
-  minInitialScale: 0.8,
-};
+function getSpacing({ isPhone, isWide }: TreeScreen) {
+  if (isPhone) return PHONE_SPACING;
+  return isWide ? LANDSCAPE_SPACING : PORTRAIT_SPACING;
+}
 
-const PORTRAIT_METRICS: TreeMetrics = {
-  isCompact: true,
-  nodeWidth: 110,
-  nodeHeight: 72,
-  columnGap: 24,
-  rowGap: 24,
-  padding: 12,
-  minInitialScale: 1,
-};
+function clamp(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
 
-const PHONE_METRICS: TreeMetrics = {
-  isCompact: true,
-  nodeWidth: 98,
-  nodeHeight: 62,
-  columnGap: 22,
-  rowGap: 8,
-  padding: 8,
-  minInitialScale: 1,
-};
+function getNodeScale({ fontScale }: TreeScreen): number {
+  return clamp(fontScale, 1, maxFontScales.compact);
+}
 
+export function getTreeRowHeight(screen: TreeScreen): number {
+  return NODE_HEIGHT * getNodeScale(screen) + getSpacing(screen).rowGap;
+}
+
+/** Shares `viewportWidth` among the columns, so that the tree fits without smaller text. */
 export function getTreeMetrics(
-  { isPhone, isWide }: { isPhone: boolean; isWide: boolean },
-  fontScale: number,
+  screen: TreeScreen,
+  viewportWidth: number,
+  columnCount: number,
 ): TreeMetrics {
-  const tabletMetrics = isWide ? LANDSCAPE_METRICS : PORTRAIT_METRICS;
-  const metrics = isPhone ? PHONE_METRICS : tabletMetrics;
-  const growth = Math.min(Math.max(1, fontScale), maxFontScales.compact);
+  const { minNodeWidth, minColumnGap, padding } = getSpacing(screen);
+  const scale = getNodeScale(screen);
+  const availableWidth = viewportWidth - 2 * padding;
+  const gapCount = Math.max(1, columnCount - 1);
+  const nodeWidth = clamp(
+    Math.floor((availableWidth - gapCount * minColumnGap) / columnCount),
+    minNodeWidth * scale,
+    MAX_NODE_WIDTH * scale,
+  );
+  const freeWidth = availableWidth - columnCount * nodeWidth;
   return {
-    ...metrics,
-    nodeWidth: metrics.nodeWidth * growth,
-    nodeHeight: metrics.nodeHeight * growth,
+    isCompact: nodeWidth < MIN_FULL_NODE_WIDTH * scale,
+    nodeWidth,
+    nodeHeight: NODE_HEIGHT * scale,
+    columnGap: clamp(Math.floor(freeWidth / gapCount), minColumnGap, MAX_COLUMN_GAP),
+    padding,
   };
 }

@@ -59,8 +59,8 @@ export function zoomTransform(
 }
 
 /** Brings the content point `center` as near to the middle of the viewport as the bounds allow. */
-export function centerTransform(center: Point, scale: number, bounds: ViewBounds): ViewTransform {
-  const x = bounds.viewportWidth / 2 - center.x * scale;
-  const y = bounds.viewportHeight / 2 - center.y * scale;
-  return clampTransform({ x, y, scale }, bounds);
+export function centerTransform(center: Point, bounds: ViewBounds): ViewTransform {
+  const x = bounds.viewportWidth / 2 - center.x;
+  const y = bounds.viewportHeight / 2 - center.y;
+  return clampTransform({ x, y, scale: 1 }, bounds);
 }

@@ -68,7 +68,9 @@ export function SpawnParentsPanel({ isReadOnly }: { isReadOnly: boolean }) {
         {renderParentField('femaleParentId', 'Female parent')}
         {renderParentField('maleParentId', 'Male parent')}
       </Grid>
-      <InbreedingNotice femaleParentId={femaleParentId} maleParentId={maleParentId} />
+      {femaleParentId !== null && maleParentId !== null && (
+        <InbreedingNotice femaleParentId={femaleParentId} maleParentId={maleParentId} />
+      )}
     </Panel>
   );
 }

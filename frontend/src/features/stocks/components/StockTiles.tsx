@@ -40,7 +40,7 @@ export function StockTiles({ stock }: { stock: Stock }) {
         caption={`of ${formatNumber(stock.initialCount)}`}
         onPress={() => tabNavigation.jumpTo('History')}
       />
-      <InbreedingTile stockId={stock.id} />
+      <InbreedingTile stock={stock} onPress={() => tabNavigation.jumpTo('Genealogy')} />
     </Grid>
   );
 }
