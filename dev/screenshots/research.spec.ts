@@ -6,12 +6,7 @@ import { fillField, fillSearch, openSection, pressButton } from '../browser/user
 import { test } from './fixtures';
 import { returnToList } from './returnToList';
 
-test('crosses', async ({ page, demoLab, openLab, scanLabel, captureScreen }) => {
-  const findLabel = (isRested: boolean) =>
-    demoLab.state.tank
-      .getAll()
-      .find(({ id }) => getTankRest(demoLab.state, id, demoLab.getDate())?.isRested === isRested)
-      ?.labelCode ?? '';
+test('crosses', async ({ page, openLab, captureScreen }) => {
   await openLab();
   await openSection(page, 'Crosses');
   await captureScreen('crosses');
@@ -27,8 +22,16 @@ test('crosses', async ({ page, demoLab, openLab, scanLabel, captureScreen }) => 
   await pressButton(page, 'More actions');
   await pressButton(page, 'Delete');
   await captureScreen('cross-delete');
-  await pressButton(page, 'Cancel');
-  await returnToList(page);
+});
+
+test('a new cross', async ({ page, demoLab, openLab, scanLabel, captureScreen }) => {
+  const findLabel = (isRested: boolean) =>
+    demoLab.state.tank
+      .getAll()
+      .find(({ id }) => getTankRest(demoLab.state, id, demoLab.getDate())?.isRested === isRested)
+      ?.labelCode ?? '';
+  await openLab();
+  await openSection(page, 'Crosses');
   await pressButton(page, 'New cross');
   await captureScreen('cross-new');
   await scanLabel(findLabel(true));
@@ -51,8 +54,6 @@ test('raising a clutch', async ({ page, openLab, captureScreen }) => {
   await pressButton(page, 'Back');
   await pressButton(page, /60 eggs/);
   await captureScreen('cross-stock-deleted');
-  await pressButton(page, 'Restore it');
-  await captureScreen('cross-stock-restore');
 });
 
 test('experiments and tools', async ({ page, openLab, captureScreen }) => {

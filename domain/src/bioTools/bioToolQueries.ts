@@ -1,4 +1,4 @@
-import type { BioTool } from '../model';
+import type { BioTool, Strain } from '../model';
 import { createSearch, sortByText } from '../search';
 import { memoizeByObject, type LabState, type Table, type TableIndex } from '../state';
 import { findMatchingStrains } from '../strains';
@@ -14,6 +14,11 @@ const sortAllTools = memoizeByObject((tools: Table<BioTool>) =>
 /** Returns the tools that are linked to a strain, by name. */
 export function listLinkedTools(state: Pick<LabState, 'bioTool'>, strainId: string): BioTool[] {
   return sortByText(state.bioTool.findBy(toolsByStrainId, strainId), (tool) => tool.name);
+}
+
+/** Leaves out the strains that were deleted after they were linked. */
+export function listLinkedStrains(state: Pick<LabState, 'strain'>, tool: BioTool): Strain[] {
+  return tool.strainIds.flatMap((strainId) => state.strain.getUndeleted(strainId) ?? []);
 }
 
 /**

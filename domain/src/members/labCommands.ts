@@ -1,12 +1,10 @@
 import {
   createChangeSet,
-  createFailure,
   createSuccess,
   editRecord,
   type CommandContext,
   type CommandResult,
 } from '../commands';
-import { isTimeZoneValid } from '../dates';
 import type { Lab } from '../model';
 import { getLab, type LabState } from '../state';
 
@@ -22,8 +20,7 @@ export function setLabTimeZone(
   state: LabState,
   { timeZone }: Pick<Lab, 'timeZone'>,
   context: CommandContext,
-): CommandResult<'unknownTimeZone'> {
-  if (!isTimeZoneValid(timeZone)) return createFailure('unknownTimeZone');
+): CommandResult<never> {
   return editLab(state, { timeZone }, context);
 }
 

@@ -51,10 +51,7 @@ export function getSpawnDefaults(
 }
 
 /** Returns why the clutch of `cross` cannot be raised. */
-export function findClutchError(
-  state: LabState,
-  cross: Cross | undefined,
-): ClutchErrorCode | undefined {
+function findClutchError(state: LabState, cross: Cross | undefined): ClutchErrorCode | undefined {
   if (!cross) return 'crossNotFound';
   if (state.stock.get(cross.offspringStockId)) return 'clutchAlreadyRaised';
   return cross.outcome === 'eggs' ? undefined : 'crossHasNoEggs';

@@ -43,5 +43,6 @@ export function getSurvivalPercent(ledger: StockLedger): number | undefined {
   const { initialCount, currentCount, countChanges } = ledger;
   if (initialCount === 0) return undefined;
   const survivorCount = Math.max(0, currentCount) - countChanges.distribute - countChanges.export;
-  return Math.min(100, Math.round((100 * survivorCount) / initialCount));
+  // Rounded down, so that 100% means that no fish was lost.
+  return Math.min(100, Math.floor((100 * survivorCount) / initialCount));
 }

@@ -1,8 +1,9 @@
+import { canManageFacility } from '@tankside/domain/permissions';
 import { sortByText } from '@tankside/domain/search';
 import type { LabState } from '@tankside/domain/state';
 
 import { SelectInput, type SelectChoice, type SelectProps } from '@/components/form';
-import { useLabQuery } from '@/hooks';
+import { useCurrentUser, useLabQuery } from '@/hooks';
 import { formatDate } from '@/utils';
 
 export function listAnimalProtocolChoices(state: LabState): SelectChoice<string>[] {
@@ -18,11 +19,16 @@ export function listAnimalProtocolChoices(state: LabState): SelectChoice<string>
 
 /** Picks an animal protocol. */
 export function ProtocolInput(props: SelectProps) {
+  const canAddProtocol = canManageFacility(useCurrentUser());
   return (
     <SelectInput
       {...props}
       choices={useLabQuery(listAnimalProtocolChoices)}
-      emptyMessage="A manager adds animal protocols under Protocols & SOPs."
+      emptyMessage={
+        canAddProtocol
+          ? 'Add an animal protocol under Protocols & SOPs first.'
+          : 'Ask a facility manager to add an animal protocol.'
+      }
     />
   );
 }

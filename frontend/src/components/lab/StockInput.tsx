@@ -1,15 +1,12 @@
-import { getDisplayCount, listOpenAssignments } from '@tankside/domain/counts';
 import type { Stock } from '@tankside/domain/model';
-import type { LabState } from '@tankside/domain/state';
 import { findStocks } from '@tankside/domain/stocks';
 import { useState } from 'react';
 
 import { PickerInput, type SelectProps } from '@/components/form';
 import { ListRow, NoMatchesView, OptionSheet } from '@/components/ui';
-import { useLabState } from '@/hooks';
-import { formatFishCount, joinDetails } from '@/utils';
+import { useLabState, useToday } from '@/hooks';
 
-import { formatTankLocation } from './labText';
+import { describeStock, formatStockName } from './stockText';
 import type { RecordSheetProps } from './StrainInput';
 import { TankPickerSheet } from './TankPickerSheet';
 
@@ -17,11 +14,6 @@ interface StockScope {
   includesArchived?: boolean;
   /** Narrows the stocks that are offered. */
   isOffered?: (stock: Stock) => boolean;
-}
-
-/** Returns `AB · 260608-K7M`. */
-export function formatStockName(state: LabState, stock: Stock): string {
-  return joinDetails(state.strain.get(stock.strainId)?.name, stock.code);
 }
 
 /** Picks a stock by search, or by scanning or tapping its tank. */
@@ -54,25 +46,6 @@ export function StockInput({
   );
 }
 
-/** Returns `12 fish` or `Archived`. */
-export function formatStockStatus(stock: Stock): string {
-  return stock.status === 'live' ? formatFishCount(getDisplayCount(stock)) : 'Archived';
-}
-
-export function describeStock(state: LabState, stock: Stock) {
-  const [assignment] = listOpenAssignments(state, stock.id);
-  return {
-    key: stock.id,
-    title: state.strain.get(stock.strainId)?.name ?? stock.code,
-    subtitle: joinDetails(
-      stock.code,
-      stock.genotype,
-      formatStockStatus(stock),
-      assignment && formatTankLocation(state, assignment.tankId),
-    ),
-  };
-}
-
 export function StockSheet({
   title,
   selectedId,
@@ -82,6 +55,7 @@ export function StockSheet({
   onClose,
 }: RecordSheetProps & StockScope) {
   const state = useLabState();
+  const today = useToday();
   const status = includesArchived ? null : 'live';
   const [isScanning, setIsScanning] = useState(false);
 
@@ -110,7 +84,7 @@ export function StockSheet({
       title={title}
       searchLabel="Search stocks"
       listOptions={(query) => findStocks(state, status, query).filter(isOffered)}
-      describeOption={(stock) => describeStock(state, stock)}
+      describeOption={(stock) => describeStock(state, stock, today)}
       selectedKey={selectedId}
       renderHeader={() => (
         <ListRow icon="scan-outline" title="Scan its tank" onPress={() => setIsScanning(true)} />

@@ -14,8 +14,19 @@ import { EmptyView, ListRow, Notice, OptionSheet } from '@/components/ui';
 import { useCurrentUser, useLabState, useRunCommand } from '@/hooks';
 import { joinDetails } from '@/utils';
 
+interface StrainSuggestions {
+  /** These strains are listed first until the user searches. */
+  suggestedIds?: readonly string[];
+}
+
 /** Picks a strain by search. A manager can also create the strain that they typed. */
-export function StrainInput({ value, onChange, isOptional, ...inputProps }: SelectProps) {
+export function StrainInput({
+  value,
+  onChange,
+  isOptional,
+  suggestedIds,
+  ...inputProps
+}: SelectProps & StrainSuggestions) {
   const state = useLabState();
   return (
     <PickerInput
@@ -26,6 +37,7 @@ export function StrainInput({ value, onChange, isOptional, ...inputProps }: Sele
         <StrainSheet
           title={inputProps.label}
           selectedId={value}
+          suggestedIds={suggestedIds}
           onPick={onChange}
           onClose={closePicker}
         />
@@ -46,7 +58,13 @@ function describeStrain({ id, name, alleles, aliases }: Strain) {
   return { key: id, title: name, subtitle: joinDetails(...alleles, ...aliases) };
 }
 
-export function StrainSheet({ title, selectedId, onPick, onClose }: RecordSheetProps) {
+export function StrainSheet({
+  title,
+  selectedId,
+  suggestedIds = [],
+  onPick,
+  onClose,
+}: RecordSheetProps & StrainSuggestions) {
   const state = useLabState();
   const canCreate = canManageFacility(useCurrentUser());
   const runCommand = useRunCommand();
@@ -86,7 +104,10 @@ export function StrainSheet({ title, selectedId, onPick, onClose }: RecordSheetP
   }
 
   function listOptions(query: string) {
-    if (!isStrainQueryLongEnough(query)) return listStrains(state);
+    if (!isStrainQueryLongEnough(query)) {
+      const suggestedStrains = suggestedIds.flatMap((id) => state.strain.getUndeleted(id) ?? []);
+      return [...new Set([...suggestedStrains, ...listStrains(state)])];
+    }
     const matches = searchStrains(state, query);
     const similarStrain = findSimilarStrain(state, query);
     return similarStrain && !matches.includes(similarStrain)

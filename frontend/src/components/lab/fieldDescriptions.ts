@@ -1,6 +1,11 @@
 import type { RecordType, RowByType } from '@tankside/domain/model';
 
-import { PROTOCOL_KIND_LABELS, ROLE_LABELS } from './labText';
+import {
+  BIO_TOOL_KIND_LABELS,
+  CROSS_OUTCOME_LABELS,
+  PROTOCOL_KIND_LABELS,
+  ROLE_LABELS,
+} from './labText';
 
 export interface FieldDescription {
   label: string;
@@ -87,7 +92,7 @@ export const FIELD_DESCRIPTIONS: {
     maleParentId: { label: 'Male parent', recordType: 'stock' },
     sourceStockId: { label: 'Distributed from', recordType: 'stock' },
     protocolId,
-    initialCount: { label: 'Initial count' },
+    initialCount: { label: 'Starting count' },
     genotype,
     notes,
     status: { label: 'Status', valueLabels: { live: 'Live', archived: 'Archived' } },
@@ -113,10 +118,7 @@ export const FIELD_DESCRIPTIONS: {
   tankAssignment: {},
   bioTool: {
     name,
-    kind: {
-      label: 'Kind',
-      valueLabels: { BAC: 'BAC', plasmid: 'Plasmid', antibody: 'Antibody', other: 'Other' },
-    },
+    kind: { label: 'Kind', valueLabels: BIO_TOOL_KIND_LABELS },
     location: { label: 'Storage location' },
     strainIds: { label: 'Strains', recordType: 'strain' },
     notes,
@@ -128,10 +130,7 @@ export const FIELD_DESCRIPTIONS: {
     femaleTankId: { label: 'Female tank', recordType: 'tank' },
     maleTankId: { label: 'Male tank', recordType: 'tank' },
     setupDate: { label: 'Set up', format: 'date' },
-    outcome: {
-      label: 'Outcome',
-      valueLabels: { pending: 'Pending', eggs: 'Eggs', noEggs: 'No eggs' },
-    },
+    outcome: { label: 'Outcome', valueLabels: CROSS_OUTCOME_LABELS },
     fertilizationDate: { label: 'Fertilized', format: 'date' },
     eggCount: { label: 'Eggs' },
     viableEmbryoCount: { label: 'Viable embryos' },

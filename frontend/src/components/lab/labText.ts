@@ -1,7 +1,7 @@
 import { doSexCountsExceedCount, type FishGroup } from '@tankside/domain/counts';
 import { formatPosition } from '@tankside/domain/facility';
 import { isTankPositioned, type SlotPosition } from '@tankside/domain/integrity';
-import type { DeathCause, Protocol, Role, Tank } from '@tankside/domain/model';
+import type { BioTool, Cross, DeathCause, Protocol, Role, Tank } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
 import type { LifeStage } from '@tankside/domain/stocks';
 import type { TankTarget } from '@tankside/domain/tanks';
@@ -25,6 +25,19 @@ export const PROTOCOL_KIND_LABELS: Record<Protocol['kind'], string> = {
   animalProtocol: 'Animal protocol',
   procedure: 'Procedure',
   SOP: 'SOP',
+};
+
+export const BIO_TOOL_KIND_LABELS: Record<BioTool['kind'], string> = {
+  BAC: 'BAC',
+  plasmid: 'Plasmid',
+  antibody: 'Antibody',
+  other: 'Other',
+};
+
+export const CROSS_OUTCOME_LABELS: Record<Cross['outcome'], string> = {
+  eggs: 'Eggs',
+  noEggs: 'No eggs',
+  pending: 'Waiting',
 };
 
 export const ROLE_LABELS: Record<Role, string> = {

@@ -5,7 +5,8 @@ import {
 } from '@tankside/domain/commands';
 
 import { useCommandAction, type ErrorMessages } from '@/components/form';
-import type { Action } from '@/components/ui';
+
+import { useUndoAction } from './useUndoAction';
 
 const ERROR_MESSAGES: ErrorMessages<VoidEventsErrorCode> = {
   eventNotVoidable: { message: 'This entry is already voided, or a later recount replaced it.' },
@@ -14,16 +15,11 @@ const ERROR_MESSAGES: ErrorMessages<VoidEventsErrorCode> = {
 
 export function useVoidEvents() {
   const runAction = useCommandAction();
+  const createUndoAction = useUndoAction();
   return {
     /** Returns the Undo action for the snackbar that confirms the events. */
-    createUndoAction: (input: VoidEventsInput): Action => ({
-      label: 'Undo',
-      onPress: () =>
-        void runAction(voidEvents, input, {
-          errorMessages: ERROR_MESSAGES,
-          successMessage: 'Undone',
-        }),
-    }),
+    createUndoAction: (input: VoidEventsInput) =>
+      createUndoAction(voidEvents, input, ERROR_MESSAGES),
 
     /** Asks first. `description` names the entry. */
     confirmAndVoid: (input: VoidEventsInput, description: string) =>

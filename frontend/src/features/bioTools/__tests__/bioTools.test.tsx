@@ -1,4 +1,4 @@
-import { renderApp } from '@tankside/dev/testing';
+import { renderApp, syncRemoteCommand } from '@tankside/dev/testing';
 import {
   chooseRadio,
   fillField,
@@ -6,7 +6,9 @@ import {
   openSection,
   pressButton,
 } from '@tankside/dev/userActions';
+import { saveBioTool } from '@tankside/domain/bioTools';
 import { setRecordDeleted } from '@tankside/domain/commands';
+import { deleteStrain } from '@tankside/domain/strains';
 import { TestLab } from '@tankside/domain/testing';
 import { screen } from '@testing-library/react-native';
 
@@ -15,9 +17,9 @@ async function renderTools(mode = 'solo') {
   lab.addStrain('nacre');
   const plasmid = lab.insertRecord('bioTool', { kind: 'plasmid', name: 'pCS2', location: 'Box 4' });
   lab.insertRecord('bioTool', { kind: 'antibody', name: 'Anti-GFP' });
-  const { server } = await renderApp({ lab });
+  const app = await renderApp({ lab });
   await openSection('Biological tools');
-  return { lab, server, plasmid };
+  return { ...app, lab, plasmid };
 }
 
 it('creates a tool with a location and a linked strain', async () => {
@@ -34,15 +36,50 @@ it('creates a tool with a location and a linked strain', async () => {
   expect(await screen.findByText('BAC · Freezer 2 · 1 strain')).toBeOnTheScreen();
 });
 
-it('edits the location of a tool', async () => {
+it('deletes a new tool on Undo', async () => {
   await renderTools();
-  await pressButton('pCS2');
-  await pressButton('Edit');
-
-  await fillField('Storage location', 'Box 5');
+  await pressButton('New tool');
+  await fillField('Name', 'pTol2');
   await pressButton('Save');
 
-  expect(await screen.findByText('Box 5')).toBeOnTheScreen();
+  await pressButton('Undo');
+
+  expect(await screen.findByText('2 tools')).toBeOnTheScreen();
+});
+
+describe('an edit during which another device changes the notes', () => {
+  beforeEach(async () => {
+    const app = await renderTools('server');
+    await pressButton('pCS2');
+    await pressButton('Edit');
+    await fillField('Storage location', 'Box 5');
+    await syncRemoteCommand(app, saveBioTool, { id: app.plasmid.id, notes: 'Low' }, app.lab.member);
+    await pressButton('Save');
+  });
+
+  it('keeps those notes', async () => {
+    await screen.findByText('Box 5');
+    expect(screen.getByText('Low')).toBeOnTheScreen();
+  });
+
+  it('reverts only its own field on Undo', async () => {
+    await pressButton('Undo');
+
+    await screen.findByText('Box 4');
+    expect(screen.getByText('Low')).toBeOnTheScreen();
+  });
+});
+
+it('does not count a deleted strain as linked', async () => {
+  const lab = new TestLab({ mode: 'solo' });
+  const strainIds = [lab.addStrain('nacre').id, lab.addStrain('casper').id];
+  lab.insertRecord('bioTool', { kind: 'BAC', name: 'mitfa BAC', strainIds });
+  lab.runCommand(deleteStrain, { strainId: strainIds[0] });
+  await renderApp({ lab });
+
+  await openSection('Biological tools');
+
+  expect(await screen.findByText('BAC · 1 strain')).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,6 +1,8 @@
+import { listLinkedStrains } from '@tankside/domain/bioTools';
 import type { BioTool } from '@tankside/domain/model';
 
 import { useDeleteRecord } from '@/components/form';
+import { BIO_TOOL_KIND_LABELS } from '@/components/lab';
 import { RecordDetail } from '@/components/layout';
 import {
   Column,
@@ -16,7 +18,7 @@ import { useLabCalendar, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { formatTimestamp, joinDetails } from '@/utils';
 
-import { KIND_LABELS, KIND_MARKS } from '../services/bioToolKinds';
+import { KIND_MARKS } from '../services/bioToolKinds';
 
 interface BioToolDetailProps {
   tool: BioTool;
@@ -30,7 +32,7 @@ export function BioToolDetail({ tool, pageTitle, onDeleted }: BioToolDetailProps
   const calendar = useLabCalendar();
   const navigation = useLabNavigation();
   const confirmAndDelete = useDeleteRecord();
-  const strains = tool.strainIds.flatMap((strainId) => state.strain.getUndeleted(strainId) ?? []);
+  const strains = listLinkedStrains(state, tool);
 
   async function deleteTool() {
     if (await confirmAndDelete({ type: 'bioTool', id }, name, 'Its linked strains are kept.'))
@@ -41,7 +43,7 @@ export function BioToolDetail({ tool, pageTitle, onDeleted }: BioToolDetailProps
     <RecordDetail
       pageTitle={pageTitle}
       title={name}
-      badge={<Pill label={KIND_LABELS[kind]} {...KIND_MARKS[kind]} />}
+      badge={<Pill label={BIO_TOOL_KIND_LABELS[kind]} {...KIND_MARKS[kind]} />}
       onEdit={() => navigation.navigate('BioToolForm', { bioToolId: id })}
       onDelete={() => void deleteTool()}
     >

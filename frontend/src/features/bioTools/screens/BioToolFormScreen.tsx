@@ -6,7 +6,6 @@ import {
   notesSchema,
   shortTextSchema,
 } from '@tankside/domain/model';
-import { useState } from 'react';
 import { z } from 'zod';
 
 import {
@@ -14,18 +13,14 @@ import {
   Field,
   FormPage,
   listChoices,
-  pickChangedValues,
   RecordListInput,
   SegmentInput,
   TextEntry,
-  useSaveForm,
 } from '@/components/form';
-import { StrainSheet } from '@/components/lab';
-import { Panel, useFeedback } from '@/components/ui';
-import { useLabState, useRunCommand } from '@/hooks';
+import { BIO_TOOL_KIND_LABELS, StrainSheet, useRecordForm } from '@/components/lab';
+import { Panel } from '@/components/ui';
+import { useLabState } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
-
-import { KIND_LABELS } from '../services/bioToolKinds';
 
 const schema = z.object({
   kind: z.enum(BIO_TOOL_KINDS),
@@ -38,11 +33,13 @@ const schema = z.object({
 export function BioToolFormScreen({ route, navigation }: ScreenProps<'BioToolForm'>) {
   const { bioToolId, strainId } = route.params ?? {};
   const state = useLabState();
-  const runCommand = useRunCommand();
-  const { showSnackbar } = useFeedback();
-  const [tool] = useState(() => state.bioTool.get(bioToolId));
+  const tool = state.bioTool.get(bioToolId);
 
-  const form = useSaveForm({
+  const form = useRecordForm({
+    type: 'bioTool',
+    recordName: 'Tool',
+    record: tool,
+    saveRecord: saveBioTool,
     schema,
     defaultValues: tool ?? {
       kind: 'plasmid',
@@ -50,13 +47,6 @@ export function BioToolFormScreen({ route, navigation }: ScreenProps<'BioToolFor
       location: '',
       strainIds: strainId ? [strainId] : [],
       notes: '',
-    },
-    save: (values) =>
-      runCommand(saveBioTool, tool ? { id: tool.id, ...pickChangedValues(tool, values) } : values),
-    errorMessages: { recordNotFound: { message: 'This tool was deleted.' } },
-    onSaved: () => {
-      navigation.goBack();
-      showSnackbar('Tool saved');
     },
   });
   const { control } = form;
@@ -70,7 +60,9 @@ export function BioToolFormScreen({ route, navigation }: ScreenProps<'BioToolFor
     <FormPage form={form} title={tool ? 'Edit tool' : 'New tool'}>
       <Panel gap="lg">
         <Field control={control} name="kind">
-          {(field) => <SegmentInput {...field} label="Kind" choices={listChoices(KIND_LABELS)} />}
+          {(field) => (
+            <SegmentInput {...field} label="Kind" choices={listChoices(BIO_TOOL_KIND_LABELS)} />
+          )}
         </Field>
         <Field control={control} name="name">
           {(field) => <CodeEntry {...field} label="Name" />}

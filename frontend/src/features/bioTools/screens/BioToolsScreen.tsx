@@ -3,6 +3,7 @@ import type { BioTool } from '@tankside/domain/model';
 import { useState } from 'react';
 
 import { listChoices } from '@/components/form';
+import { BIO_TOOL_KIND_LABELS } from '@/components/lab';
 import { RecordListPage } from '@/components/layout';
 import { EmptyView, SegmentPicker } from '@/components/ui';
 import { useLabState } from '@/hooks';
@@ -11,9 +12,8 @@ import { formatCount } from '@/utils';
 
 import { BioToolDetail } from '../components/BioToolDetail';
 import { BioToolRow } from '../components/BioToolRow';
-import { KIND_LABELS } from '../services/bioToolKinds';
 
-const KIND_CHOICES = listChoices({ all: 'All', ...KIND_LABELS });
+const KIND_CHOICES = listChoices({ all: 'All', ...BIO_TOOL_KIND_LABELS });
 
 export function BioToolsScreen({ navigation }: ScreenProps<'BioTools'>) {
   const state = useLabState();

@@ -3,13 +3,6 @@ import type { BioTool } from '@tankside/domain/model';
 import type { IconName } from '@/components/ui';
 import type { ToneName } from '@/theme';
 
-export const KIND_LABELS: Record<BioTool['kind'], string> = {
-  BAC: 'BAC',
-  plasmid: 'Plasmid',
-  antibody: 'Antibody',
-  other: 'Other',
-};
-
 export const KIND_MARKS: Record<BioTool['kind'], { icon: IconName; tone: ToneName }> = {
   BAC: { icon: 'infinite-outline', tone: 'info' },
   plasmid: { icon: 'sync-outline', tone: 'success' },

@@ -107,16 +107,38 @@ it('hides the cross of another member under "Mine"', async () => {
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
 });
 
-it('restores the deleted stock of a raised clutch', async () => {
+describe('a raised clutch whose stock was deleted', () => {
+  async function renderDeletedClutch(userName) {
+    const { lab, addCross, raiseClutch } = createCrossFixture();
+    lab.runCommand(deleteStock, { stockId: raiseClutch(addCross({ outcome: 'eggs' })) });
+    await renderApp({ lab, user: lab[userName], size: 'tablet' });
+    await openSection('Crosses');
+  }
+
+  it('is restored with one tap', async () => {
+    await renderDeletedClutch('manager');
+
+    await pressButton('Restore it');
+
+    expect(await screen.findByRole('link', { name: /^Raised as: casper/ })).toBeOnTheScreen();
+  });
+
+  it('cannot be restored by a member who did not own the stock', async () => {
+    await renderDeletedClutch('member');
+
+    await screen.findByText('The stock raised from this clutch was deleted.');
+    expect(screen.queryByRole('button', { name: 'Restore it' })).toBeNull();
+  });
+});
+
+it('shows the number of eggs after the clutch is raised', async () => {
   const { lab, addCross, raiseClutch } = createCrossFixture({ mode: 'solo' });
-  lab.runCommand(deleteStock, { stockId: raiseClutch(addCross({ outcome: 'eggs' })) });
+  raiseClutch(addCross({ outcome: 'eggs', eggCount: 180 }));
   await renderApp({ lab, size: 'tablet' });
+
   await openSection('Crosses');
 
-  await pressButton('Restore it');
-  await pressButton('Restore stock');
-
-  expect(await screen.findByLabelText(/^Live fish: 50/)).toBeOnTheScreen();
+  expect(await screen.findByText('180')).toBeOnTheScreen();
 });
 
 it('shows spawning success and mean clutch size on Stock Detail', async () => {

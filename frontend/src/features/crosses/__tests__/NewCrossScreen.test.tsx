@@ -73,6 +73,16 @@ it('warns that a tank picked on the rack is still resting', async () => {
   expect(await screen.findByText('Crossed 3 days ago · resting')).toBeOnTheScreen();
 });
 
+it('shows the code, genotype and age of the scanned fish', async () => {
+  const { lab } = createSoloFixture();
+  lab.addStockedTank({ code: 'HOM-1', genotype: 'hom', ageDays: 120 });
+  const scanLabel = await renderNewCross(lab);
+
+  scanLabel('T-0003');
+
+  expect(await screen.findByText('HOM-1 · hom · 120 days')).toBeOnTheScreen();
+});
+
 it('swaps the tanks when the males were scanned first', async () => {
   const scanLabel = await renderNewCross(createSoloFixture().lab);
   scanLabel('T-0002');

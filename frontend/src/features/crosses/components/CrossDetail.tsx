@@ -1,8 +1,9 @@
+import { setRecordDeleted } from '@tankside/domain/commands';
 import type { Cross } from '@tankside/domain/model';
-import { canEditCreatedRecord } from '@tankside/domain/permissions';
+import { canDeleteStock, canEditCreatedRecord } from '@tankside/domain/permissions';
 import { useState } from 'react';
 
-import { useDeleteRecord } from '@/components/form';
+import { useCommandAction, useDeleteRecord } from '@/components/form';
 import { RecordDetail } from '@/components/layout';
 import { NotesSection, Notice, Pill } from '@/components/ui';
 import { InbreedingNotice } from '@/features/genealogy';
@@ -25,11 +26,22 @@ interface CrossDetailProps {
 export function CrossDetail({ cross, pageTitle, onDeleted }: CrossDetailProps) {
   const state = useLabState();
   const navigation = useLabNavigation();
+  const runAction = useCommandAction();
   const confirmAndDelete = useDeleteRecord();
-  const canEdit = canEditCreatedRecord(useCurrentUser(), cross);
+  const user = useCurrentUser();
+  const canEdit = canEditCreatedRecord(user, cross);
   const [sheetOutcome, setSheetOutcome] = useState<Cross['outcome']>();
   const actions = useCrossActions(cross, () => setSheetOutcome('eggs'), useDoubleTapGuard());
+  const raisedStock = state.stock.get(cross.offspringStockId);
   const name = formatCrossName(state, cross);
+
+  function restoreStock(id: string) {
+    void runAction(
+      setRecordDeleted,
+      { type: 'stock', id, isDeleted: false },
+      { errorMessages: {}, successMessage: 'Stock restored' },
+    );
+  }
 
   async function deleteCross() {
     const consequence = `The cross of ${formatDate(cross.setupDate)} will no longer count in its parents’ spawning record. No stock is deleted.`;
@@ -48,14 +60,15 @@ export function CrossDetail({ cross, pageTitle, onDeleted }: CrossDetailProps) {
       onDelete={() => void deleteCross()}
       footer={actions.length > 0 && <CrossButtons actions={actions} />}
     >
-      {state.stock.get(cross.offspringStockId)?.deleted && (
+      {raisedStock?.deleted && (
         <Notice
           tone="warning"
           message="The stock raised from this clutch was deleted."
-          action={{
-            label: 'Restore it',
-            onPress: () => navigation.navigate('SpawnStock', { crossId: cross.id }),
-          }}
+          action={
+            canDeleteStock(state, user, raisedStock)
+              ? { label: 'Restore it', onPress: () => restoreStock(raisedStock.id) }
+              : undefined
+          }
         />
       )}
       <CrossProperties cross={cross} />

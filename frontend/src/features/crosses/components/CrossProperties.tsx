@@ -10,7 +10,7 @@ export function CrossProperties({ cross }: { cross: Cross }) {
   const state = useLabState();
   const calendar = useLabCalendar();
   const navigation = useLabNavigation();
-  const { fertilizationDate, viableEmbryoCount, parentsReturnedAt } = cross;
+  const { fertilizationDate, eggCount, viableEmbryoCount, parentsReturnedAt } = cross;
   const isIncross = cross.femaleStockId === cross.maleStockId;
   const isSingleTank = cross.femaleTankId === cross.maleTankId;
 
@@ -53,6 +53,7 @@ export function CrossProperties({ cross }: { cross: Cross }) {
       {fertilizationDate !== null && (
         <PropertyRow label="Fertilized" value={formatDate(fertilizationDate)} />
       )}
+      {eggCount !== null && <PropertyRow label="Eggs" value={formatNumber(eggCount)} />}
       {viableEmbryoCount !== null && (
         <PropertyRow label="Viable embryos" value={formatNumber(viableEmbryoCount)} />
       )}

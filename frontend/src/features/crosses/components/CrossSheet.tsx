@@ -25,18 +25,14 @@ import {
   TextEntry,
   useSaveForm,
 } from '@/components/form';
+import { CROSS_OUTCOME_LABELS, useUndoAction } from '@/components/lab';
 import { Grid, useFeedback } from '@/components/ui';
 import { useLabState, useRunCommand, useToday } from '@/hooks';
 
 import { formatCrossName, formatParentTanks } from '../services/crossText';
 import { CROSS_ERROR_MESSAGES } from '../services/errorMessages';
-import { useCrossUndo } from './useCrossUndo';
 
-const OUTCOME_CHOICES = listChoices<Cross['outcome']>({
-  eggs: 'Eggs',
-  noEggs: 'No eggs',
-  pending: 'Waiting',
-});
+const OUTCOME_CHOICES = listChoices(CROSS_OUTCOME_LABELS);
 
 const schema = z.object({
   outcome: crossSchema.shape.outcome.unwrap(),
@@ -59,7 +55,7 @@ export function CrossSheet({ cross, initialOutcome, onClose }: CrossSheetProps) 
   const state = useLabState();
   const today = useToday();
   const runCommand = useRunCommand();
-  const restoreCross = useCrossUndo();
+  const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
   const crossId = cross.id;
   const [initialValues] = useState({
@@ -87,10 +83,8 @@ export function CrossSheet({ cross, initialOutcome, onClose }: CrossSheetProps) 
     errorMessages: CROSS_ERROR_MESSAGES,
     onSaved: () => {
       onClose();
-      showSnackbar('Cross saved', {
-        label: 'Undo',
-        onPress: () => restoreCross({ crossId, ...initialValues }),
-      });
+      const undoInput = { crossId, ...initialValues };
+      showSnackbar('Cross saved', createUndoAction(updateCross, undoInput, CROSS_ERROR_MESSAGES));
     },
   });
   const { control } = form;

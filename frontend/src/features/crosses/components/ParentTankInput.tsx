@@ -3,7 +3,7 @@ import { getTankContents } from '@tankside/domain/tanks';
 import { StyleSheet } from 'react-native';
 
 import { InputError, useFieldViewRef, type FieldBinding } from '@/components/form';
-import { formatSexCounts, formatTankLocation } from '@/components/lab';
+import { formatSexCounts, formatStockAge, formatTankLocation } from '@/components/lab';
 import {
   Column,
   Icon,
@@ -67,13 +67,20 @@ export function ParentTankInput({
   const details = tank
     ? joinDetails(formatTankLocation(state, tank.id), fishText ?? 'No fish')
     : placeholder;
+  const stockDetails =
+    contents &&
+    joinDetails(
+      contents.stock.code,
+      contents.stock.genotype,
+      formatStockAge(contents.stock, today),
+    );
   const isQuarantined = tank?.state === 'quarantine';
 
   return (
     <Column ref={viewRef} gap="xs" style={styles.frame}>
       <Row gap="none" style={[styles.card, isScanTarget && styles.scanTarget]}>
         <Touchable
-          aria-label={`${label}: ${joinDetails(contents?.strain.name, details, restPill?.label, isQuarantined && 'Quarantine')}`}
+          aria-label={`${label}: ${joinDetails(contents?.strain.name, stockDetails, details, restPill?.label, isQuarantined && 'Quarantine')}`}
           onPress={onPress}
           style={styles.button}
         >
@@ -88,6 +95,11 @@ export function ParentTankInput({
             <Typography variant="strong" numberOfLines={1}>
               {contents?.strain.name ?? label}
             </Typography>
+            {stockDetails !== undefined && (
+              <Typography variant="detail" color="secondary" numberOfLines={2}>
+                {stockDetails}
+              </Typography>
+            )}
             <Typography variant="detail" color="muted">
               {details}
             </Typography>

@@ -3,6 +3,7 @@ import type { Cross } from '@tankside/domain/model';
 import { canEditCreatedRecord } from '@tankside/domain/permissions';
 
 import { useCommandAction } from '@/components/form';
+import { useUndoAction } from '@/components/lab';
 import type { ActionButtonProps } from '@/components/ui';
 import { useCurrentUser, useLabState, type DoubleTapGuard } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
@@ -10,7 +11,6 @@ import { joinDetails } from '@/utils';
 
 import { formatCrossName } from '../services/crossText';
 import { CROSS_ERROR_MESSAGES } from '../services/errorMessages';
-import { useCrossUndo } from './useCrossUndo';
 
 type CrossChanges = Omit<UpdateCrossInput, 'crossId'>;
 
@@ -23,7 +23,7 @@ export function useCrossActions(
   const state = useLabState();
   const navigation = useLabNavigation();
   const runAction = useCommandAction();
-  const restoreCross = useCrossUndo();
+  const createUndoAction = useUndoAction();
   const canEdit = canEditCreatedRecord(useCurrentUser(), cross);
   const crossId = cross.id;
   const crossName = formatCrossName(state, cross);
@@ -32,7 +32,8 @@ export function useCrossActions(
     const options = {
       errorMessages: CROSS_ERROR_MESSAGES,
       successMessage: joinDetails(label, crossName),
-      onUndo: () => restoreCross({ crossId, ...undoChanges }),
+      onUndo: createUndoAction(updateCross, { crossId, ...undoChanges }, CROSS_ERROR_MESSAGES)
+        .onPress,
     };
     function onPress() {
       tapGuard.startInterval();

@@ -7,15 +7,8 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import {
-  createRequiredSchema,
-  DateInput,
-  Field,
-  FormPage,
-  useCommandAction,
-  useSaveForm,
-} from '@/components/form';
-import { TankPickerSheet } from '@/components/lab';
+import { createRequiredSchema, DateInput, Field, FormPage, useSaveForm } from '@/components/form';
+import { TankPickerSheet, useUndoAction } from '@/components/lab';
 import { LabelScanner } from '@/components/scanner';
 import { Column, Grid, Notice, useFeedback } from '@/components/ui';
 import { InbreedingNotice } from '@/features/genealogy';
@@ -49,7 +42,7 @@ export function NewCrossScreen({ route, navigation }: ScreenProps<'NewCross'>) {
   const isFocused = useIsFocused();
   const { isPhone, isWide } = useLayout();
   const runCommand = useRunCommand();
-  const runAction = useCommandAction();
+  const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
   const [scanError, setScanError] = useState<string>();
   const [pickerSex, setPickerSex] = useState<Sex>();
@@ -66,15 +59,10 @@ export function NewCrossScreen({ route, navigation }: ScreenProps<'NewCross'>) {
     errorMessages: CROSS_ERROR_MESSAGES,
     onSaved: ({ crossId }) => {
       navigation.goBack();
-      showSnackbar('Cross set up', {
-        label: 'Undo',
-        onPress: () =>
-          void runAction(
-            setRecordDeleted,
-            { type: 'cross', id: crossId, isDeleted: true },
-            { errorMessages: {}, successMessage: 'Undone' },
-          ),
-      });
+      showSnackbar(
+        'Cross set up',
+        createUndoAction(setRecordDeleted, { type: 'cross', id: crossId, isDeleted: true }, {}),
+      );
     },
   });
   const { control } = form;
@@ -120,7 +108,7 @@ export function NewCrossScreen({ route, navigation }: ScreenProps<'NewCross'>) {
         },
       ]}
     >
-      <Grid columnCount={isPhone ? 1 : 2} gap="sm">
+      <Grid columnCount={isPhone ? 1 : 2} gap={isPhone ? 'sm' : 'md'}>
         {SEXES.map((sex) => (
           <Field key={sex} control={control} name={`${sex}TankId`}>
             {(field) => (

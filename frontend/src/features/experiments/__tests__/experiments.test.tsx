@@ -1,6 +1,6 @@
 import { renderApp } from '@tankside/dev/testing';
 import { fillField, openPicker, openSection, pressButton } from '@tankside/dev/userActions';
-import { createExperimentFixture } from '@tankside/domain/testing';
+import { createExperimentFixture, TestLab } from '@tankside/domain/testing';
 import { screen } from '@testing-library/react-native';
 
 async function renderExperiments() {
@@ -65,4 +65,14 @@ it('shows the experiment of another member read-only', async () => {
 
   expect(await screen.findByText(/^Only Researcher One or a manager/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+it('tells a solo user without a protocol where to add one', async () => {
+  await renderApp({ lab: new TestLab({ mode: 'solo' }) });
+  await openSection('Experiments');
+  await pressButton('New experiment');
+
+  await openPicker('Protocol');
+
+  expect(await screen.findByText(/^Add an animal protocol under/)).toBeOnTheScreen();
 });

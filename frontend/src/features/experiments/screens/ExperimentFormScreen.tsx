@@ -6,7 +6,6 @@ import {
   nameSchema,
   notesSchema,
 } from '@tankside/domain/model';
-import { useState } from 'react';
 import { z } from 'zod';
 
 import {
@@ -14,14 +13,12 @@ import {
   DateInput,
   Field,
   FormPage,
-  pickChangedValues,
   RecordListInput,
   TextEntry,
-  useSaveForm,
 } from '@/components/form';
-import { describeStock, ProtocolInput, StockSheet } from '@/components/lab';
-import { Grid, Panel, useFeedback } from '@/components/ui';
-import { useLabState, useRunCommand, useToday } from '@/hooks';
+import { describeStock, ProtocolInput, StockSheet, useRecordForm } from '@/components/lab';
+import { Grid, Panel } from '@/components/ui';
+import { useLabState, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { useLayout } from '@/theme';
 
@@ -38,11 +35,13 @@ export function ExperimentFormScreen({ route, navigation }: ScreenProps<'Experim
   const state = useLabState();
   const today = useToday();
   const { isPhone } = useLayout();
-  const runCommand = useRunCommand();
-  const { showSnackbar } = useFeedback();
-  const [experiment] = useState(() => state.experiment.get(experimentId));
+  const experiment = state.experiment.get(experimentId);
 
-  const form = useSaveForm({
+  const form = useRecordForm({
+    type: 'experiment',
+    recordName: 'Experiment',
+    record: experiment,
+    saveRecord: saveExperiment,
     schema,
     defaultValues: experiment ?? {
       title: '',
@@ -51,22 +50,12 @@ export function ExperimentFormScreen({ route, navigation }: ScreenProps<'Experim
       stockIds: stockId ? [stockId] : [],
       notes: '',
     },
-    save: (values) =>
-      runCommand(
-        saveExperiment,
-        experiment ? { id: experiment.id, ...pickChangedValues(experiment, values) } : values,
-      ),
-    errorMessages: { recordNotFound: { message: 'This experiment was deleted.' } },
-    onSaved: () => {
-      navigation.goBack();
-      showSnackbar('Experiment saved');
-    },
   });
   const { control } = form;
 
   function describeRecord(id: string) {
     const stock = state.stock.getUndeleted(id);
-    return stock && describeStock(state, stock);
+    return stock && describeStock(state, stock, today);
   }
 
   return (

@@ -5,7 +5,7 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { describeStock } from '@/components/lab';
 import { OptionSheet, panelStyle, Touchable } from '@/components/ui';
-import { useLabState } from '@/hooks';
+import { useLabState, useToday } from '@/hooks';
 import { colors } from '@/theme';
 import { formatCount, formatNumber } from '@/utils';
 
@@ -22,6 +22,7 @@ interface OverflowNodeCardProps {
 /** Stands for the stocks of a generation that have no node, and opens a list of the generation. */
 export function OverflowNodeCard({ node, frame, isPressIgnored, onPick }: OverflowNodeCardProps) {
   const state = useLabState();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const title = formatGeneration(node.generation);
   const label = `+${formatNumber(node.hiddenCount)} more`;
@@ -46,7 +47,7 @@ export function OverflowNodeCard({ node, frame, isPressIgnored, onPick }: Overfl
           subtitle={formatCount(stocks.length, 'stock')}
           searchLabel="Search stocks"
           listOptions={(query) => searchStocks(state, stocks, query)}
-          describeOption={(stock) => describeStock(state, stock)}
+          describeOption={(stock) => describeStock(state, stock, today)}
           onPick={(stock) => {
             setIsOpen(false);
             onPick(stock.id);

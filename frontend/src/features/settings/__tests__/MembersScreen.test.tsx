@@ -28,6 +28,18 @@ it('changes a role', async () => {
   await waitFor(() => expect(server.state.user.get(lab.member.id).role).toBe('manager'));
 });
 
+it('undoes a change of role', async () => {
+  await renderMembers();
+  await pressButton('Researcher One');
+  await chooseRadio('Admin');
+  await pressButton('Save');
+
+  await pressButton('Undo');
+
+  await screen.findByText('Undone');
+  expect(screen.getByRole('button', { name: 'Researcher One' })).toHaveTextContent(/Member/);
+});
+
 it('deactivates a member after naming their live stocks', async () => {
   const lab = new TestLab();
   lab.addStockedTank();

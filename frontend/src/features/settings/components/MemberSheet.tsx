@@ -8,6 +8,7 @@ import {
   useCommandAction,
   useSaveForm,
 } from '@/components/form';
+import { useUndoAction } from '@/components/lab';
 import { ActionButton, Notice, Sheet, useFeedback, type Confirmation } from '@/components/ui';
 import { useCurrentUser, useLabQuery, useRunCommand } from '@/hooks';
 import { formatCount } from '@/utils';
@@ -46,6 +47,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps) {
 function MemberFormSheet({ member, onClose }: MemberSheetProps) {
   const isOwnAccount = useCurrentUser().id === member.id;
   const runCommand = useRunCommand();
+  const createUndoAction = useUndoAction();
   const { showSnackbar, requestConfirmation } = useFeedback();
 
   async function confirmRole({ role }: { role: Role }) {
@@ -60,7 +62,8 @@ function MemberFormSheet({ member, onClose }: MemberSheetProps) {
     errorMessages: {},
     onSaved: () => {
       onClose();
-      showSnackbar('Role saved');
+      const undoAction = createUndoAction(editMember, { userId: member.id, role: member.role }, {});
+      showSnackbar('Role saved', isOwnAccount ? undefined : undoAction);
     },
   });
 

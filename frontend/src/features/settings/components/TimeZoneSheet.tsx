@@ -1,24 +1,26 @@
 import { setLabTimeZone } from '@tankside/domain/members';
 
 import { useCommandAction } from '@/components/form';
+import { useUndoAction } from '@/components/lab';
 import { OptionSheet } from '@/components/ui';
 import { useLab } from '@/hooks';
 import { joinDetails } from '@/utils';
 
-import { LAB_ERROR_MESSAGES } from '../services/errorMessages';
 import { findTimeZoneOption, formatTimeZone, searchTimeZones } from '../services/timeZones';
 
 export function TimeZoneSheet({ onClose }: { onClose: () => void }) {
   const lab = useLab();
   const runAction = useCommandAction();
+  const createUndoAction = useUndoAction();
   const currentOption = findTimeZoneOption(lab.timeZone);
 
-  function saveTimeZone(timeZone: string, onUndo?: () => void) {
+  function saveTimeZone(timeZone: string) {
     const successMessage = `Time zone set to ${formatTimeZone(timeZone)}`;
+    const undoAction = createUndoAction(setLabTimeZone, { timeZone: lab.timeZone }, {});
     void runAction(
       setLabTimeZone,
       { timeZone },
-      { errorMessages: LAB_ERROR_MESSAGES, successMessage, onUndo },
+      { errorMessages: {}, successMessage, onUndo: undoAction.onPress },
     );
   }
 
@@ -36,7 +38,7 @@ export function TimeZoneSheet({ onClose }: { onClose: () => void }) {
       selectedKey={currentOption?.name}
       onPick={({ name }) => {
         onClose();
-        saveTimeZone(name, () => saveTimeZone(lab.timeZone));
+        saveTimeZone(name);
       }}
       onClose={onClose}
     />

@@ -44,6 +44,44 @@ it('offers to print the label of the filled tank', async () => {
   expect(await screen.findByRole('button', { name: 'Print its label' })).toBeOnTheScreen();
 });
 
+it('returns to the parent when the spawn is undone', async () => {
+  await renderIncrossForm();
+  await pressButton('Create stock');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByLabelText('Live fish: 10 in 1 tank')).toBeOnTheScreen();
+  expect(screen.queryByText('This stock was deleted')).toBeNull();
+});
+
+it('stays on the open screen when a spawn is undone after its stock was closed', async () => {
+  await renderIncrossForm();
+  await pressButton('Create stock');
+  await pressButton('Back');
+
+  await pressButton('Undo');
+
+  await screen.findByText('Undone');
+  expect(screen.getByLabelText('Live fish: 10 in 1 tank')).toBeOnTheScreen();
+});
+
+it('shows the age of each stock that can be a parent', async () => {
+  await renderIncrossForm();
+  await openPicker('Male parent');
+  expect(await screen.findByText('S-2 · 10 fish · 200 days · Rack 1 · A2')).toBeOnTheScreen();
+});
+
+it("lists the parents' strains first", async () => {
+  await renderApp({ lab: createParentFixture().lab });
+  await openStock('S-2');
+  await pressButton('New spawn');
+
+  await openPicker('Strain');
+
+  const [firstOption] = await screen.findAllByRole('button', { name: /^(AB|TU)$/ });
+  expect(firstOption).toHaveTextContent('TU');
+});
+
 it('clears the default strain when the parents differ', async () => {
   await renderIncrossForm();
   await openPicker('Male parent');

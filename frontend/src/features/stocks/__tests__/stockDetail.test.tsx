@@ -8,6 +8,7 @@ import {
   pressTab,
 } from '@tankside/dev/userActions';
 import { logDeath } from '@tankside/domain/health';
+import { distributeStock } from '@tankside/domain/stocks';
 import { recountFish } from '@tankside/domain/tanks';
 import { TestLab } from '@tankside/domain/testing';
 import { screen } from '@testing-library/react-native';
@@ -78,15 +79,83 @@ it('shows the stock on its rack', async () => {
   expect(await screen.findByRole('button', { name: /^Tank A1, AB, 10 fish/ })).toBeOnTheScreen();
 });
 
-it('hands the stock over', async () => {
-  await renderStockDetail();
+async function handOverStock() {
   await chooseMenuAction('Hand over');
-
   await openPicker('New owner');
   await pressButton('Researcher Two');
   await pressButton('Hand over');
+}
+
+it('hands the stock over', async () => {
+  await renderStockDetail();
+
+  await handOverStock();
 
   expect(await screen.findByLabelText('Owner: Researcher Two')).toBeOnTheScreen();
+});
+
+it('lets a manager undo a handover', async () => {
+  await renderStockDetail(lab.manager);
+  await handOverStock();
+
+  await pressButton('Undo');
+
+  expect(await screen.findByLabelText('Owner: Researcher One')).toBeOnTheScreen();
+});
+
+it('offers no Undo to a member who has handed the stock over', async () => {
+  await renderStockDetail();
+
+  await handOverStock();
+
+  await screen.findByText('Handed over to Researcher Two');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+it('undoes an edit', async () => {
+  await renderStockDetail();
+  await chooseMenuAction('Edit stock');
+  await fillField('Stock code', 'S-9');
+  await pressButton('Save');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText(/^Stock S-1/)).toBeOnTheScreen();
+});
+
+it('offers no Undo for a change of protocol', async () => {
+  lab.insertRecord('protocol', { title: 'Colony', kind: 'animalProtocol' });
+  await renderStockDetail(lab.manager);
+  await chooseMenuAction('Edit stock');
+  await openPicker('Protocol');
+  await pressButton('Colony');
+
+  await pressButton('Save');
+
+  await screen.findByText('Stock saved');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+it('opens the stock that an entry distributed fish to', async () => {
+  const groups = [{ target: { tankId: lab.addTank().id }, count: 4 }];
+  lab.runCommand(distributeStock, { stockId: stock.id, groups });
+  await renderStockDetail();
+  await pressTab('History');
+  await pressButton('Distributed 4 fish');
+
+  await pressLink(/^To stock:/);
+
+  expect(await screen.findByLabelText('Distributed from: AB · S-1')).toBeOnTheScreen();
+});
+
+it('gives no age for an archived stock', async () => {
+  lab.runCommand(logDeath, { tankId: tank.id, count: 10 });
+  lab.addStockedTank({ code: 'S-2', femaleParentId: stock.id, ageDays: 50 });
+  await renderStockDetail(lab.member, 'S-2');
+
+  await pressLink('Female parent: AB · S-1');
+
+  expect(await screen.findByLabelText('Born: 200 days ago')).toBeOnTheScreen();
 });
 
 it('lets a manager correct the starting count', async () => {
@@ -124,6 +193,6 @@ it('returns a deleted stock to its tank on Undo', async () => {
 
 it('hides Distribute from a member who does not own the stock', async () => {
   await renderStockDetail(lab.otherMember);
-  await screen.findByLabelText('Owner: Researcher One');
+  await screen.findByText(/^Only its owner or a manager/);
   expect(screen.queryByRole('button', { name: 'Distribute' })).toBeNull();
 });

@@ -9,6 +9,7 @@ import {
   toggleCheckbox,
 } from '@tankside/dev/userActions';
 import { logDeath } from '@tankside/domain/health';
+import { moveFish } from '@tankside/domain/tanks';
 import { TestLab } from '@tankside/domain/testing';
 import { screen } from '@testing-library/react-native';
 
@@ -38,6 +39,17 @@ it('finds an archived stock once the filters are cleared', async () => {
   await fillSearch('wik');
   await pressButton('Clear filters');
   expect(await screen.findByRole('button', { name: 'WIK' })).toBeOnTheScreen();
+});
+
+it("names a rack once for a stock's tanks on it", async () => {
+  const lab = new TestLab({ mode: 'solo' });
+  const { tank } = lab.addStockedTank({ code: 'S-1' });
+  lab.runCommand(moveFish, { tankId: tank.id, count: 4, target: { tankId: lab.addTank().id } });
+  await renderApp({ lab });
+
+  await openSection('Stocks');
+
+  expect(await screen.findByText('S-1 · Rack 1 · A1, A2')).toBeOnTheScreen();
 });
 
 it('adds the first stock from the empty list', async () => {

@@ -1,11 +1,12 @@
 import { idSchema, type Stock } from '@tankside/domain/model';
+import { canEditStock } from '@tankside/domain/permissions';
 import { editStock } from '@tankside/domain/stocks';
 import { z } from 'zod';
 
 import { createRequiredSchema, Field, FormSheet, useSaveForm } from '@/components/form';
-import { formatStockName, MemberInput } from '@/components/lab';
+import { formatStockName, MemberInput, useUndoAction } from '@/components/lab';
 import { useFeedback } from '@/components/ui';
-import { useLabState, useRunCommand } from '@/hooks';
+import { useCurrentUser, useLabState, useRunCommand } from '@/hooks';
 
 import { EDIT_STOCK_ERROR_MESSAGES } from '../services/errorMessages';
 
@@ -13,7 +14,9 @@ const schema = z.object({ ownerId: createRequiredSchema(idSchema) });
 
 export function HandOverSheet({ stock, onClose }: { stock: Stock; onClose: () => void }) {
   const state = useLabState();
+  const user = useCurrentUser();
   const runCommand = useRunCommand();
+  const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
 
   const form = useSaveForm({
@@ -23,7 +26,13 @@ export function HandOverSheet({ stock, onClose }: { stock: Stock; onClose: () =>
     errorMessages: EDIT_STOCK_ERROR_MESSAGES,
     onSaved: (_value, { ownerId }) => {
       onClose();
-      showSnackbar(`Handed over to ${state.user.get(ownerId)?.displayName}`);
+      const undoInput = { stockId: stock.id, ownerId: stock.ownerId };
+      showSnackbar(
+        `Handed over to ${state.user.get(ownerId)?.displayName}`,
+        canEditStock(user, { ownerId })
+          ? createUndoAction(editStock, undoInput, EDIT_STOCK_ERROR_MESSAGES)
+          : undefined,
+      );
     },
   });
 

@@ -1,10 +1,12 @@
 import type { Stock } from '@tankside/domain/model';
+import { canEditStock } from '@tankside/domain/permissions';
 import { StyleSheet } from 'react-native';
 
 import { usePageInsets } from '@/components/layout';
-import { ActionButton, Column, Grid, Row } from '@/components/ui';
+import { ActionButton, Column, Grid, Notice, Row } from '@/components/ui';
 import { SpawningPanel } from '@/features/crosses';
 import { ExperimentsPanel } from '@/features/experiments';
+import { useCurrentUser } from '@/hooks';
 import { colors, spacing, useLayout } from '@/theme';
 
 import { DistributedStocksPanel } from './DistributedStocksPanel';
@@ -16,6 +18,7 @@ import { useBreedingActions } from './useStockActions';
 export function OverviewTab({ stock }: { stock: Stock }) {
   const { isWide } = useLayout();
   const { horizontalPadding } = usePageInsets();
+  const canEdit = canEditStock(useCurrentUser(), stock);
   const actions = useBreedingActions(stock);
 
   return (
@@ -23,7 +26,16 @@ export function OverviewTab({ stock }: { stock: Stock }) {
       <TabFrame stock={stock} hasTilesOnPhone>
         <StockNotices stock={stock} />
         <Grid columnCount={isWide ? 2 : 1}>
-          <StockProperties stock={stock} />
+          <Column>
+            <StockProperties stock={stock} />
+            {!canEdit && (
+              <Notice
+                tone="neutral"
+                icon="lock-closed-outline"
+                message="Only its owner or a manager can edit or distribute this stock."
+              />
+            )}
+          </Column>
           <Column>
             <DistributedStocksPanel sourceStockId={stock.id} />
             <SpawningPanel stockId={stock.id} />

@@ -1,5 +1,5 @@
 import { idSchema, type Cross, type Stock } from '@tankside/domain/model';
-import { getSpawnDefaults, spawnStock } from '@tankside/domain/stocks';
+import { deleteStock, getSpawnDefaults, spawnStock } from '@tankside/domain/stocks';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -13,19 +13,18 @@ import {
   parseNumberText,
   useSaveForm,
 } from '@/components/form';
-import { ProtocolInput, StrainInput, TankTargetInput } from '@/components/lab';
+import { ProtocolInput, StrainInput, TankTargetInput, useUndoAction } from '@/components/lab';
 import { Grid, Notice, Panel, useFeedback } from '@/components/ui';
 import { useCurrentUser, useLabState, useRunCommand, useToday } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { useLayout } from '@/theme';
 import { formatCount } from '@/utils';
 
-import { SPAWN_ERROR_MESSAGES } from '../services/errorMessages';
+import { DELETE_STOCK_ERROR_MESSAGES, SPAWN_ERROR_MESSAGES } from '../services/errorMessages';
 import { describeProtocolUsage, findProtocolWarning } from '../services/protocolText';
 import { newStockFieldSchemas } from '../services/stockFormSchemas';
 import { SpawnParentsPanel } from './SpawnParentsPanel';
 import { OptionalDetailsPanel, OwnerField } from './StockFields';
-import { useStockUndo } from './useStockUndo';
 
 const schema = z.object({
   ...newStockFieldSchemas,
@@ -46,8 +45,13 @@ export function SpawnForm({ initialParents, cross }: SpawnFormProps) {
   const { isPhone } = useLayout();
   const navigation = useLabNavigation();
   const runCommand = useRunCommand();
-  const createUndoAction = useStockUndo();
+  const createUndoAction = useUndoAction();
   const { showSnackbar, requestConfirmation } = useFeedback();
+
+  function closeStockDetail(stockId: string) {
+    const { params } = navigation.getState().routes.at(-1) ?? {};
+    if (params && 'stockId' in params && params.stockId === stockId) navigation.goBack();
+  }
 
   const form = useSaveForm({
     schema,
@@ -77,15 +81,24 @@ export function SpawnForm({ initialParents, cross }: SpawnFormProps) {
     errorMessages: SPAWN_ERROR_MESSAGES,
     onSaved: ({ stockId, tankIds }, { count }) => {
       navigation.replace('StockDetail', { stockId, filledTankIds: tankIds });
+      const undoAction = createUndoAction(
+        deleteStock,
+        { stockId },
+        DELETE_STOCK_ERROR_MESSAGES,
+        () => closeStockDetail(stockId),
+      );
       // A clutch is raised only once, so its stock is corrected rather than undone.
       showSnackbar(
         `Stock of ${formatCount(count, 'embryo')} created`,
-        cross ? undefined : createUndoAction(stockId),
+        cross ? undefined : undoAction,
       );
     },
   });
   const { control } = form;
   const [protocolId, countText] = useWatch({ control, name: ['protocolId', 'count'] });
+  const parentStrainIds = useWatch({ control, name: ['femaleParentId', 'maleParentId'] }).flatMap(
+    (parentId) => state.stock.get(parentId)?.strainId ?? [],
+  );
   const count = parseNumberText(countText) ?? 0;
   const warning = isFormEditing(form) && findProtocolWarning(state, { protocolId, count }, today);
 
@@ -117,7 +130,7 @@ export function SpawnForm({ initialParents, cross }: SpawnFormProps) {
               {(field) => <TankTargetInput {...field} label="Tank" />}
             </Field>
             <Field control={control} name="strainId">
-              {(field) => <StrainInput {...field} label="Strain" />}
+              {(field) => <StrainInput {...field} label="Strain" suggestedIds={parentStrainIds} />}
             </Field>
           </Grid>
           <Field control={control} name="protocolId">

@@ -52,7 +52,7 @@ export function StockList({ stocks, query, scrollResetKey }: StockListProps) {
     <Panel fill padding="none" gap="none">
       <View aria-hidden style={[styles.row, styles.header]}>
         {Object.values(COLUMNS).map(({ title, style }) => (
-          <Typography key={title} variant="section" color="muted" style={style}>
+          <Typography key={title} variant="label" color="muted" style={style}>
             {title}
           </Typography>
         ))}
@@ -131,5 +131,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg + CHEVRON_SIZE + spacing.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
+    backgroundColor: colors.page,
   },
 });

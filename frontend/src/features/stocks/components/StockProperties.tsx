@@ -3,7 +3,7 @@ import type { Stock } from '@tankside/domain/model';
 import { getLifeStage } from '@tankside/domain/stocks';
 
 import { formatStockName, LIFE_STAGE_LABELS } from '@/components/lab';
-import { DividedRows, Panel, Pill, PropertyRow, Row } from '@/components/ui';
+import { DividedRows, NotesSection, Panel, Pill, PropertyRow, Row } from '@/components/ui';
 import { useLabState, useToday } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { formatDate } from '@/utils';
@@ -49,8 +49,8 @@ export function StockProperties({ stock }: { stock: Stock }) {
             protocol && (() => navigation.navigate('ProtocolDetail', { protocolId: protocol.id }))
           }
         />
-        {stock.notes !== '' && <PropertyRow label="Notes" value={stock.notes} />}
       </DividedRows>
+      <NotesSection notes={stock.notes} />
     </Panel>
   );
 }

@@ -15,6 +15,8 @@ export function StockTiles({ stock }: { stock: Stock }) {
   const tabNavigation = useTabNavigation();
   const { isPhone, isWide } = useLayout();
   const ageDays = countDaysBetween(stock.birthDate, useToday());
+  const ageUnit = ageDays === 1 ? 'day' : 'days';
+  const isLive = stock.status === 'live';
   const tankCount = useLabQuery(listOpenAssignments, stock.id).length;
   const { status } = useStockEvents(stock.id);
   const ledger = useLabQuery(getStockLedger, stock);
@@ -23,16 +25,16 @@ export function StockTiles({ stock }: { stock: Stock }) {
   return (
     <Grid columnCount={isWide ? 4 : 2} gap={isPhone ? 'sm' : 'md'}>
       <StatTile
-        tone={stock.status === 'live' ? 'success' : 'neutral'}
+        tone={isLive ? 'success' : 'neutral'}
         label="Live fish"
         value={formatNumber(getDisplayCount(stock))}
         caption={tankCount > 0 ? `in ${formatCount(tankCount, 'tank')}` : undefined}
         onPress={() => tabNavigation.jumpTo('Tanks')}
       />
       <StatTile
-        label="Age"
+        label={isLive ? 'Age' : 'Born'}
         value={formatNumber(ageDays)}
-        caption={ageDays === 1 ? 'day' : 'days'}
+        caption={isLive ? ageUnit : `${ageUnit} ago`}
       />
       <StatTile
         label="Survival"

@@ -5,10 +5,12 @@ import { useState } from 'react';
 import { ActionButton, Panel, Pill, Row, Typography } from '@/components/ui';
 import { HealthEventSheet, MoveFishSheet, RecountSheet } from '@/features/tanks';
 import { useCurrentUser } from '@/hooks';
+import { useLayout } from '@/theme';
 import { formatFishCount } from '@/utils';
 
 export function UnassignedFishPanel({ stock }: { stock: Stock }) {
   const canMove = canEditStock(useCurrentUser(), stock);
+  const { isPhone } = useLayout();
   const [sheetName, setSheetName] = useState<'move' | 'recount' | 'death'>();
   const sheetProps = {
     location: { stockId: stock.id, tankId: null },
@@ -29,16 +31,20 @@ export function UnassignedFishPanel({ stock }: { stock: Stock }) {
       </Typography>
       <Row wrap>
         {canMove && (
-          <ActionButton fill label="Place in a tank" onPress={() => setSheetName('move')} />
+          <ActionButton
+            fill={isPhone}
+            label="Place in a tank"
+            onPress={() => setSheetName('move')}
+          />
         )}
         <ActionButton
-          fill
+          fill={isPhone}
           variant="secondary"
           label="Recount"
           onPress={() => setSheetName('recount')}
         />
         <ActionButton
-          fill
+          fill={isPhone}
           variant="secondary"
           label="Log death"
           onPress={() => setSheetName('death')}

@@ -10,7 +10,8 @@ import {
 import type { TankTarget } from '@tankside/domain/tanks';
 import { useWatch } from 'react-hook-form';
 
-import { useCommandAction, useSaveForm } from '@/components/form';
+import { useSaveForm } from '@/components/form';
+import { useUndoAction } from '@/components/lab';
 import { useFeedback } from '@/components/ui';
 import { useCurrentUser, useLabState, useRunCommand } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
@@ -31,7 +32,7 @@ export function useDistributionForm(stock: Stock) {
   const user = useCurrentUser();
   const navigation = useLabNavigation();
   const runCommand = useRunCommand();
-  const runAction = useCommandAction();
+  const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
   const locations = listStockLocations(state, stock);
 
@@ -44,18 +45,10 @@ export function useDistributionForm(stock: Stock) {
       const { tankIds } = distribution;
       // Undo deletes the new stocks, which a member cannot do once they have another owner.
       const canUndo = values.groups.every((group) => canEditStock(user, group));
-      const undoAction = {
-        label: 'Undo',
-        onPress: () =>
-          void runAction(undoDistribution, distribution, {
-            errorMessages,
-            successMessage: 'Undone',
-          }),
-      };
       navigation.popTo('StockDetail', { stockId: stock.id, filledTankIds: tankIds });
       showSnackbar(
         `Distributed ${formatFishCount(sumFishCounts(values.groups))} to ${formatCount(tankIds.length, 'tank')}`,
-        canUndo ? undoAction : undefined,
+        canUndo ? createUndoAction(undoDistribution, distribution, errorMessages) : undefined,
       );
     },
   });

@@ -5,7 +5,7 @@ import { canDeleteStock, canEditStock, canManageFacility } from '@tankside/domai
 import { deleteStock } from '@tankside/domain/stocks';
 
 import { useCommandAction } from '@/components/form';
-import { formatStockName } from '@/components/lab';
+import { formatStockName, useUndoAction } from '@/components/lab';
 import { useFeedback, type Action, type MenuAction } from '@/components/ui';
 import { useCurrentUser, useLab, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
@@ -25,7 +25,7 @@ export function useBreedingActions(stock: Stock): Required<Action>[] {
   };
   const spawnAction: Required<Action> = {
     label: 'New spawn',
-    icon: 'add',
+    icon: 'egg-outline',
     onPress: () => navigation.navigate('SpawnStock', { femaleParentId: stock.id }),
   };
   return canEdit ? [distributeAction, spawnAction] : [spawnAction];
@@ -35,6 +35,7 @@ function useStockDeletion(stock: Stock): () => Promise<void> {
   const state = useLabState();
   const navigation = useLabNavigation();
   const runAction = useCommandAction();
+  const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
   const input = { stockId: stock.id };
 
@@ -54,12 +55,11 @@ function useStockDeletion(stock: Stock): () => Promise<void> {
       },
       errorMessages,
       successMessage: 'Stock deleted',
-      onUndo: () =>
-        void runAction(
-          setRecordDeleted,
-          { type: 'stock', id: stock.id, isDeleted: false },
-          { errorMessages, successMessage: 'Undone' },
-        ),
+      onUndo: createUndoAction(
+        setRecordDeleted,
+        { type: 'stock', id: stock.id, isDeleted: false },
+        {},
+      ).onPress,
     });
     if (isDeleted) navigation.goBack();
   };

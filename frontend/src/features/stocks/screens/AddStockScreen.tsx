@@ -1,5 +1,5 @@
 import { idSchema } from '@tankside/domain/model';
-import { addStock } from '@tankside/domain/stocks';
+import { addStock, deleteStock } from '@tankside/domain/stocks';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -18,6 +18,7 @@ import {
   sexCountSchemas,
   TANK_TARGET_ERROR_MESSAGES,
   TankTargetInput,
+  useUndoAction,
 } from '@/components/lab';
 import { Grid, Panel, useFeedback } from '@/components/ui';
 import { ProtocolLimitNotice } from '@/features/protocols';
@@ -32,8 +33,7 @@ import {
   ParentFields,
   StrainAndBirthFields,
 } from '../components/StockFields';
-import { useStockUndo } from '../components/useStockUndo';
-import { STOCK_FIELD_ERROR_MESSAGES } from '../services/errorMessages';
+import { DELETE_STOCK_ERROR_MESSAGES, STOCK_FIELD_ERROR_MESSAGES } from '../services/errorMessages';
 import { newStockFieldSchemas } from '../services/stockFormSchemas';
 
 const schema = z.object({
@@ -48,7 +48,7 @@ export function AddStockScreen({ route, navigation }: ScreenProps<'AddStock'>) {
   const user = useCurrentUser();
   const columnCount = useLayout().isPhone ? 1 : 2;
   const runCommand = useRunCommand();
-  const createUndoAction = useStockUndo();
+  const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
 
   const form = useSaveForm({
@@ -76,7 +76,10 @@ export function AddStockScreen({ route, navigation }: ScreenProps<'AddStock'>) {
     },
     onSaved: ({ stockId }, { count }) => {
       navigation.goBack();
-      showSnackbar(`Stock of ${formatFishCount(count)} added`, createUndoAction(stockId));
+      showSnackbar(
+        `Stock of ${formatFishCount(count)} added`,
+        createUndoAction(deleteStock, { stockId }, DELETE_STOCK_ERROR_MESSAGES),
+      );
     },
   });
   const { control } = form;

@@ -13,7 +13,12 @@ import {
   pickChangedValues,
   useSaveForm,
 } from '@/components/form';
-import { formatStockName, ProtocolInput } from '@/components/lab';
+import {
+  formatStockName,
+  pickReplacedValues,
+  ProtocolInput,
+  useUndoAction,
+} from '@/components/lab';
 import { MissingRecordPage } from '@/components/layout';
 import { Grid, Notice, Panel, useFeedback } from '@/components/ui';
 import { useAppDispatch, useCurrentUser, useLabState, useRunCommand } from '@/hooks';
@@ -49,6 +54,7 @@ function StockForm({ stock }: { stock: Stock }) {
   const navigation = useLabNavigation();
   const dispatch = useAppDispatch();
   const runCommand = useRunCommand();
+  const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
   const source = state.stock.get(stock.sourceStockId);
 
@@ -64,9 +70,15 @@ function StockForm({ stock }: { stock: Stock }) {
       });
     },
     errorMessages: EDIT_STOCK_ERROR_MESSAGES,
-    onSaved: () => {
+    onSaved: (_value, values) => {
       navigation.goBack();
-      showSnackbar('Stock saved');
+      const undoInput = { stockId: stock.id, ...pickReplacedValues(initialStock, values) };
+      // Reversing `protocolId` would also move the distributed stocks that already had the new one.
+      const canUndo = values.protocolId === initialStock.protocolId;
+      showSnackbar(
+        'Stock saved',
+        canUndo ? createUndoAction(editStock, undoInput, EDIT_STOCK_ERROR_MESSAGES) : undefined,
+      );
     },
   });
   const { control } = form;

@@ -19,7 +19,7 @@ export type DistributionValues = z.input<typeof distributionSchema>;
 export type GroupValues = DistributionValues['groups'][number];
 
 /** Text that is not a positive number counts as 0. */
-export function parseGroupCount(group: GroupValues): number {
+function parseGroupCount(group: GroupValues): number {
   return Math.max(0, parseNumberText(group.count) ?? 0);
 }
 

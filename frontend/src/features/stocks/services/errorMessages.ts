@@ -21,7 +21,10 @@ export const STOCK_FIELD_ERROR_MESSAGES: ErrorMessages<StockFieldErrorCode> = {
 
 export const DELETE_STOCK_ERROR_MESSAGES: ErrorMessages<DeleteStockErrorCode> = {
   stockNotFound,
-  stockInUse: { message: 'This stock has a history or offspring, so it cannot be deleted.' },
+  stockInUse: {
+    message:
+      'A stock with later entries, offspring, crosses, experiments or exports cannot be deleted.',
+  },
 };
 
 export const EDIT_STOCK_ERROR_MESSAGES: ErrorMessages<EditStockErrorCode> = {

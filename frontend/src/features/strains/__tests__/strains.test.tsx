@@ -77,6 +77,18 @@ it('edits a strain', async () => {
   expect(await screen.findByText('No melanophores')).toBeOnTheScreen();
 });
 
+it('undoes the renaming of a strain', async () => {
+  await renderStrains();
+  await pressButton('nacre');
+  await pressButton('Edit');
+  await fillField('Name', 'casper');
+  await pressButton('Save');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('heading', { name: 'nacre' })).toBeOnTheScreen();
+});
+
 it('restores a deleted strain on Undo', async () => {
   await renderStrains();
   await pressButton('nacre');

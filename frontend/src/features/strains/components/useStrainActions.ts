@@ -5,6 +5,7 @@ import { canManageFacility } from '@tankside/domain/permissions';
 import { deleteStrain } from '@tankside/domain/strains';
 
 import { useCommandAction } from '@/components/form';
+import { useUndoAction } from '@/components/lab';
 import { useFeedback, type Action, type MenuAction } from '@/components/ui';
 import { useCurrentUser, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
@@ -21,6 +22,7 @@ export function useStrainActions(strain: Strain, onDeleted?: () => void): Strain
   const navigation = useLabNavigation();
   const canEdit = canManageFacility(useCurrentUser());
   const runAction = useCommandAction();
+  const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
   const strainId = strain.id;
 
@@ -41,12 +43,11 @@ export function useStrainActions(strain: Strain, onDeleted?: () => void): Strain
         },
         errorMessages,
         successMessage: 'Strain deleted',
-        onUndo: () =>
-          void runAction(
-            setRecordDeleted,
-            { type: 'strain', id: strainId, isDeleted: false },
-            { errorMessages, successMessage: 'Undone' },
-          ),
+        onUndo: createUndoAction(
+          setRecordDeleted,
+          { type: 'strain', id: strainId, isDeleted: false },
+          {},
+        ).onPress,
       },
     );
     if (isDeleted) onDeleted?.();

@@ -1,7 +1,7 @@
 import type { Strain } from '@tankside/domain/model';
 
 import { MissingRecordPage, Page } from '@/components/layout';
-import { Column, Grid, Panel } from '@/components/ui';
+import { Column, Grid, Panel, Typography } from '@/components/ui';
 import { LinkedToolsPanel } from '@/features/bioTools';
 import { useLabState } from '@/hooks';
 import { useLabNavigation, type ScreenProps } from '@/navigation/routes';
@@ -26,7 +26,10 @@ function StrainPage({ strain }: { strain: Strain }) {
     <Page title="Strain" actions={[editAction]} menuActions={menuActions}>
       <Grid columnCount={isWide ? 2 : 1}>
         <Column>
-          <Panel title={strain.name}>
+          <Panel>
+            <Typography variant="title" role="heading">
+              {strain.name}
+            </Typography>
             <StrainSummary strain={strain} />
           </Panel>
           {isWide && toolsPanel}

@@ -20,6 +20,7 @@ import {
   TextEntry,
   useSaveForm,
 } from '@/components/form';
+import { pickReplacedValues, useUndoAction } from '@/components/lab';
 import { Grid, Notice, Panel, useFeedback } from '@/components/ui';
 import { useLabState, useRunCommand } from '@/hooks';
 import { useLabNavigation, type ScreenProps } from '@/navigation/routes';
@@ -49,6 +50,7 @@ export function StrainFormScreen({ route, navigation }: ScreenProps<'StrainForm'
   const [strain] = useState(() => state.strain.get(route.params?.strainId));
   const columnCount = useLayout().isPhone ? 1 : 2;
   const runCommand = useRunCommand();
+  const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
 
   const form = useSaveForm({
@@ -65,10 +67,15 @@ export function StrainFormScreen({ route, navigation }: ScreenProps<'StrainForm'
         ? runCommand(editStrain, { strainId: strain.id, ...pickChangedValues(strain, values) })
         : runCommand(createStrain, values),
     errorMessages: STRAIN_ERROR_MESSAGES,
-    onSaved: ({ strainId }) => {
-      if (strain) navigation.goBack();
-      else navigation.replace('StrainDetail', { strainId });
-      showSnackbar(strain ? 'Strain saved' : 'Strain created');
+    onSaved: ({ strainId }, values) => {
+      if (!strain) {
+        navigation.replace('StrainDetail', { strainId });
+        showSnackbar('Strain created');
+        return;
+      }
+      navigation.goBack();
+      const undoInput = { strainId, ...pickReplacedValues(strain, values) };
+      showSnackbar('Strain saved', createUndoAction(editStrain, undoInput, STRAIN_ERROR_MESSAGES));
     },
   });
   const { control } = form;
