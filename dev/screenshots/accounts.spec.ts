@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
-import { editMember } from '@tankside/domain/members';
+import { editMember, type EditMemberInput } from '@tankside/domain/members';
 import { TestLab } from '@tankside/domain/testing';
 
 import { signIn, submitSignIn } from '../browser/demoLabFixtures';
 import { startSoloRack } from '../browser/soloActions';
 import { fillField, fillSearch, getButton, openSection, pressButton } from '../browser/userActions';
+import { ApiClient } from '../serverTesting';
 import { test } from './fixtures';
 
 function createEmptyLab(): TestLab {
@@ -65,6 +66,9 @@ test('settings and members', async ({ page, openApp, startServer, captureScreen 
   await signIn(page, server.url, lab.admin.email);
   await openSection(page, 'Settings');
   await captureScreen('settings-admin');
+  await pressButton(page, /^Lab name/);
+  await captureScreen('settings-name');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Change password');
   await captureScreen('settings-password');
   await pressButton(page, 'Close');
@@ -82,8 +86,19 @@ test('settings and members', async ({ page, openApp, startServer, captureScreen 
   await captureScreen('members-invite-code');
   await pressButton(page, 'Done');
   await captureScreen('members');
+  await pressButton(page, /^new.student/);
+  await captureScreen('members-invitation-menu');
+  await pressButton(page, 'Close');
+  await pressButton(page, /You · /);
+  await captureScreen('members-last-admin');
+  await pressButton(page, 'Close');
+  await page.context().setOffline(true);
+  await page.getByText('Invitations need the lab server').waitFor();
+  await captureScreen('members-offline');
   await pressButton(page, /^Researcher One/);
   await captureScreen('members-role');
+  await pressButton(page, 'Deactivate account');
+  await captureScreen('members-deactivate');
 });
 
 test('sync status', async ({
@@ -135,4 +150,39 @@ test('sync status', async ({
   }
   await pressButton(page, 'Offline – 3 changes pending');
   await captureScreen('sync-offline');
+});
+
+test('changes of a demoted, then deactivated, author', async ({
+  page,
+  context,
+  openLab,
+  captureScreen,
+}) => {
+  const lab = createEmptyLab();
+  const server = await openLab('manager', lab);
+  const adminClient = new ApiClient({ baseURL: server.url });
+  await adminClient.signIn(lab.admin.email);
+  async function editManager(changes: Omit<EditMemberInput, 'userId'>) {
+    lab.state = await adminClient.pullState();
+    const { changeSets } = lab.prepareCommand(editMember, { userId: lab.manager.id, ...changes });
+    await adminClient.pushChangeSets(changeSets);
+  }
+
+  await openSection(page, 'Settings');
+  await context.setOffline(true);
+  await saveName(page, /^Lab name/, 'Fin Lab');
+  await editManager({ role: 'member' });
+  await context.setOffline(false);
+  await getButton(page, '1 change not accepted by the server').waitFor();
+
+  await context.setOffline(true);
+  await saveName(page, /^Your name/, 'Facility Lead');
+  await editManager({ active: false });
+  await context.setOffline(false);
+  await page.getByText('You were signed out.').waitFor();
+  await captureScreen('account-signed-out');
+
+  await submitSignIn(page, server.url, lab.admin.email);
+  await pressButton(page, '1 change not accepted by the server');
+  await captureScreen('sync-rejected');
 });

@@ -57,7 +57,14 @@ test('stock detail and distribution', async ({ page, demoLab, openLab, captureSc
     await openTab(page, tabName);
     await captureScreen(`stock-${tabName.toLowerCase()}`);
   }
+  await openTab(page, 'History');
+  await pressButton(page, /Distributed 6 fish/);
+  await captureScreen('stock-event');
+  await pressButton(page, 'Close');
+  await openTab(page, 'Overview');
   await pressButton(page, 'Distribute');
+  await pressButton(page, 'Distribute fish');
+  await captureScreen('distribute-no-tanks');
   await pressButton(page, 'Choose tanks');
   await pressButton(page, /^Empty slot/);
   await page
@@ -70,6 +77,10 @@ test('stock detail and distribution', async ({ page, demoLab, openLab, captureSc
   await captureScreen('distribute');
   await pressButton(page, 'Distribute fish');
   await captureScreen('distribute-saved');
+  await pressButton(page, /wild-type siblings/);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Edit stock');
+  await captureScreen('stock-form-distributed');
 });
 
 test('spawning and editing', async ({ page, demoLab, openLab, captureScreen }) => {
@@ -88,15 +99,26 @@ test('spawning and editing', async ({ page, demoLab, openLab, captureScreen }) =
   await pressButton(page, 'Back');
 
   await pressButton(page, 'New spawn');
+  await pressButton(page, /^Male parent:/);
+  await fillSearch(page, 'AB');
+  await captureScreen('stock-picker');
+  await pressButton(page, 'Scan its tank');
+  await captureScreen('stock-picker-scan');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Close');
   await page.getByRole('checkbox', { name: 'Incross' }).click();
+  await pressButton(page, /^Strain:/);
+  await captureScreen('strain-picker');
+  await pressButton(page, 'Close');
   await pressButton(page, /^Tank:/);
   await pressButton(page, /^Empty slot/);
-  await captureScreen('spawn');
   await pressButton(page, /^Protocol:/);
   await pressButton(page, /^AUP-0231/);
   await captureScreen('spawn-blocked');
   await pressButton(page, /^Protocol:/);
   await pressButton(page, /^AUP-0147/);
+  await fillField(page, 'Embryos', '80');
+  await captureScreen('spawn');
   await fillField(page, 'Embryos', '400');
   await pressButton(page, 'Create stock');
   await captureScreen('spawn-excess');
@@ -106,13 +128,20 @@ test('empty lists', async ({ page, openLab, captureScreen }) => {
   await openLab('manager', new TestLab({ now: new Date().toISOString() }));
   await openSection(page, 'Stocks');
   await captureScreen('stocks-empty');
+  await pressButton(page, 'Add a stock');
+  await pressButton(page, 'Add stock');
+  await captureScreen('add-stock-errors');
+  await pressButton(page, 'Back');
   await openSection(page, 'Strains');
   await captureScreen('strains-empty');
 });
 
 test('unassigned and archived stocks', async ({ page, openLab, captureScreen }) => {
   const lab = new TestLab({ now: new Date().toISOString() });
-  const { tank, stock: archivedStock } = lab.addStockedTank({ count: 10 });
+  const { tank, stock: archivedStock } = lab.addStockedTank({
+    count: 10,
+    ownerId: lab.otherMember.id,
+  });
   lab.runCommand(logDeath, { tankId: tank.id, count: 10, cause: 'euthanized' });
   const unassignedStock = lab.insertRecord('stock', {
     strainId: lab.addStrain(LONG_STRAIN_NAME).id,
@@ -120,6 +149,7 @@ test('unassigned and archived stocks', async ({ page, openLab, captureScreen }) 
     birthDate: lab.getDate(-600),
     origin: 'existing',
     initialCount: 14,
+    notes: 'Not bleached. Keep on the bottom shelf, and fin-clip before the next outcross.',
   });
   await openLab('member', lab);
   await openSection(page, 'Stocks');
@@ -127,10 +157,16 @@ test('unassigned and archived stocks', async ({ page, openLab, captureScreen }) 
   await captureScreen('stock-notices');
   await pressButton(page, 'See tanks');
   await captureScreen('stock-unassigned');
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Delete stock/);
+  await captureScreen('stock-delete');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
   await fillSearch(page, archivedStock.code);
   await captureScreen('stocks-no-matches');
   await pressButton(page, 'Clear filters');
   await openStock(page, archivedStock);
   await captureScreen('stock-archived');
+  await openTab(page, 'Tanks');
+  await captureScreen('stock-archived-tanks');
 });

@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+import { editStock } from '@tankside/domain/stocks';
+import { TestLab } from '@tankside/domain/testing';
+
+import { openSection, pressButton } from '../browser/userActions';
+import { test } from './fixtures';
+
+const HISTORY_URL_PATTERN = /\/history/;
+
+async function openChangeHistory(page: Page, expectedText: string): Promise<void> {
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Change history');
+  await page.getByText(expectedText).waitFor();
+}
+
+test('the change history of a stock', async ({ page, openLab, captureScreen }) => {
+  const lab = new TestLab({ now: new Date().toISOString() });
+  const stockId = lab.addStockedTank({ code: 'S-1' }).stock.id;
+  const notes = 'Screened for GFP at 48 hours, and kept only the bright larvae. '.repeat(4);
+  const changes = { notes, initialCount: 12, ownerId: lab.otherMember.id };
+  lab.runCommand(editStock, { stockId, ...changes }, lab.manager);
+  await openLab('member', lab);
+  await openSection(page, 'Stocks');
+  await pressButton(page, /S-1/);
+  await openChangeHistory(page, 'Show the full text');
+  await captureScreen('change-history-stock');
+
+  await pressButton(page, 'Back');
+  const failure = { status: 500, json: { code: 'internalError', message: 'Internal error' } };
+  await page.route(HISTORY_URL_PATTERN, (route) => route.fulfill(failure));
+  await openChangeHistory(page, 'Could not load the change history');
+  await captureScreen('change-history-error');
+
+  const emptyPage = { json: { revisions: [], nextCursor: null } };
+  await page.route(HISTORY_URL_PATTERN, (route) => route.fulfill(emptyPage));
+  await pressButton(page, 'Back');
+  await openChangeHistory(page, 'No changes recorded');
+  await captureScreen('change-history-empty');
+});
