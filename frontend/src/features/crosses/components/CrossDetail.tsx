@@ -8,7 +8,6 @@ import { RecordDetail } from '@/components/layout';
 import { NotesSection, Notice, Pill } from '@/components/ui';
 import { InbreedingNotice } from '@/features/genealogy';
 import { useCurrentUser, useDoubleTapGuard, useLabState } from '@/hooks';
-import { useLabNavigation } from '@/navigation/routes';
 import { formatDate } from '@/utils';
 
 import { describeOutcome, formatCrossName } from '../services/crossText';
@@ -25,7 +24,6 @@ interface CrossDetailProps {
 
 export function CrossDetail({ cross, pageTitle, onDeleted }: CrossDetailProps) {
   const state = useLabState();
-  const navigation = useLabNavigation();
   const runAction = useCommandAction();
   const confirmAndDelete = useDeleteRecord();
   const user = useCurrentUser();

@@ -1,5 +1,5 @@
 import { layOutGenealogy, type GenealogyGraph } from '@tankside/domain/genealogy';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -25,11 +25,7 @@ export function TreeViewport({ graph, accessory }: TreeViewportProps) {
   const layout = useLayout();
   const screen = { ...layout, fontScale: useWindowDimensions().fontScale };
   const viewport = useElementSize();
-  const rowHeight = getTreeRowHeight(screen);
-  const { columns, height, rootY } = useMemo(
-    () => layOutGenealogy(graph, rowHeight),
-    [graph, rowHeight],
-  );
+  const { columns, height, rootY } = layOutGenealogy(graph, getTreeRowHeight(screen));
   const metrics = getTreeMetrics(screen, viewport.width, columns.length);
   const { nodeWidth, columnGap, padding } = metrics;
   const columnWidth = nodeWidth + columnGap;
