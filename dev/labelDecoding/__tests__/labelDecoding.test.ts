@@ -2,15 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import { Resvg } from '@resvg/resvg-js';
 import { findTankByLabel } from '@tankside/domain/integrity';
-import {
-  LABEL_FORMAT_IDS,
-  LABEL_FORMATS,
-  layoutLabel,
-  planLabels,
-  renderLabelDocument,
-} from '@tankside/domain/labels';
+import { LABEL_FORMAT_IDS, LABEL_FORMATS, planLabels } from '@tankside/domain/labels';
 import { TestLab } from '@tankside/domain/testing';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+
+import { createLabelDocument } from '@/features/labels/services/createLabelDocument';
 
 const DECODER_FORMATS = { qr: 'QRCode', code128: 'Code128' };
 const PRINTER_DPI = 300;
@@ -44,8 +40,8 @@ describe.each(LABEL_FORMAT_IDS)('%s', (formatId) => {
     const lab = new TestLab();
     const { tank } = lab.addStockedTank({ tank: { labelCode } });
     const design = { format: LABEL_FORMATS[formatId], barcodeKind };
-    const { labels } = planLabels(lab.state, [tank.id], design, String);
-    const document = renderLabelDocument([layoutLabel(labels[0], design)], design.format, 0);
+    const { labels } = planLabels(lab.state, [tank.id], design);
+    const document = await createLabelDocument(lab.state, labels, design, 0);
 
     const decodedText = await decodeFirstPage(document, barcodeKind);
 

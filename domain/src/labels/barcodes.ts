@@ -48,10 +48,17 @@ function countColumns(matrix: ModuleMatrix): number {
 /** The mask does not affect the size, and choosing one takes most of the encoding time. */
 const countQrColumns = memoizeByText((code) => countColumns(encodeQr(code, 0)));
 
-/** A QR code's size depends only on its kinds of characters, so similar codes share a result. */
+const countCode128Columns = memoizeByText((code) => countColumns(encodeCode128(code)));
+
+/**
+ * A symbol's size depends only on the class of each character, and for QR not on their order, so
+ * similar codes share one encoding.
+ */
 function countSymbolColumns(code: string, kind: BarcodeKind): number {
-  if (kind === 'code128') return countColumns(encodeCode128(code));
-  return countQrColumns(code.replace(/\d/g, '0').replace(/[A-Z]/g, 'A').replace(/[a-z]/g, 'a'));
+  const pattern = code.replace(/\d/g, '0').replace(/[A-Z]/g, 'A').replace(/[a-z]/g, 'a');
+  return kind === 'qr'
+    ? countQrColumns([...pattern].sort().join(''))
+    : countCode128Columns(pattern);
 }
 
 /** Draws each run of dark modules as one rectangle, which leaves no seam inside a bar. */
@@ -59,15 +66,15 @@ function createPath(matrix: ModuleMatrix, box: Box, moduleWidth: number): string
   const moduleHeight = box.height / matrix.length;
   const getX = (columnIndex: number) => (box.x + columnIndex * moduleWidth).toFixed(3);
   const getY = (rowIndex: number) => (box.y + rowIndex * moduleHeight).toFixed(3);
-  let path = '';
+  const commands: string[] = [];
   matrix.forEach((modules, rowIndex) => {
     const [top, bottom] = [getY(rowIndex), getY(rowIndex + 1)];
     modules.forEach((isDark, index) => {
-      if (isDark && !modules[index - 1]) path += `M${getX(index)} ${bottom}V${top}`;
-      if (isDark && !modules[index + 1]) path += `H${getX(index + 1)}V${bottom}Z`;
+      if (isDark && !modules[index - 1]) commands.push(`M${getX(index)} ${bottom}V${top}`);
+      if (isDark && !modules[index + 1]) commands.push(`H${getX(index + 1)}V${bottom}Z`);
     });
   });
-  return path;
+  return commands.join('');
 }
 
 /** Returns the largest module, in dots, at which the symbol and its quiet zone fit in `area`. */

@@ -1,6 +1,6 @@
 import { createPrintDocument, escapeHtml, PRINT_FONT_FAMILY, type PrintDocument } from '../exports';
 import { countLabelsPerPage, type LabelFormat, type Point } from './labelFormats';
-import type { LabelLayout } from './labelLayout';
+import { layoutLabel, type LabelContent, type LabelDesign } from './labelLayout';
 
 const POINTS_PER_MILLIMETRE = 72 / 25.4;
 
@@ -11,26 +11,29 @@ function getLabelOrigin({ origin, pitch, columnCount }: LabelFormat, positionInd
   };
 }
 
-function renderLabel({ barcode, texts }: LabelLayout, origin: Point): string {
+/** Returns the SVG elements of one label, for `renderLabelDocument`. */
+export function renderLabel(content: LabelContent, design: LabelDesign): string {
+  const { barcode, texts } = layoutLabel(content, design);
   const textElements = texts.map(
     ({ text, x, y, fontSize, fontWeight, textAnchor }) =>
       `<text x="${x.toFixed(2)}" y="${y.toFixed(2)}" font-size="${fontSize.toFixed(2)}" font-weight="${fontWeight}" text-anchor="${textAnchor}">${escapeHtml(text)}</text>`,
   );
-  return `<g transform="translate(${origin.x.toFixed(2)} ${origin.y.toFixed(2)})"><path d="${barcode.path}"/>${textElements.join('')}</g>`;
+  return `<path d="${barcode.path}"/>${textElements.join('')}`;
 }
 
 /** `startIndex` is the first label's position on the first sheet, counted row by row from 0. */
 export function renderLabelDocument(
-  layouts: readonly LabelLayout[],
+  renderedLabels: readonly string[],
   format: LabelFormat,
   startIndex: number,
 ): PrintDocument {
   const labelsPerPage = countLabelsPerPage(format);
   const pages: string[] = [];
-  layouts.forEach((layout, index) => {
+  renderedLabels.forEach((elements, index) => {
     const pageIndex = Math.floor((startIndex + index) / labelsPerPage);
-    const origin = getLabelOrigin(format, (startIndex + index) % labelsPerPage);
-    pages[pageIndex] = (pages[pageIndex] ?? '') + renderLabel(layout, origin);
+    const { x, y } = getLabelOrigin(format, (startIndex + index) % labelsPerPage);
+    const group = `<g transform="translate(${x.toFixed(2)} ${y.toFixed(2)})">${elements}</g>`;
+    pages[pageIndex] = (pages[pageIndex] ?? '') + group;
   });
 
   const pageWidth = Math.round(format.page.width * POINTS_PER_MILLIMETRE);

@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../state';
 import {
   findBarcodeError,
   layoutBarcode,
@@ -75,23 +76,24 @@ function createCode128Template(area: Box): Template {
   };
 }
 
-function createTemplate({ format: { label, padding }, barcodeKind }: LabelDesign): Template {
+const getTemplate = memoizeByObject(({ format, barcodeKind }: LabelDesign): Template => {
+  const { label, padding } = format;
   const area = {
     ...padding,
     width: label.width - 2 * padding.x,
     height: label.height - 2 * padding.y,
   };
   return barcodeKind === 'qr' ? createQrTemplate(area) : createCode128Template(area);
-}
+});
 
 /** Returns why `code` cannot be printed as a barcode that scans reliably. */
 export function findLabelError(code: string, design: LabelDesign): BarcodeErrorCode | undefined {
-  return findBarcodeError(code, design.barcodeKind, createTemplate(design).barcodeArea);
+  return findBarcodeError(code, design.barcodeKind, getTemplate(design).barcodeArea);
 }
 
 /** `content.code` must pass `findLabelError`. */
 export function layoutLabel(content: LabelContent, design: LabelDesign): LabelLayout {
-  const template = createTemplate(design);
+  const template = getTemplate(design);
   return {
     barcode: layoutBarcode(content.code, design.barcodeKind, template.barcodeArea),
     texts: TEXT_FIELDS.flatMap((field) => fitText({ ...template[field], text: content[field] })),

@@ -1,40 +1,18 @@
 import type { Tank } from '../model';
 import type { LabState } from '../state';
-import { getTankContents, type TankContents } from '../tanks';
 import type { BarcodeErrorCode } from './barcodes';
-import { findLabelError, type LabelContent, type LabelDesign } from './labelLayout';
+import { findLabelError, type LabelDesign } from './labelLayout';
 
 export type LabelErrorCode = BarcodeErrorCode | 'codeMissing';
 
-export interface LabelPlan {
-  labels: LabelContent[];
-  skippedTanks: Record<LabelErrorCode, Tank[]>;
+export interface TankLabel {
+  tankId: string;
+  code: string;
 }
 
-type DateFormatter = (date: string) => string;
-
-/** An empty tank's label has captions to fill in by hand. */
-function createContent(
-  code: string,
-  contents: TankContents | undefined,
-  formatDate: DateFormatter,
-): LabelContent {
-  if (!contents)
-    return {
-      code,
-      strain: '',
-      stock: 'Stock ____________',
-      birthDate: 'Born __________',
-      owner: 'Owner _________',
-    };
-  const { strain, stock, owner } = contents;
-  return {
-    code,
-    strain: strain.name,
-    stock: `Stock ${stock.code}`,
-    birthDate: `Born ${formatDate(stock.birthDate)}`,
-    owner: owner.displayName,
-  };
+export interface LabelPlan {
+  labels: TankLabel[];
+  skippedTanks: Record<LabelErrorCode, Tank[]>;
 }
 
 /** Returns the labels of `tankIds` in order, and the tanks that get none. Ignores deleted tanks. */
@@ -42,7 +20,6 @@ export function planLabels(
   state: LabState,
   tankIds: readonly string[],
   design: LabelDesign,
-  formatDate: DateFormatter,
 ): LabelPlan {
   const plan: LabelPlan = {
     labels: [],
@@ -55,8 +32,7 @@ export function planLabels(
     }
     const errorCode = findLabelError(tank.labelCode, design);
     if (errorCode) plan.skippedTanks[errorCode].push(tank);
-    else
-      plan.labels.push(createContent(tank.labelCode, getTankContents(state, tank.id), formatDate));
+    else plan.labels.push({ tankId: tank.id, code: tank.labelCode });
   }
   return plan;
 }

@@ -1,21 +1,25 @@
-import { layoutLabel, type LabelContent, type LabelDesign } from '@tankside/domain/labels';
+import { layoutLabel, type LabelDesign, type TankLabel } from '@tankside/domain/labels';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
+import { useLabQuery } from '@/hooks';
 import { colors, radii } from '@/theme';
+
+import { getLabelContent } from '../services/getLabelContent';
 
 /** Native text is spaced unevenly at font sizes of a few units, so the drawing is scaled up. */
 const UNITS_PER_MILLIMETRE = 10;
 
 interface LabelDrawingProps {
-  content: LabelContent;
+  label: TankLabel;
   design: LabelDesign;
   /** Points per millimetre. The label is narrower if its parent is. */
   maxScale: number;
 }
 
-export function LabelDrawing({ content, design, maxScale }: LabelDrawingProps) {
+export function LabelDrawing({ label, design, maxScale }: LabelDrawingProps) {
+  const content = useLabQuery(getLabelContent, label);
   const { barcode, texts } = useMemo(() => layoutLabel(content, design), [content, design]);
   const { width, height } = design.format.label;
   return (

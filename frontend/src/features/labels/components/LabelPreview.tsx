@@ -1,4 +1,4 @@
-import type { LabelContent, LabelDesign } from '@tankside/domain/labels';
+import type { LabelDesign, TankLabel } from '@tankside/domain/labels';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +10,7 @@ import { LabelDrawing } from './LabelDrawing';
 const MAX_ROLL_PREVIEW_COUNT = 4;
 
 interface LabelPreviewProps {
-  labels: readonly LabelContent[];
+  labels: readonly TankLabel[];
   design: LabelDesign;
 }
 
@@ -19,8 +19,8 @@ export function LabelPreview({ labels, design }: LabelPreviewProps) {
   const [selectedIndex, setSelectedIndex] = useState(0);
   // Another design can skip labels.
   const index = Math.min(selectedIndex, labels.length - 1);
-  const content = labels[index];
-  if (!content) return null;
+  const label = labels[index];
+  if (!label) return null;
 
   const pager = labels.length > 1 && (
     <Row gap="none" style={styles.pager}>
@@ -44,7 +44,7 @@ export function LabelPreview({ labels, design }: LabelPreviewProps) {
   return (
     <Panel title="Preview" accessory={pager}>
       <Column align="center" style={styles.backing}>
-        <LabelDrawing content={content} design={design} maxScale={5} />
+        <LabelDrawing label={label} design={design} maxScale={5} />
       </Column>
     </Panel>
   );
@@ -59,8 +59,8 @@ export function RollPreview({ labels, design }: LabelPreviewProps) {
         In the print dialog, choose {design.format.name} as the paper.
       </Typography>
       <Column gap="sm" align="center" style={styles.backing}>
-        {labels.slice(0, MAX_ROLL_PREVIEW_COUNT).map((content) => (
-          <LabelDrawing key={content.code} content={content} design={design} maxScale={3.2} />
+        {labels.slice(0, MAX_ROLL_PREVIEW_COUNT).map((label) => (
+          <LabelDrawing key={label.tankId} label={label} design={design} maxScale={3.2} />
         ))}
         {hiddenCount > 0 && (
           <Typography variant="label" color="secondary">

@@ -1,4 +1,4 @@
-import { countLabelsPerPage, type LabelContent, type LabelFormat } from '@tankside/domain/labels';
+import { countLabelsPerPage, type LabelFormat, type TankLabel } from '@tankside/domain/labels';
 import { StyleSheet, View } from 'react-native';
 
 import { Grid, Panel, Touchable, Typography } from '@/components/ui';
@@ -18,7 +18,7 @@ const TEXT_COLORS: Record<PositionState, ColorName> = {
 
 interface StartPositionPanelProps {
   format: LabelFormat;
-  labels: readonly LabelContent[];
+  labels: readonly TankLabel[];
   startIndex: number;
   onChange: (startIndex: number) => void;
 }

@@ -7,7 +7,6 @@ import { Column, EmptyView, LoadingView } from '@/components/ui';
 import { useLabQuery, useLabState } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { sizes, useLayout } from '@/theme';
-import { formatDate } from '@/utils';
 
 import { LabelOptions } from '../components/LabelOptions';
 import { LabelPreview, RollPreview } from '../components/LabelPreview';
@@ -56,6 +55,7 @@ interface LabelsPageProps {
 }
 
 function LabelsPage({ tankIds, preferences, onChange }: LabelsPageProps) {
+  const state = useLabState();
   const { isWide } = useLayout();
   const [startIndex, setStartIndex] = useState(0);
   const [jobOffset, setJobOffset] = useState(0);
@@ -66,7 +66,7 @@ function LabelsPage({ tankIds, preferences, onChange }: LabelsPageProps) {
   const { formatId, barcodeKind } = preferences;
   const format = LABEL_FORMATS[formatId];
   const design = useMemo(() => ({ format, barcodeKind }), [format, barcodeKind]);
-  const { labels, skippedTanks } = useLabQuery(planLabels, jobTankIds, design, formatDate);
+  const { labels, skippedTanks } = useLabQuery(planLabels, jobTankIds, design);
   const hasLabels = labels.length > 0;
   const isSheet = countLabelsPerPage(format) > 1;
 
@@ -83,7 +83,7 @@ function LabelsPage({ tankIds, preferences, onChange }: LabelsPageProps) {
         hasLabels && (
           <PrintButtons
             labelCount={labels.length}
-            createDocument={() => createLabelDocument(labels, design, startIndex)}
+            createDocument={() => createLabelDocument(state, labels, design, startIndex)}
           />
         )
       }
