@@ -15,6 +15,7 @@ const WINDOW_SIZES = {
   phone: { width: 390, height: 844 },
   landscapePhone: { width: 844, height: 390 },
   tablet: { width: 1180, height: 820 },
+  portraitTablet: { width: 820, height: 1180 },
 };
 
 export interface RenderAppOptions {
@@ -34,11 +35,16 @@ export interface RenderedApp {
   restartApp: () => Promise<void>;
 }
 
+/** While the app is rendered, call it inside `act` to rotate the device. */
+export function setWindowSize(size: keyof typeof WINDOW_SIZES): void {
+  const metrics = { ...WINDOW_SIZES[size], scale: 2, fontScale: 1 };
+  Dimensions.set({ window: metrics, screen: metrics });
+}
+
 /** Renders the real app on test adapters. With a lab, the clock starts at `lab.now`. */
 export async function renderApp(options: RenderAppOptions = {}): Promise<RenderedApp> {
   const { lab, user = lab?.admin, size = 'phone' } = options;
-  const metrics = { ...WINDOW_SIZES[size], scale: 2, fontScale: 1 };
-  Dimensions.set({ window: metrics, screen: metrics });
+  setWindowSize(size);
   if (lab) setSystemDate(lab.now);
 
   const isSolo = lab && getLab(lab.state).mode === 'solo';

@@ -34,12 +34,13 @@ function SectionStack({ initialRouteName }: { initialRouteName: RouteName }) {
 }
 
 export function LabNavigator() {
-  const { isPhone } = useLayout();
+  const { isPhone, isLandscapePhone } = useLayout();
+  const tabBarPosition = isPhone && !isLandscapePhone ? 'bottom' : 'left';
   return (
     <NavigationContainer theme={navigatorTheme}>
       <Tab.Navigator
         tabBar={(props) => <SectionBar {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}
+        screenOptions={{ headerShown: false, tabBarPosition }}
       >
         {SECTION_ROUTE_NAMES.map((routeName) => (
           <Tab.Screen key={routeName} name={`${routeName}Tab`}>

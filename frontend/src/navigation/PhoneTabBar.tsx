@@ -1,7 +1,7 @@
 import { TabBar } from '@/components/ui';
 
 import { getSectionIcon, PHONE_SECTIONS } from './sections';
-import type { SectionBarProps } from './Sidebar';
+import type { SectionBarProps } from './SectionTabs';
 
 export function PhoneTabBar({ selectedRouteName, onSelect }: SectionBarProps) {
   const tabs = PHONE_SECTIONS.map((section) => {

@@ -4,6 +4,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useLab } from '@/hooks';
 import { useLayout } from '@/theme';
 
+import { PhoneRail } from './PhoneRail';
 import { PhoneTabBar } from './PhoneTabBar';
 import type { RouteName } from './routes';
 import { hasPhoneTabBar, isFullWidthRoute, SECTION_ROUTE_NAMES } from './sections';
@@ -11,7 +12,7 @@ import { Sidebar } from './Sidebar';
 
 /** Chooses between the phone's tabs, the sidebar and the icon rail. */
 export function SectionBar({ state, navigation }: BottomTabBarProps) {
-  const { isPhone, isWide } = useLayout();
+  const { isPhone, isLandscapePhone, isWide } = useLayout();
   const lab = useLab();
   const selectedRouteName = SECTION_ROUTE_NAMES[state.index];
   const selectedTab = state.routes[state.index];
@@ -27,7 +28,9 @@ export function SectionBar({ state, navigation }: BottomTabBarProps) {
   }
 
   const barProps = { selectedRouteName, onSelect: selectSection };
-  if (isPhone) return hasPhoneTabBar(screenName) ? <PhoneTabBar {...barProps} /> : null;
+  if (isPhone && !hasPhoneTabBar(screenName)) return null;
+  if (isLandscapePhone) return <PhoneRail {...barProps} />;
+  if (isPhone) return <PhoneTabBar {...barProps} />;
   return (
     <Sidebar {...barProps} isRail={!isWide || isFullWidthRoute(screenName, lab.mode === 'solo')} />
   );

@@ -7,7 +7,7 @@ import { colors, radii, spacing, tones } from '@/theme';
 
 import { RangeLinePlot, Y_TICK_COUNT, type LinePoint, type RangeLineData } from './RangeLinePlot';
 
-const MARGINS = { top: 16, right: 10, bottom: 26, left: 42 };
+const MARGINS = { top: 16, right: 10, bottom: 26, left: 48 };
 const Y_PADDING_RATIO = 0.06;
 const RING_SIZE = 18;
 /** Raises the read-out above the line and the finger. */

@@ -103,6 +103,7 @@ export function TankPickerSheet({
             ...getCellAppearance(slot, today),
             isSelected: selectedKeys.has(getTankTargetKey(getSlotTarget(slot))),
             isDimmed: getRefusal(slot.tank) !== undefined,
+            isAvailable: !slot.contents && getRefusal(slot.tank) === undefined,
           })}
           onPressSlot={(slot) => tryPick(getSlotTarget(slot), slot.tank)}
         />

@@ -25,7 +25,7 @@ export function DetailPane({
     <Column fill gap="none">
       <Row gap="none" style={styles.header}>
         <Column gap="none" fill>
-          <Typography variant="title" role="heading" numberOfLines={2}>
+          <Typography variant="title" role="heading" numberOfLines={4}>
             {title}
           </Typography>
           {subtitle ? (

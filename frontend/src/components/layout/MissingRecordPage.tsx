@@ -12,7 +12,7 @@ export function MissingRecordPage({ recordName }: { recordName: string }) {
         icon="trash-outline"
         tone="neutral"
         title={`This ${recordName.toLowerCase()} was deleted`}
-        message="It is no longer in the lab's records."
+        message="It is no longer in the lab’s records."
         secondaryAction={{ label: 'Go back', onPress: () => navigation.goBack() }}
       />
     </Page>

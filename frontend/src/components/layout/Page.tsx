@@ -7,7 +7,7 @@ import {
   KeyboardAvoidingScreen,
   useIsKeyboardDominant,
 } from '@/components/ui';
-import { colors, sizes, spacing } from '@/theme';
+import { colors, sizes, spacing, useLayout } from '@/theme';
 
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { SyncBanner } from './SyncBanner';
@@ -39,9 +39,10 @@ export function Page({
   ...headerProps
 }: PageProps) {
   const { bottom, horizontalPadding } = usePageInsets();
+  const verticalPadding = useLayout().isLandscapePhone ? spacing.sm : spacing.lg;
   const padding = [
     horizontalPadding,
-    { paddingTop: spacing.lg, paddingBottom: spacing.lg + (footer ? 0 : bottom) },
+    { paddingTop: verticalPadding, paddingBottom: verticalPadding + (footer ? 0 : bottom) },
   ];
   const widthStyle = isNarrow && styles.narrow;
   const { height, fontScale } = useWindowDimensions();

@@ -39,13 +39,20 @@ export function PageHeader({
   const navigation = useLabNavigation();
   const route = useRoute();
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key);
-  const { isPhone } = useLayout();
+  const { isPhone, isLandscapePhone } = useLayout();
   const { top, horizontalPadding } = usePageInsets();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
     <View style={[styles.header, horizontalPadding, { paddingTop: top }]}>
-      <Row gap={isPhone ? 'none' : 'md'} style={[styles.content, isPhone && styles.phoneContent]}>
+      <Row
+        gap={isPhone ? 'none' : 'md'}
+        style={[
+          styles.content,
+          isPhone && styles.phoneContent,
+          isLandscapePhone && styles.lowContent,
+        ]}
+      >
         <Row gap="xs" fill style={!isFirstScreen && styles.titleWithBackButton}>
           {!isFirstScreen && (
             <IconAction
@@ -105,5 +112,6 @@ const styles = StyleSheet.create({
   header: { backgroundColor: colors.primary },
   content: { minHeight: 72, paddingVertical: spacing.sm },
   phoneContent: { minHeight: 64, marginRight: -10 },
+  lowContent: { minHeight: 54, paddingVertical: spacing.xs },
   titleWithBackButton: { marginLeft: -10 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Column, Panel, Row } from '@/components/ui';
 import { sizes, useLayout } from '@/theme';
@@ -12,11 +12,19 @@ interface SplitViewProps {
 
 export function SplitView({ pane, paneWidth = sizes.detailPane, children }: SplitViewProps) {
   const { isWide } = useLayout();
+  // After a rotation the pane is hidden rather than unmounted, which keeps its open sheets.
+  const [hasPane, setHasPane] = useState(isWide);
+  if (isWide && !hasPane) setHasPane(true);
+
   return (
     <Row fill gap="lg" align="stretch">
       <Column fill>{children}</Column>
-      {isWide && (
-        <Panel padding="none" gap="none" style={{ width: paneWidth }}>
+      {hasPane && (
+        <Panel
+          padding="none"
+          gap="none"
+          style={{ width: paneWidth, display: isWide ? 'flex' : 'none' }}
+        >
           {pane}
         </Panel>
       )}

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Column, panelStyle, RecordList, Row, Typography } from '@/components/ui';
+import { Column, RecordList, Row, Typography } from '@/components/ui';
 import { colors, spacing, useLayout } from '@/theme';
 
+import { PanelSegment } from './PanelSegment';
 import { SplitView } from './SplitView';
 import { usePageInsets } from './usePageInsets';
 
@@ -78,7 +79,6 @@ export function SummaryList<Item>({
     );
   }
 
-  // The header, the rows and the footer each draw their part of one panel.
   return (
     <RecordList
       data={items}
@@ -88,29 +88,26 @@ export function SummaryList<Item>({
       ListHeaderComponent={
         <Column>
           {children}
-          <View style={styles.panelTop}>{heading}</View>
+          <PanelSegment isFirst>{heading}</PanelSegment>
         </Column>
       }
       renderItem={({ item }) => (
-        <View style={styles.panelMiddle}>
+        <PanelSegment>
           <View style={styles.row}>{renderRow(item)}</View>
-        </View>
+        </PanelSegment>
       )}
       ListFooterComponent={
-        <View style={styles.panelBottom}>{items.length === 0 && emptyView}</View>
+        <PanelSegment isLast style={styles.footer}>
+          {items.length === 0 && emptyView}
+        </PanelSegment>
       }
     />
   );
 }
 
-const openTop = { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 };
-const openBottom = { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 };
-
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, gap: spacing.md },
-  heading: { padding: spacing.lg, paddingBottom: spacing.md },
+  heading: { rowGap: 0, padding: spacing.lg, paddingBottom: spacing.md },
   row: { marginHorizontal: spacing.lg, borderTopWidth: 1, borderTopColor: colors.border },
-  panelTop: { ...panelStyle, ...openBottom },
-  panelMiddle: { ...panelStyle, ...openTop, ...openBottom },
-  panelBottom: { ...panelStyle, ...openTop, minHeight: spacing.md },
+  footer: { minHeight: spacing.md },
 });

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Touchable, Typography, useAnnouncement, type IconName } from '@/components/ui';
@@ -34,6 +35,8 @@ function useBannerProps(): BannerProps | undefined {
 /** Says below the header that changes are waiting, or that the server refused some. */
 export function SyncBanner() {
   const bannerProps = useBannerProps();
+  // Sync status says the same in its own summary.
+  if (useRoute().name === 'SyncStatus') return null;
   return bannerProps && <Banner {...bannerProps} />;
 }
 

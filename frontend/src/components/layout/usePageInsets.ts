@@ -7,13 +7,16 @@ import { useLayout } from '@/theme';
 /** Returns the safe-area insets that the navigation bar does not already cover. */
 export function usePageInsets() {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const { isPhone, pagePadding } = useLayout();
+  const { isPhone, isLandscapePhone, pagePadding } = useLayout();
   const route = useRoute();
+  const hasPhoneTabs = isPhone && hasPhoneTabBar(route.name);
+  const hasLeftBar = !isPhone || (hasPhoneTabs && isLandscapePhone);
+  const hasBottomBar = hasPhoneTabs && !isLandscapePhone;
   return {
     top,
-    bottom: isPhone && hasPhoneTabBar(route.name) ? 0 : bottom,
+    bottom: hasBottomBar ? 0 : bottom,
     horizontalPadding: {
-      paddingLeft: pagePadding + (isPhone ? left : 0),
+      paddingLeft: pagePadding + (hasLeftBar ? 0 : left),
       paddingRight: pagePadding + right,
     },
   };

@@ -5,13 +5,22 @@ import { Icon, Touchable, Typography } from '@/components/ui';
 import { colors, radii, spacing } from '@/theme';
 
 import type { CellAppearance } from './cellAppearance';
+import type { CellShape } from './rackGeometry';
 
 interface RackCellProps extends CellAppearance {
   row: number;
   col: number;
   width: number;
   height: number;
+  shape: CellShape;
+  titleLineCount: number;
   onPress: (row: number, col: number) => void;
+}
+
+function getTextColor({ tone, isSelected, isAvailable, isDimmed }: CellAppearance): string {
+  if (isSelected) return colors.onPrimary;
+  if (isAvailable) return colors.primary;
+  return isDimmed || !tone ? colors.muted : tone.text;
 }
 
 export const RackCell = memo(function RackCell({
@@ -19,22 +28,16 @@ export const RackCell = memo(function RackCell({
   col,
   width,
   height,
+  shape,
+  titleLineCount,
   onPress,
-  accessibilityLabel,
-  tone,
-  title,
-  figure,
-  caption,
-  isQuarantined,
-  hasSickness,
-  isSelected,
-  isDimmed,
+  ...appearance
 }: RackCellProps) {
+  const { accessibilityLabel, tone, hasSickness, isSelected, isDimmed, isAvailable } = appearance;
   const toneStyle = tone
     ? { backgroundColor: tone.surface, borderColor: tone.border }
     : styles.freeSlot;
-  const unselectedColor = isDimmed || !tone ? colors.muted : tone.text;
-  const color = isSelected ? colors.onPrimary : unselectedColor;
+  const color = getTextColor(appearance);
 
   return (
     <Touchable
@@ -43,40 +46,85 @@ export const RackCell = memo(function RackCell({
       onPress={() => onPress(row, col)}
       style={[
         styles.cell,
+        shape === 'low' && styles.lowCell,
         { width, height },
         toneStyle,
         isDimmed && styles.dimmed,
+        isAvailable && styles.available,
         isSelected && styles.selected,
       ]}
     >
       {tone ? (
-        <>
-          <Typography variant="tag" numberOfLines={2} style={[styles.title, { color }]}>
-            {title}
-          </Typography>
-          <View>
-            <View style={styles.line}>
-              <Typography variant="heading" numberOfLines={1} style={[styles.figure, { color }]}>
-                {figure}
-              </Typography>
-              {hasSickness && (
-                <Icon name="medkit" size={14} color={isSelected ? color : colors.error} />
-              )}
-            </View>
-            <View style={styles.line}>
-              <Typography variant="small" numberOfLines={1} style={{ color }}>
-                {caption}
-              </Typography>
-              {isQuarantined && <Icon name="warning" size={14} color={color} />}
-            </View>
-          </View>
-        </>
+        <TankText {...appearance} shape={shape} titleLineCount={titleLineCount} color={color} />
       ) : (
         !isDimmed && <Icon name={isSelected ? 'checkmark' : 'add'} color={color} />
       )}
     </Touchable>
   );
 });
+
+function TankText({
+  title,
+  figure,
+  caption,
+  hasSickness,
+  isQuarantined,
+  isSelected,
+  shape,
+  titleLineCount,
+  color,
+}: CellAppearance & Pick<RackCellProps, 'shape' | 'titleLineCount'> & { color: string }) {
+  const titleText = (
+    <Typography variant="tag" numberOfLines={titleLineCount} style={[styles.title, { color }]}>
+      {title}
+    </Typography>
+  );
+  const figureText = (
+    <Typography variant="heading" numberOfLines={1} style={[styles.figure, { color }]}>
+      {figure}
+    </Typography>
+  );
+  const captionText = (
+    <Typography variant="small" numberOfLines={1} style={{ color }}>
+      {caption}
+    </Typography>
+  );
+  const sicknessIcon = hasSickness && (
+    <Icon name="medkit" size={14} color={isSelected ? color : colors.error} />
+  );
+  const quarantineIcon = isQuarantined && <Icon name="warning" size={14} color={color} />;
+
+  if (shape === 'low') {
+    return (
+      <>
+        <View style={styles.line}>
+          {titleText}
+          {sicknessIcon}
+          {quarantineIcon}
+        </View>
+        <View style={styles.line}>
+          {figureText}
+          {captionText}
+        </View>
+      </>
+    );
+  }
+  return (
+    <>
+      {titleText}
+      <View>
+        <View style={styles.line}>
+          {figureText}
+          {sicknessIcon}
+        </View>
+        <View style={styles.line}>
+          {captionText}
+          {quarantineIcon}
+        </View>
+      </View>
+    </>
+  );
+}
 
 const styles = StyleSheet.create({
   cell: {
@@ -87,6 +135,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     borderWidth: 1,
   },
+  lowCell: { paddingTop: spacing.xs, paddingBottom: 1 },
   freeSlot: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -94,6 +143,7 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
   },
   dimmed: { backgroundColor: colors.card, borderColor: colors.border },
+  available: { backgroundColor: colors.tint, borderColor: colors.primary },
   selected: {
     backgroundColor: colors.primary,
     borderColor: colors.card,
@@ -102,5 +152,5 @@ const styles = StyleSheet.create({
   },
   title: { letterSpacing: -0.2 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  figure: { fontWeight: '700', lineHeight: 22 },
+  figure: { fontWeight: '700', lineHeight: 22, minHeight: 22 },
 });

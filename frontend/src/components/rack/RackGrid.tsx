@@ -5,7 +5,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { Animated, FlatList, StyleSheet, View } from 'react-native';
 
 import { panelStyle, Typography } from '@/components/ui';
-import { colors } from '@/theme';
+import { colors, useLayout } from '@/theme';
 
 import type { CellAppearance } from './cellAppearance';
 import { RackCell } from './RackCell';
@@ -21,7 +21,7 @@ interface RackGridProps {
   onPressSlot: (slot: RackSlot) => void;
 }
 
-/** Fills its parent. A rack that does not fit scrolls both ways under its shelf and slot headers. */
+/** Takes at most its parent's space. A rack that does not fit scrolls both ways under its shelf and slot headers. */
 export function RackGrid({
   shelves,
   columnCount,
@@ -29,8 +29,17 @@ export function RackGrid({
   focusedPosition,
   onPressSlot,
 }: RackGridProps) {
-  const { cellWidth, cellHeight, scrollX, onLayout, horizontalScrollProps, shelfListProps } =
-    useRackViewport(shelves.length, columnCount, focusedPosition);
+  const cellShape = useLayout().isLandscapePhone ? 'low' : 'regular';
+  const {
+    cellWidth,
+    cellHeight,
+    titleLineCount,
+    fullHeight,
+    scrollX,
+    onLayout,
+    horizontalScrollProps,
+    shelfListProps,
+  } = useRackViewport(shelves.length, columnCount, cellShape, focusedPosition);
 
   // The cells get one stable callback, so that they stay memoized.
   const latestPropsRef = useRef({ shelves, onPressSlot });
@@ -68,57 +77,61 @@ export function RackGrid({
         col={col}
         width={width}
         height={cellHeight}
+        shape={cellShape}
+        titleLineCount={titleLineCount}
         onPress={handleCellPress}
       />
     );
   }
 
   return (
-    <View onLayout={onLayout} style={styles.frame}>
-      <Animated.ScrollView
-        horizontal
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        {...horizontalScrollProps}
-      >
-        <View>
-          <View aria-hidden style={[styles.shelf, styles.slotHeader]}>
-            {Array.from({ length: columnCount }, (_, index) => (
-              <Typography
-                key={index}
-                variant="label"
-                color="muted"
-                align="center"
-                style={{ width: cellWidth }}
-              >
-                {index + 1}
-              </Typography>
-            ))}
-            {renderShelfHeader('')}
+    <View onLayout={onLayout} style={styles.fill}>
+      <View style={[styles.frame, { maxHeight: fullHeight }]}>
+        <Animated.ScrollView
+          horizontal
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          {...horizontalScrollProps}
+        >
+          <View>
+            <View aria-hidden style={[styles.shelf, styles.slotHeader]}>
+              {Array.from({ length: columnCount }, (_, index) => (
+                <Typography
+                  key={index}
+                  variant="label"
+                  color="muted"
+                  align="center"
+                  style={{ width: cellWidth }}
+                >
+                  {index + 1}
+                </Typography>
+              ))}
+              {renderShelfHeader('')}
+            </View>
+            <FlatList
+              {...shelfListProps}
+              data={shelves}
+              windowSize={3}
+              keyboardShouldPersistTaps="handled"
+              style={styles.fill}
+              contentContainerStyle={styles.shelfListContent}
+              renderItem={({ item: slots, index }) => (
+                <View style={styles.shelf}>
+                  {slots.map(renderCell)}
+                  {renderShelfHeader(getShelfLetter(index + 1))}
+                </View>
+              )}
+            />
           </View>
-          <FlatList
-            {...shelfListProps}
-            data={shelves}
-            windowSize={3}
-            keyboardShouldPersistTaps="handled"
-            style={styles.shelfList}
-            contentContainerStyle={styles.shelfListContent}
-            renderItem={({ item: slots, index }) => (
-              <View style={styles.shelf}>
-                {slots.map(renderCell)}
-                {renderShelfHeader(getShelfLetter(index + 1))}
-              </View>
-            )}
-          />
-        </View>
-      </Animated.ScrollView>
+        </Animated.ScrollView>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   frame: { ...panelStyle, flex: 1, overflow: 'hidden' },
-  shelfList: { flex: 1 },
   shelfListContent: { paddingBottom: EDGE_PADDING },
   shelf: {
     flexDirection: 'row',

@@ -19,6 +19,8 @@ export interface CellAppearance {
   hasSickness?: boolean;
   isSelected?: boolean;
   isDimmed?: boolean;
+  /** Marks an empty tank or a free slot that a picker accepts. */
+  isAvailable?: boolean;
 }
 
 export const TANK_STATE_TONES: Record<Tank['state'], Tone> = {

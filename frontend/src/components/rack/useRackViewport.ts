@@ -11,25 +11,44 @@ import {
 } from 'react-native';
 
 import { getRevealOffset, useElementSize } from '@/components/ui';
+import { sizes } from '@/theme';
 
-import { CELL_GAP, EDGE_PADDING, getCellExtent, getCellLength, HEADER_SIZE } from './rackGeometry';
+import {
+  CELL_GAP,
+  countTitleLines,
+  EDGE_PADDING,
+  getCellExtent,
+  getCellLength,
+  HEADER_SIZE,
+  type CellShape,
+} from './rackGeometry';
 
 const FRAME_BORDERS = 2;
-const CELL_WIDTH_RANGE = { min: 58, preferred: 66, max: 168 };
-const CELL_HEIGHT_RANGE = { min: 80, preferred: 84, max: 112 };
+const CELL_SIZE_RANGES = {
+  regular: {
+    width: { min: 58, preferred: 66, max: 168 },
+    height: { min: 80, preferred: 84, max: 112 },
+  },
+  low: {
+    width: { min: 80, preferred: 88, max: 168 },
+    height: { min: sizes.touchTarget, preferred: sizes.touchTarget, max: 64 },
+  },
+};
 
 /** Sizes the cells of a rack to the space that it has, and keeps `focusedPosition` in view. */
 export function useRackViewport(
   rowCount: number,
   columnCount: number,
+  cellShape: CellShape,
   focusedPosition?: Pick<SlotPosition, 'row' | 'col'>,
 ) {
   const { fontScale } = useWindowDimensions();
   const { width, height, onLayout } = useElementSize();
   const visibleWidth = width - FRAME_BORDERS - HEADER_SIZE - EDGE_PADDING;
   const visibleHeight = height - FRAME_BORDERS - HEADER_SIZE - EDGE_PADDING;
-  const cellWidth = getCellLength(visibleWidth, columnCount, CELL_WIDTH_RANGE, fontScale);
-  const cellHeight = getCellLength(visibleHeight, rowCount, CELL_HEIGHT_RANGE, fontScale);
+  const sizeRange = CELL_SIZE_RANGES[cellShape];
+  const cellWidth = getCellLength(visibleWidth, columnCount, sizeRange.width, fontScale);
+  const cellHeight = getCellLength(visibleHeight, rowCount, sizeRange.height, fontScale);
   const shelfHeight = cellHeight + CELL_GAP;
 
   const scrollViewRef = useRef<ScrollView>(null);
@@ -66,6 +85,9 @@ export function useRackViewport(
   return {
     cellWidth,
     cellHeight,
+    titleLineCount: cellShape === 'low' ? 1 : countTitleLines(cellHeight, fontScale),
+    fullHeight:
+      FRAME_BORDERS + HEADER_SIZE * Math.max(1, fontScale) + rowCount * shelfHeight + EDGE_PADDING,
     scrollX,
     onLayout,
     horizontalScrollProps: {

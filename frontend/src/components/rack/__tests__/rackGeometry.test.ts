@@ -1,6 +1,6 @@
 import { getRevealOffset } from '@/components/ui/getRevealOffset';
 
-import { CELL_GAP, getCellExtent, getCellLength } from '../rackGeometry';
+import { CELL_GAP, countTitleLines, getCellExtent, getCellLength } from '../rackGeometry';
 
 const RANGE = { min: 58, preferred: 66, max: 168 };
 
@@ -33,3 +33,14 @@ it.each([
 ])('scrolls the least distance that shows cell %p', (cellNumber, expectedOffset) => {
   expect(getRevealOffset(200, getCellExtent(cellNumber, 100), 300)).toBe(expectedOffset);
 });
+
+it.each([
+  [80, 1, 2],
+  [112, 1, 4],
+  [112, 1.3, 2],
+])(
+  'fits the title of a cell of height %p at text scale %p in %p lines',
+  (cellHeight, fontScale, expectedCount) => {
+    expect(countTitleLines(cellHeight, fontScale)).toBe(expectedCount);
+  },
+);

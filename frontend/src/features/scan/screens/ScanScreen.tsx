@@ -6,11 +6,13 @@ import { Page } from '@/components/layout';
 import { LabelScanner } from '@/components/scanner';
 import { useLabState } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
+import { useLayout } from '@/theme';
 
 import { UnusedLabelSheet, type UnusedLabel } from '../components/UnusedLabelSheet';
 
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const state = useLabState();
+  const { isLandscapePhone } = useLayout();
   const isFocused = useIsFocused();
   const [unusedLabel, setUnusedLabel] = useState<UnusedLabel>();
 
@@ -29,7 +31,13 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   }
 
   return (
-    <Page title="Scan" subtitle="Find a tank by its label" layout="fixed" hasScanButton={false}>
+    <Page
+      title="Scan"
+      subtitle="Find a tank by its label"
+      layout="fixed"
+      fitsLowWindow={isLandscapePhone}
+      hasScanButton={false}
+    >
       <LabelScanner
         isActive={isFocused && !unusedLabel}
         submitLabel="Open tank"
