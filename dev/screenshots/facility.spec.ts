@@ -1,8 +1,9 @@
 import { logDeath } from '@tankside/domain/health';
-import { createTank, getTankContents } from '@tankside/domain/tanks';
+import { createTank, getTankContents, recountFish, retireTank } from '@tankside/domain/tanks';
 import { TestLab } from '@tankside/domain/testing';
 
 import { VIEWPORTS } from '../browser/baseConfig';
+import { signIn } from '../browser/demoLabFixtures';
 import { fillField, openSection, pressButton } from '../browser/userActions';
 import { test } from './fixtures';
 
@@ -33,6 +34,8 @@ test('floor plan and rack', async ({ page, openLab, captureScreen }) => {
   await pressButton(page, 'Back');
 
   await pressButton(page, /^Rack C/);
+  await page.getByRole('radio', { name: 'Age' }).click();
+  await captureScreen('rack-age');
   await page.getByRole('radio', { name: 'Density' }).click();
   await captureScreen('rack-density');
   await page.getByRole('radio', { name: 'Owner' }).click();
@@ -75,7 +78,18 @@ test('a phone in landscape', async ({ page, openLab, captureScreen }, { project 
   await pressButton(page, 'Log death');
   await captureScreen('landscape-log-death');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Split / move');
+  await pressButton(page, /^Move to:/);
+  await captureScreen('landscape-tank-picker');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Rack C/);
+  await page.getByRole('radio', { name: 'Age' }).click();
+  await captureScreen('landscape-rack-alert');
+  await openSection(page, 'Water quality');
+  await captureScreen('landscape-water-quality');
   await openSection(page, 'Scan');
   await captureScreen('landscape-scan');
   await openSection(page, 'Daily round');
@@ -96,7 +110,9 @@ test('scan', async ({
   await captureScreen('scan');
   await scanLabel('X-9000');
   await captureScreen('scan-unknown-label');
-  await pressButton(page, 'Scan another label');
+  await pressButton(page, 'Assign to an empty slot');
+  await captureScreen('scan-choose-slot');
+  await pressButton(page, 'Close');
   await scanLabel(findLongNameTank(demoLab).labelCode ?? '');
   await captureScreen('tank-long-name');
 
@@ -115,13 +131,15 @@ test('needs attention', async ({ page, demoLab, openLab, captureScreen }) => {
     volumeL: 3.5,
     columnSpan: 1,
   };
-  const offlineResults = [demoLab.member, demoLab.otherMember].flatMap((user) => [
-    demoLab.prepareCommand(logDeath, death, user),
-    demoLab.prepareCommand(createTank, tank, user),
-  ]);
-  offlineResults
-    .flatMap((result) => result.changeSets)
-    .forEach((changeSet) => demoLab.applyChangeSet(changeSet));
+  const offlineDevices = [demoLab.member, demoLab.otherMember].map((user) => ({
+    user,
+    changeSets: [
+      ...demoLab.prepareCommand(logDeath, death, user).changeSets,
+      ...demoLab.prepareCommand(createTank, tank, user).changeSets,
+    ],
+  }));
+  for (const { user, changeSets } of offlineDevices)
+    changeSets.forEach((changeSet) => demoLab.applyChangeSet(changeSet, user));
 
   await openLab();
   await openSection(page, 'Needs attention');
@@ -142,4 +160,79 @@ test('empty lab', async ({ page, openLab, captureScreen }) => {
   await captureScreen('water-quality-no-racks');
   await openSection(page, 'Daily round');
   await captureScreen('round-no-racks');
+});
+
+test('long names, offline', async ({
+  page,
+  context,
+  openLab,
+  pickDate,
+  scanLabel,
+  captureScreen,
+}) => {
+  const lab = new TestLab({ now: new Date().toISOString() });
+  const name = 'Stand-alone quarantine rack by the door';
+  const rack = lab.addRack({
+    name,
+    room: { name: 'Institute of Developmental Biology, basement B.012' },
+  });
+  lab.addRack({ name, room: { name: 'Nursery' } });
+  const { tank } = lab.addStockedTank({
+    strainName: 'Tg(abc1:Gal4-VP16)xy101;Tg(UAS:NTR-mCherry)xy202;Tg(def2:GCaMP6s)xy303',
+    count: 1_200,
+    tank: { labelCode: 'QUARANTINE-ROOM-B012-RACK-1-TANK-000001' },
+  });
+  lab.runCommand(recountFish, { tankId: tank.id, count: 1_150 });
+  lab.runCommand(retireTank, { tankId: lab.addTank({ labelCode: 'OLD-1' }).id });
+  lab.addReading(rack, 'conductivity', 12_500);
+  lab.addReading(rack, 'ammonia', 0.25);
+  lab.addReading(rack, 'DO', 3);
+
+  await openLab('member', lab);
+  await context.setOffline(true);
+  await captureScreen('long-names-floor-plan');
+  await pressButton(page, /^Stand-alone/);
+  await captureScreen('long-names-rack');
+  await pressButton(page, /^Tank A1/);
+  await pressButton(page, 'Log death');
+  await pressButton(page, /^When:/);
+  await pickDate(`${lab.getDate(-1)}T09:00`);
+  await captureScreen('log-death-before-recount');
+  await pressButton(page, 'Save');
+  await captureScreen('long-names-tank');
+  await pressButton(page, 'Back');
+  await openSection(page, 'Water quality');
+  await captureScreen('long-names-water-quality');
+  await openSection(page, 'Daily round');
+  await captureScreen('long-names-round');
+  await openSection(page, 'Facility');
+  await openSection(page, 'Scan');
+  await scanLabel('OLD-1');
+  await captureScreen('scan-retired-label');
+  await pressButton(page, 'Scan another label');
+  await scanLabel('X-9000');
+  await captureScreen('scan-unknown-label-offline');
+});
+
+test('a rack that another device deletes', async ({
+  page,
+  secondDevice,
+  openLab,
+  captureScreen,
+}) => {
+  const lab = new TestLab({ now: new Date().toISOString() });
+  lab.addTank();
+  lab.addRack();
+  const server = await openLab('member', lab);
+  await openSection(page, 'Water quality');
+  await openSection(page, 'Facility');
+  await pressButton(page, /^Rack 1/);
+
+  await signIn(secondDevice, server.url, lab.admin.email);
+  for (const buttonName of ['Edit layout', 'Rack 1', /^Delete rack/, 'Delete rack'])
+    await pressButton(secondDevice, buttonName);
+  await page.getByText('This rack was deleted').waitFor();
+  await captureScreen('rack-deleted');
+  await openSection(page, 'Water quality');
+  await captureScreen('water-quality-deleted');
 });

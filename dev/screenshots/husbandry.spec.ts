@@ -55,6 +55,14 @@ test('health log and daily round', async ({ page, openLab, captureScreen }) => {
 
   await openSection(page, 'Daily round');
   await captureScreen('round');
+  if (await getButton(page, 'All racks').isVisible()) {
+    await pressButton(page, 'All racks');
+    await captureScreen('round-racks');
+    await pressButton(page, 'Close');
+  }
+  await pressButton(page, 'Scan a tank');
+  await captureScreen('round-scan');
+  await pressButton(page, 'Close');
   await pressButton(page, /^Tank A\d, .* fish$/);
   await captureScreen('round-finding');
   await pressButton(page, 'Log death');

@@ -1,7 +1,8 @@
-import { findOpenAssignment, listLiveStocks } from '../counts';
+import { sortByNumberKey } from '../collections';
+import { listLiveStocks } from '../counts';
 import { addCalendarDays, countDaysBetween, getTimeRange } from '../dates';
-import type { Stock, Strain, Tank } from '../model';
-import { getLab, listUnvoidedEvents, type LabState } from '../state';
+import type { Stock, Strain, Tank, TankAssignment } from '../model';
+import { getLab, listUnvoidedEvents, type LabState, type TableIndex } from '../state';
 import { getDensityLevel, isPastRetirementAge } from '../stocks';
 import type { Warning } from './warnings';
 
@@ -54,21 +55,28 @@ export function findRetirementWarnings(state: LabState, today: string): Warning[
   return sortOldestFirst(warnings);
 }
 
+const openAssignments: TableIndex<TankAssignment> = ({ to }) => (to === null ? 'open' : null);
+
+/** The most crowded tank is first. */
 export function findDensityWarnings(state: LabState, today: string): Warning[] {
   const lab = getLab(state);
-  const warnings: Warning[] = [];
-  for (const tank of state.tank.getAll()) {
-    const stock = state.stock.get(tank.stockId);
-    if (!stock) continue;
-    const fishCount = findOpenAssignment(state, tank.id)?.count ?? 0;
-    if (
-      getDensityLevel(lab, fishCount / tank.volumeL, countDaysBetween(stock.birthDate, today)) ===
-      'overstocked'
-    ) {
-      warnings.push({ key: `density/${tank.id}`, kind: 'overstockedTank', tank, stock, fishCount });
-    }
+  const warnings: Extract<Warning, { kind: 'overstockedTank' }>[] = [];
+  for (const { tankId, stockId, count } of state.tankAssignment.findBy(openAssignments, 'open')) {
+    const tank = state.tank.getOrThrow(tankId);
+    const fishPerLitre = count / tank.volumeL;
+    if (fishPerLitre <= lab.maxAdultsPerLitre) continue;
+    const stock = state.stock.getOrThrow(stockId);
+    const ageDays = countDaysBetween(stock.birthDate, today);
+    if (getDensityLevel(lab, fishPerLitre, ageDays) === 'overstocked')
+      warnings.push({
+        key: `density/${tankId}`,
+        kind: 'overstockedTank',
+        tank,
+        stock,
+        fishCount: count,
+      });
   }
-  return warnings;
+  return sortByNumberKey(warnings, ({ tank, fishCount }) => fishCount / tank.volumeL, true);
 }
 
 /** Counts only the deaths of the stock that is still in the tank. */

@@ -78,7 +78,7 @@ export function moveRack(
   state: LabState,
   { rackId, target }: { rackId: string; target: RoomCellPosition },
   context: CommandContext,
-): CommandResult<RackErrorCode> {
+): CommandResult<RackErrorCode, { previousCell: RoomCellPosition }> {
   const rack = state.rack.getUndeleted(rackId);
   const source =
     rack &&
@@ -99,7 +99,7 @@ export function moveRack(
 
   const records = [editRecord('rack', rack, target)];
   if (occupant && occupant !== rack) records.push(editRecord('rack', occupant, source.position));
-  return createSuccess([createChangeSet(context, { records })]);
+  return createSuccess([createChangeSet(context, { records })], { previousCell: source.position });
 }
 
 /** Deletes a rack without fish, and retires its tanks. */

@@ -51,7 +51,7 @@ function logHealthEvent(
 ): HealthResult {
   const { kind, tankId, count, cause, sign, at } = input;
   const fish = findLocatedFish(state, input);
-  if (!fish) return createFailure('stockNotFound');
+  if (!fish || fish.count === 0) return createFailure('stockNotFound');
   if (count > fish.count) return createFailure('countExceedsTank');
   if (at && at > context.now) return createFailure('timeInFuture');
   if (at && getCalendarDate(at, getLab(state).timeZone) < fish.stock.birthDate)

@@ -1,3 +1,4 @@
+import { sortByNumberKey, sortByStringKey } from '../collections';
 import { getISODay, parseISO } from 'date-fns';
 
 import { compareStockEvents } from '../counts';
@@ -9,7 +10,7 @@ import {
   type TimeRange,
 } from '../dates';
 import { DEATH_CAUSES, type HealthEvent } from '../model';
-import { byStockId, byTankId, type LabState } from '../state';
+import { byStockId, byTankId, memoizeByObject, type LabState, type TableIndex } from '../state';
 
 export const HEALTH_CATEGORIES = [...DEATH_CAUSES, 'sickness'] as const;
 export type HealthCategory = (typeof HEALTH_CATEGORIES)[number];
@@ -35,23 +36,42 @@ export function isOfHealthKind(event: HealthEvent, kind: HealthKindFilter): bool
   return event.kind === kind || getHealthCategory(event) === kind;
 }
 
+type HealthEventTable = Pick<LabState, 'healthEvent'>;
+
+const eventsByUtcDate: TableIndex<HealthEvent> = (event) => event.at.slice(0, 10);
+
+/** A table replaces only the groups that a write changes, so a new event sorts one group again. */
+const sortNewestFirst = memoizeByObject((events: readonly HealthEvent[]) =>
+  [...events].sort((first, second) => compareStockEvents(second, first)),
+);
+
 /** Returns the loaded events, voided ones included, newest first. A null ID is no filter. */
 export function listHealthEvents(
-  state: LabState,
+  state: HealthEventTable,
   timeRange: TimeRange,
   stockId: string | null = null,
   tankId: string | null = null,
 ): HealthEvent[] {
-  return listCandidateEvents(state, stockId, tankId)
-    .filter((event) => tankId === null || event.tankId === tankId)
-    .filter((event) => isInTimeRange(event.at, timeRange))
-    .sort((first, second) => compareStockEvents(second, first));
+  return listCandidateGroups(state, stockId, tankId)
+    .flatMap(sortNewestFirst)
+    .filter(
+      (event) => (tankId === null || event.tankId === tankId) && isInTimeRange(event.at, timeRange),
+    );
 }
 
-function listCandidateEvents(state: LabState, stockId: string | null, tankId: string | null) {
-  if (stockId !== null) return state.healthEvent.findBy(byStockId, stockId);
-  if (tankId !== null) return state.healthEvent.findBy(byTankId, tankId);
-  return state.healthEvent.getAll();
+/** The groups do not overlap in time, and the newest is first. */
+function listCandidateGroups(
+  { healthEvent }: HealthEventTable,
+  stockId: string | null,
+  tankId: string | null,
+) {
+  if (stockId !== null) return [healthEvent.findBy(byStockId, stockId)];
+  if (tankId !== null) return [healthEvent.findBy(byTankId, tankId)];
+  return sortByStringKey(
+    healthEvent.listGroups(eventsByUtcDate),
+    ([event]) => event?.at ?? '',
+    true,
+  );
 }
 
 /** Voided events count for nothing, here and in the other sums. */
@@ -100,7 +120,6 @@ export function sumHealthEventsByStock(
     if (voidedAt === null)
       countsByStockId.set(stockId, (countsByStockId.get(stockId) ?? 0) + count);
   }
-  return [...countsByStockId]
-    .map(([stockId, fishCount]) => ({ stockId, fishCount }))
-    .sort((first, second) => second.fishCount - first.fishCount);
+  const totals = Array.from(countsByStockId, ([stockId, fishCount]) => ({ stockId, fishCount }));
+  return sortByNumberKey(totals, (total) => total.fishCount, true);
 }

@@ -49,3 +49,20 @@ export function hasSicknessSince(
         event.voidedAt === null,
     );
 }
+
+/** A death that is dated before a recount of its tank does not change that tank's count. */
+export function hasRecountAfter(
+  state: LabState,
+  { stockId, tankId }: { stockId: string; tankId: string | null },
+  timestamp: string,
+): boolean {
+  return state.countEvent
+    .findBy(byStockId, stockId)
+    .some(
+      (event) =>
+        event.kind === 'recount' &&
+        event.tankId === tankId &&
+        event.at > timestamp &&
+        event.voidedAt === null,
+    );
+}

@@ -1,8 +1,8 @@
 import { groupBy } from '../collections';
-import { getTimeRange } from '../dates';
+import { getTimeRange, isInTimeRange } from '../dates';
 import type { HealthEvent, RoundEvent } from '../model';
 import { compareStrings } from '../search';
-import { getLab, listUnvoidedEvents, type LabState, type Table } from '../state';
+import { getLab, listUnvoidedEvents, type LabState, type Table, type TableIndex } from '../state';
 
 type DatedEvent = Pick<RoundEvent, 'id' | 'at' | 'voidedAt'>;
 
@@ -22,6 +22,16 @@ function listEventsOnDate<Event extends DatedEvent>(
 export function getRackSignatures(state: LabState, date: string): Map<string, RoundEvent[]> {
   const signatures = listEventsOnDate(state.roundEvent, date, getLab(state).timeZone);
   return groupBy(signatures, (signature) => signature.rackId);
+}
+
+const voidedSignaturesByRackId: TableIndex<RoundEvent> = (signature) =>
+  signature.voidedAt === null ? null : signature.rackId;
+
+export function listVoidedSignatures(state: LabState, rackId: string, date: string): RoundEvent[] {
+  const timeRange = getTimeRange({ from: date, to: date }, getLab(state).timeZone);
+  return state.roundEvent
+    .findBy(voidedSignaturesByRackId, rackId)
+    .filter((signature) => isInTimeRange(signature.at, timeRange));
 }
 
 /** Returns the unvoided deaths and sickness of `date`, oldest first. */

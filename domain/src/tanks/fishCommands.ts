@@ -66,8 +66,8 @@ export function moveFish(
 ): CommandResult<FishErrorCode, { eventId: string; targetTankId: string }> {
   const { tankId, count, femaleCount, maleCount, target } = input;
   const fish = findLocatedFish(state, input);
-  if (!fish) return createFailure('stockNotFound');
-  if (fish.count === 0 || count > fish.count) return createFailure('countExceedsTank');
+  if (!fish || fish.count === 0) return createFailure('stockNotFound');
+  if (count > fish.count) return createFailure('countExceedsTank');
   if (doSexCountsExceedCount(input)) return createFailure('sexCountsExceedCount');
 
   const isQuarantined = state.tank.get(tankId)?.state === 'quarantine';

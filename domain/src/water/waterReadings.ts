@@ -33,6 +33,17 @@ export function compareReadings(first: WaterReading, second: WaterReading): numb
   );
 }
 
+export function findNewestReading(
+  readings: readonly (WaterReading | undefined)[],
+): WaterReading | undefined {
+  let newestReading: WaterReading | undefined;
+  for (const reading of readings) {
+    if (reading && (!newestReading || compareReadings(reading, newestReading) > 0))
+      newestReading = reading;
+  }
+  return newestReading;
+}
+
 function getSeriesKey(sourceId: string, param: WaterParam): string {
   return `${sourceId}/${param}`;
 }
@@ -63,10 +74,11 @@ export function findLatestReading(
   sourceId: string,
   param: WaterParam,
 ): WaterReading | undefined {
-  return listSeriesKeys(state, sourceId, param)
-    .flatMap((key) => state.waterReading.findLastBy(unvoidedReadingsBySeries, key) ?? [])
-    .sort(compareReadings)
-    .at(-1);
+  return findNewestReading(
+    listSeriesKeys(state, sourceId, param).map((key) =>
+      state.waterReading.findLastBy(unvoidedReadingsBySeries, key),
+    ),
+  );
 }
 
 /** Returns `findLatestReading` of each parameter that has one. */

@@ -3,7 +3,7 @@ import { listRacks } from '../facility';
 import type { Lab, WaterReading } from '../model';
 import { getLab, memoizeByObject, type LabState } from '../state';
 import { isOutOfRange, type WaterMeasurement } from './waterRanges';
-import { compareReadings, findLatestReading, listLatestReadings } from './waterReadings';
+import { findLatestReading, findNewestReading, listLatestReadings } from './waterReadings';
 
 /** A reading older than this no longer shows that the water is fine. */
 export const MAX_READING_AGE_DAYS = 7;
@@ -13,7 +13,6 @@ export interface RackWaterStatus {
   kind: 'alert' | 'ok' | 'stale' | 'noReadings';
   /** The latest readings that are out of range, in the order of `WATER_PARAMS`. */
   alertReadings: WaterReading[];
-  lastReading: WaterReading | undefined;
 }
 
 export interface WaterAlert {
@@ -39,7 +38,7 @@ export function listAlertReadings(state: LabState, sourceId: string): WaterReadi
 
 /** Returns the newest unvoided reading of any parameter. */
 export function findLastReading(state: LabState, sourceId: string): WaterReading | undefined {
-  return listLatestReadings(state, sourceId).sort(compareReadings).at(-1);
+  return findNewestReading(listLatestReadings(state, sourceId));
 }
 
 export function getRackWaterStatus(
@@ -47,12 +46,12 @@ export function getRackWaterStatus(
   rackId: string,
   today: string,
 ): RackWaterStatus {
-  const alertReadings = listAlertReadings(state, rackId);
-  const lastReading = findLastReading(state, rackId);
-  const readings = { alertReadings, lastReading };
-  if (!lastReading) return { kind: 'noReadings', ...readings };
-  if (alertReadings.length > 0) return { kind: 'alert', ...readings };
-  return { kind: isReadingStale(state, lastReading, today) ? 'stale' : 'ok', ...readings };
+  const readings = listLatestReadings(state, rackId);
+  const alertReadings = readings.filter((reading) => isOutOfRange(state, reading));
+  const lastReading = findNewestReading(readings);
+  if (!lastReading) return { kind: 'noReadings', alertReadings };
+  if (alertReadings.length > 0) return { kind: 'alert', alertReadings };
+  return { kind: isReadingStale(state, lastReading, today) ? 'stale' : 'ok', alertReadings };
 }
 
 /** Returns one alert per out-of-range reading that is the latest for a rack, in floor-plan order. */

@@ -108,6 +108,16 @@ it.each([
   expect(hasWarning(lab, 'overstockedTank')).toBe(expected);
 });
 
+it('lists the most crowded tank first', () => {
+  const lab = new TestLab();
+  lab.addStockedTank({ count: 40 });
+  lab.addStockedTank({ count: 30, tank: { volumeL: 1 } });
+
+  const items = listAttentionItems(lab.state, lab.getDate());
+
+  expect(items).toMatchObject([{ fishCount: 30 }, { fishCount: 40 }]);
+});
+
 it.each([
   [[0, 0, -1], false],
   [[0, -1, -7], false],

@@ -72,7 +72,7 @@ describe.each(Object.entries({ logDeath, logSickness }))('%s', (_name, command) 
     [
       'a tank that now holds another stock',
       () => ({ stockId: lab.addStockedTank().stock.id }),
-      'countExceedsTank',
+      'stockNotFound',
     ],
     ['an empty tank', () => ({ tankId: lab.addTank().id }), 'stockNotFound'],
     ['a future time', () => ({ at: '2027-01-08T12:01:00.000Z' }), 'timeInFuture'],

@@ -37,6 +37,17 @@ it('includes both days at the ends of the period, in the time zone of the lab', 
   expect(listEvents().map((event) => event.id)).toEqual([lastId, firstId]);
 });
 
+it('lists the newest event first, whatever the order of entry', () => {
+  const lab = new TestLab();
+  const tankId = lab.addStockedTank().tank.id;
+  for (const time of ['06T09', '07T09', '05T09', '06T15'])
+    lab.runCommand(logDeath, { tankId, count: 1, at: `2027-01-${time}:00:00.000Z` });
+
+  const events = listHealthEvents(lab.state, { start: '2027-01-01T00:00:00.000Z', end: lab.now });
+
+  expect(events.map(({ at }) => at.slice(8, 13))).toEqual(['07T09', '06T15', '06T09', '05T09']);
+});
+
 it('combines the stock and tank filters', () => {
   const { lab, tank, addDeath, listEvents } = createLogFixture();
   const otherTank = lab.addStockedTank().tank;

@@ -95,7 +95,7 @@ describe('moveFish', () => {
     [
       'a source without fish',
       () => ({ tankId: null, stockId: stock.id, count: 0 }),
-      'countExceedsTank',
+      'stockNotFound',
     ],
     ['sex counts above the count', () => ({ femaleCount: 5 }), 'sexCountsExceedCount'],
     ['the source as the target', () => ({ target: { tankId: tank.id } }), 'targetIsSource'],

@@ -3,6 +3,7 @@ import { WaterRangesScreen } from './screens/WaterRangesScreen';
 import { WaterReadingsScreen } from './screens/WaterReadingsScreen';
 import { WaterSystemsScreen } from './screens/WaterSystemsScreen';
 
+export { RackWaterNotice } from './components/RackWaterNotice';
 export { RackWaterPill } from './components/RackWaterPill';
 export { WaterAlertNotices } from './components/WaterAlertNotices';
 export { describeWaterAlert } from './services/waterText';

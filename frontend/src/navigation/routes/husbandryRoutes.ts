@@ -1,8 +1,8 @@
 import type { WaterParam } from '@tankside/domain/model';
 
 export type HusbandryRoutes = {
-  WaterQuality: { rackId?: string; waterSystemId?: string } | undefined;
   /** `sourceId` is the ID of a rack or of a water system. */
+  WaterQuality: { sourceId: string } | undefined;
   WaterReadings: { sourceId?: string; param?: WaterParam } | undefined;
   /** `from` and `to` are inclusive calendar dates. */
   HealthLog:
@@ -10,6 +10,6 @@ export type HusbandryRoutes = {
     | undefined;
   WaterRanges: undefined;
   WaterSystems: undefined;
-  DailyRound: { rackId?: string } | undefined;
+  DailyRound: undefined;
   RoundSheet: undefined;
 };

@@ -94,6 +94,33 @@ it('labels the tank that lost its label', async () => {
   expect(await screen.findByText('Nothing needs attention')).toBeOnTheScreen();
 });
 
+it('retires the copy of a tank that was entered twice', async () => {
+  const lab = new TestLab();
+  const tank = { position: lab.findFreePosition(), labelCode: 'X-1', volumeL: 3.5, columnSpan: 1 };
+  runConcurrently(lab, createTank, [tank, tank]);
+  await renderNeedsAttention(lab);
+
+  await pressButton('Unlabelled tank is not on a rack');
+  await pressButton('More');
+  await pressButton('Retire tank');
+  await pressButton('Retire tank');
+
+  expect(await screen.findByText('This tank is retired')).toBeOnTheScreen();
+});
+
+it('offers a duplicate death for voiding after many later entries', async () => {
+  const lab = new TestLab();
+  const tankId = lab.addStockedTank({ count: 10 }).tank.id;
+  const deaths = [4, 4, 1, 1, 1, 1, 1, 1].map((count) => ({ tankId, count }));
+  runConcurrently(lab, logDeath, deaths);
+  await renderNeedsAttention(lab);
+
+  await pressButton('Resolve');
+  await pressButton(/^Show more/);
+
+  expect(await screen.findAllByText('4 deaths')).toHaveLength(2);
+});
+
 it('hides the items of other members under Mine', async () => {
   const lab = new TestLab();
   lab.addStockedTank({ ageDays: 600, ownerId: lab.member.id });

@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { formatTankLocation, StockEventRow } from '@/components/lab';
 import {
   ActionButton,
-  DividedRows,
   FailureView,
   LoadingView,
+  PagedRows,
   Sheet,
   Typography,
 } from '@/components/ui';
@@ -15,9 +15,7 @@ import { RecountSheet } from '@/features/tanks';
 import { useLabQuery, useLabState, useStockEvents } from '@/hooks';
 import { joinDetails } from '@/utils';
 
-const MAX_EVENT_COUNT = 6;
-
-/** Shows a stock's latest entries, so that one recorded twice can be voided, and offers a recount. */
+/** Shows a stock's entries, so that one recorded twice can be voided, and offers a recount. */
 export function ExcessRemovalSheet({
   location,
   onClose,
@@ -29,8 +27,7 @@ export function ExcessRemovalSheet({
   const state = useLabState();
   const events = useLabQuery(listStockEvents, location.stockId)
     .filter((event) => event.kind !== 'sickness' && event.kind !== 'assign')
-    .sort((first, second) => compareStockEvents(second, first))
-    .slice(0, MAX_EVENT_COUNT);
+    .sort((first, second) => compareStockEvents(second, first));
   const [isRecounting, setIsRecounting] = useState(false);
   if (isRecounting) return <RecountSheet location={location} onClose={onClose} />;
 
@@ -54,8 +51,9 @@ export function ExcessRemovalSheet({
       {status === 'loading' && <LoadingView />}
       {status === 'error' && <FailureView onRetry={retry} />}
       {status === 'ready' && (
-        <DividedRows>
-          {events.map((event) => (
+        <PagedRows
+          items={events}
+          renderRow={(event) => (
             <StockEventRow
               key={event.id}
               event={event}
@@ -66,8 +64,8 @@ export function ExcessRemovalSheet({
                   formatTankLocation(state, event.tankId),
               )}
             />
-          ))}
-        </DividedRows>
+          )}
+        />
       )}
     </Sheet>
   );

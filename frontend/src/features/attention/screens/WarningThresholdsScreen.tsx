@@ -21,7 +21,7 @@ import { DividedRows, Grid, Notice, Panel, PropertyRow, useFeedback } from '@/co
 import { useCurrentUser, useLab, useRunCommand } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { useLayout } from '@/theme';
-import { formatNumber } from '@/utils';
+import { formatCount, formatNumber } from '@/utils';
 
 const HEADER = { title: 'Warning thresholds', subtitle: 'When something needs attention' };
 
@@ -65,6 +65,16 @@ const FIELDS: Record<keyof Thresholds, { label: string; unit: string; hint: stri
 
 const FIELD_NAMES = Object.keys(FIELDS) as (keyof Thresholds)[];
 
+function isDayCount(name: keyof Thresholds): boolean {
+  return FIELDS[name].unit === 'days';
+}
+
+function formatThreshold(name: keyof Thresholds, value: number): string {
+  return isDayCount(name)
+    ? formatCount(value, 'day')
+    : `${formatNumber(value)} ${FIELDS[name].unit}`;
+}
+
 function mapFields<Value>(getValue: (name: keyof Thresholds) => Value) {
   return Object.fromEntries(FIELD_NAMES.map((name) => [name, getValue(name)])) as Record<
     keyof Thresholds,
@@ -91,8 +101,8 @@ export function WarningThresholdsScreen() {
           {FIELD_NAMES.map((name) => (
             <PropertyRow
               key={name}
-              label={`${FIELDS[name].label} (${FIELDS[name].unit})`}
-              value={formatNumber(lab[name])}
+              label={FIELDS[name].label}
+              value={formatThreshold(name, lab[name])}
             />
           ))}
         </DividedRows>
@@ -124,7 +134,7 @@ function ThresholdsForm({ thresholds }: { thresholds: Thresholds }) {
         <Grid columnCount={isPhone ? 1 : 2} gap="lg">
           {FIELD_NAMES.map((name) => (
             <Field key={name} control={form.control} name={name}>
-              {(field) => <NumberEntry {...field} {...FIELDS[name]} />}
+              {(field) => <NumberEntry {...field} {...FIELDS[name]} isInteger={isDayCount(name)} />}
             </Field>
           ))}
         </Grid>

@@ -78,6 +78,13 @@ function describeUnpositionedTank(state: LabState, tank: Tank, user: User): Item
     title: `${formatTankLocation(state, tank.id)} is not on a rack`,
     detail: getTankContents(state, tank.id)?.strain.name ?? 'Empty',
   } as const;
+  // Tank Detail can also retire it.
+  if (tank.labelCode === null && tank.stockId === null)
+    return {
+      ...text,
+      detail: 'Empty. Retire it if it was entered twice.',
+      ...getTankLink(tank.id),
+    };
   if (!canEditTank(state, user, tank)) return { ...text, ...getTankLink(tank.id) };
   return { ...text, fixLabel: 'Place tank', fix: { sheet: 'moveTank', tank } };
 }

@@ -2,6 +2,7 @@ import { REPEATED_DEATH_WINDOW_DAYS, type AttentionItem } from '@tankside/domain
 import type { User } from '@tankside/domain/model';
 import { canEditStock } from '@tankside/domain/permissions';
 import type { LabState } from '@tankside/domain/state';
+import { getReadingSourceId } from '@tankside/domain/water';
 
 import { formatStockName, formatTankLocation } from '@/components/lab';
 import { describeWaterAlert } from '@/features/water';
@@ -39,13 +40,7 @@ export function describeItem(
         tone: 'error',
         ...describeWaterAlert(state, item.reading, calendar),
         fixLabel: 'New reading',
-        fix: {
-          route: 'WaterQuality',
-          params: {
-            rackId: item.reading.rackId ?? undefined,
-            waterSystemId: item.reading.waterSystemId ?? undefined,
-          },
-        },
+        fix: { route: 'WaterQuality', params: { sourceId: getReadingSourceId(item.reading) } },
       };
     case 'repeatedDeaths':
       return {

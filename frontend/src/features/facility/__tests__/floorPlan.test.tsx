@@ -117,3 +117,29 @@ it('keeps a new name that syncs while the rack form is open', async () => {
   await screen.findByText('4 × 5');
   expect(screen.getByRole('button', { name: 'North' })).toBeOnTheScreen();
 });
+
+it('returns a moved rack to its cell on Undo', async () => {
+  const lab = new TestLab();
+  lab.addRack();
+  await renderLayoutEditor(lab);
+  await pressButton('Rack 1');
+  await pressButton('Move rack');
+  await pressButton('Free place in Fish room, row 1, column 3');
+
+  await pressButton('Undo');
+
+  expect(
+    await screen.findByLabelText('Free place in Fish room, row 1, column 3'),
+  ).toBeOnTheScreen();
+});
+
+it('opens the water alerts that do not fit on the plan', async () => {
+  const lab = new TestLab();
+  lab.addReading(lab.addRack(), 'pH', 9);
+  lab.addReading(lab.addRack(), 'pH', 5);
+  await renderApp({ lab });
+
+  await pressButton('See all');
+
+  expect(await screen.findByText('pH 5.0 on Rack 2')).toBeOnTheScreen();
+});

@@ -64,3 +64,46 @@ it('says that a rack with fish has never had a water reading', async () => {
 
   expect(await screen.findByText('No water reading in the last 7 days.')).toBeOnTheScreen();
 });
+
+it('keeps the typed size when the selected preset is tapped again', async () => {
+  await renderApp({ lab: new TestLab({ mode: 'solo' }) });
+  await pressButton('Add rack');
+  await fillField('Shelves', '3');
+
+  await chooseRadio('Generic rack');
+
+  expect(screen.getByLabelText('Shelves')).toHaveDisplayValue('3');
+});
+
+it('renames the room of a solo rack', async () => {
+  const lab = new TestLab({ mode: 'solo' });
+  lab.addRack();
+  await renderApp({ lab });
+  await pressButton('More actions');
+  await pressButton('Rename room');
+
+  await fillField('Room name', 'Basement');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Basement · 0 fish')).toBeOnTheScreen();
+});
+
+it('gives the cells the height of one touch target on a phone in landscape', async () => {
+  const lab = new TestLab({ mode: 'solo' });
+  lab.addStockedTank();
+
+  await renderApp({ lab, size: 'landscapePhone' });
+
+  expect(await findFirstTank()).toHaveStyle({ height: 44 });
+});
+
+it('names all the water alerts of a rack in one notice', async () => {
+  const lab = new TestLab({ mode: 'solo' });
+  const rack = lab.addRack();
+  lab.addReading(rack, 'pH', 9);
+  lab.addReading(rack, 'nitrate', 80);
+
+  await renderApp({ lab });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/pH 9.0 · Nitrate 80 mg\/L/);
+});

@@ -7,16 +7,18 @@ import { useDeferredValue, useMemo } from 'react';
 import { Grid, StatTile } from '@/components/ui';
 import { useLabQuery, useLabState, useToday } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
+import { useLayout } from '@/theme';
 import { formatCount, formatNumber } from '@/utils';
 
 const WEEK_DAYS = 7;
 
-export function FacilityTiles({ columnCount }: { columnCount: number }) {
+export function FacilityTiles() {
+  const { isWide, isLandscapePhone } = useLayout();
   const navigation = useLabNavigation();
   const { fishCount, stockCount, usedSlotCount, slotCount } = useLabQuery(getFacilityTotals);
   const usedPercentage = slotCount === 0 ? 0 : Math.floor((usedSlotCount * 100) / slotCount);
   return (
-    <Grid columnCount={columnCount}>
+    <Grid columnCount={isWide || isLandscapePhone ? 4 : 2}>
       <StatTile
         tone="success"
         label="Live fish"

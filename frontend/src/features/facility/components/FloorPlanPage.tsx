@@ -124,7 +124,7 @@ function FloorPlan({ canAddRacks }: { canAddRacks: boolean }) {
       contentContainerStyle={{ ...horizontalPadding, paddingBottom: spacing.lg + bottom }}
       ListHeaderComponent={
         <Column style={styles.header}>
-          <FacilityTiles columnCount={columnCount} />
+          <FacilityTiles />
           <WaterAlertNotices />
         </Column>
       }

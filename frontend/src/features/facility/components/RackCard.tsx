@@ -1,7 +1,7 @@
 import { getOccupancy } from '@tankside/domain/facility';
 import type { Rack } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
-import { listRackShelves } from '@tankside/domain/tanks';
+import { listRackPositions } from '@tankside/domain/tanks';
 import { listAlertReadings } from '@tankside/domain/water';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,7 @@ import { colors, radii, spacing, tones } from '@/theme';
 const MINIATURE_HEIGHT = 76;
 
 function listMiniatureCells(state: LabState, rack: Rack): MiniatureCell[] {
-  return listRackShelves(state, rack)
+  return listRackPositions(state, rack)
     .flat()
     .map(({ position: { row, col }, tank }) => ({
       row,
@@ -38,7 +38,7 @@ export function RackCard({ rack, isCheckedToday }: { rack: Rack; isCheckedToday:
       style={[styles.card, hasWaterAlert && styles.alertCard]}
     >
       <Row>
-        <Typography variant="heading" numberOfLines={1} style={styles.name}>
+        <Typography variant="heading" numberOfLines={2} style={styles.name}>
           {rack.name}
         </Typography>
         {isCheckedToday && (

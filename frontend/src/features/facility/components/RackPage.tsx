@@ -13,13 +13,14 @@ import { formatStockName } from '@/components/lab';
 import { Page, SplitView } from '@/components/layout';
 import { EmptyView, Notice } from '@/components/ui';
 import { NewTankSheet, TankPane } from '@/features/tanks';
-import { WaterAlertNotices } from '@/features/water';
-import { useCurrentUser, useLabQuery, useLabState } from '@/hooks';
+import { RackWaterNotice } from '@/features/water';
+import { useCurrentUser, useLab, useLabQuery, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { useLayout } from '@/theme';
 import { formatFishCount, joinDetails } from '@/utils';
 
 import { ColoredRack } from './ColoredRack';
+import { RoomSheet } from './RoomSheet';
 
 export interface RackSelection {
   selectedTankId?: string;
@@ -37,7 +38,9 @@ export function RackPage({ rack, selection, onChangeSelection }: RackPageProps) 
   const state = useLabState();
   const shelves = useLabQuery(listRackShelves, rack);
   const canEditRack = canManageFacility(useCurrentUser());
-  const { isPhone, isWide } = useLayout();
+  const { isPhone, isLandscapePhone, isWide } = useLayout();
+  const isSoloMode = useLab().mode === 'solo';
+  const [isRenamingRoom, setIsRenamingRoom] = useState(false);
   const [newTankPosition, setNewTankPosition] = useState<SlotPosition>();
 
   const { selectedTankId, highlightedStockId } = selection;
@@ -46,6 +49,7 @@ export function RackPage({ rack, selection, onChangeSelection }: RackPageProps) 
     selectedTankId && tankIds.includes(selectedTankId)
       ? getTankDetail(state, selectedTankId)
       : undefined;
+  const room = state.room.get(rack.roomId);
   const highlightedStock = state.stock.get(highlightedStockId);
 
   function openTank(tankId: string) {
@@ -72,7 +76,7 @@ export function RackPage({ rack, selection, onChangeSelection }: RackPageProps) 
     <Page
       title={rack.name}
       subtitle={joinDetails(
-        state.room.get(rack.roomId)?.name,
+        room?.name,
         !isPhone && `${rack.rows} × ${rack.cols}`,
         formatFishCount(countRackFish(shelves)),
       )}
@@ -89,11 +93,18 @@ export function RackPage({ rack, selection, onChangeSelection }: RackPageProps) 
           icon: 'create-outline',
           onPress: () => navigation.navigate('RackForm', { rackId: rack.id }),
         },
+        // With a server, rooms are edited on the floor plan.
+        isSoloMode && {
+          label: 'Rename room',
+          icon: 'business-outline',
+          onPress: () => setIsRenamingRoom(true),
+        },
       ]}
       layout="fixed"
+      fitsLowWindow={isLandscapePhone}
     >
       <SplitView pane={pane}>
-        <WaterAlertNotices rackId={rack.id} />
+        <RackWaterNotice rackId={rack.id} />
         {highlightedStock && (
           <Notice
             tone="info"
@@ -120,6 +131,7 @@ export function RackPage({ rack, selection, onChangeSelection }: RackPageProps) 
           onClose={() => setNewTankPosition(undefined)}
         />
       )}
+      {isRenamingRoom && <RoomSheet room={room} onClose={() => setIsRenamingRoom(false)} />}
     </Page>
   );
 }

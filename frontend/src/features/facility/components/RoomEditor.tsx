@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Grid, Icon, Panel, Touchable, Typography } from '@/components/ui';
 import { useLabQuery } from '@/hooks';
-import { categoryTones, colors, radii, spacing } from '@/theme';
+import { categoryTones, colors, radii, spacing, useLayout } from '@/theme';
 
 import { RoomMenu } from './RoomMenu';
 
@@ -15,6 +15,7 @@ interface RoomEditorProps {
 }
 
 export function RoomEditor({ room, movingRackId, onPressCell }: RoomEditorProps) {
+  const { isPhone } = useLayout();
   const cells = useLabQuery(listRoomRows, room.id).flat();
 
   function renderCell(cell: RoomCell, index: number) {
@@ -44,7 +45,12 @@ export function RoomEditor({ room, movingRackId, onPressCell }: RoomEditorProps)
         onPress={() => onPressCell(cell)}
         style={[styles.cell, styles.rackCell, isMoving && styles.movingCell]}
       >
-        <Typography variant="label" color={color} align="center" numberOfLines={2}>
+        <Typography
+          variant={isPhone ? 'tag' : 'label'}
+          color={color}
+          align="center"
+          numberOfLines={2}
+        >
           {rack.name}
         </Typography>
         <Typography variant="small" color={color}>

@@ -1,4 +1,9 @@
-import { listRooms, moveRack, type RoomCell } from '@tankside/domain/facility';
+import {
+  listRooms,
+  moveRack,
+  type RoomCell,
+  type RoomCellPosition,
+} from '@tankside/domain/facility';
 import type { Rack } from '@tankside/domain/model';
 import { useState } from 'react';
 
@@ -11,7 +16,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { RackMenuSheet } from '../components/RackMenuSheet';
 import { RoomEditor } from '../components/RoomEditor';
 import { RoomSheet } from '../components/RoomSheet';
-import { RACK_ERROR_MESSAGES } from '../services/errorMessages';
+import { RACK_ERROR_MESSAGES as errorMessages } from '../services/errorMessages';
 
 export function EditLayoutScreen({ navigation }: ScreenProps<'EditLayout'>) {
   const rooms = useLabQuery(listRooms);
@@ -20,14 +25,27 @@ export function EditLayoutScreen({ navigation }: ScreenProps<'EditLayout'>) {
   const [menuRack, setMenuRack] = useState<Rack>();
   const [movingRack, setMovingRack] = useState<Rack>();
 
+  function saveMove({ id: rackId, name }: Rack, target: RoomCellPosition) {
+    void runAction(
+      moveRack,
+      { rackId, target },
+      {
+        errorMessages,
+        successMessage: `${name} moved`,
+        onUndo: ({ previousCell }) =>
+          void runAction(
+            moveRack,
+            { rackId, target: previousCell },
+            { errorMessages, successMessage: 'Undone' },
+          ),
+      },
+    );
+  }
+
   function handleCellPress({ rack, position }: RoomCell) {
     if (movingRack) {
       setMovingRack(undefined);
-      void runAction(
-        moveRack,
-        { rackId: movingRack.id, target: position },
-        { errorMessages: RACK_ERROR_MESSAGES, successMessage: `${movingRack.name} moved` },
-      );
+      if (rack?.id !== movingRack.id) saveMove(movingRack, position);
     } else if (rack) {
       setMenuRack(rack);
     } else {

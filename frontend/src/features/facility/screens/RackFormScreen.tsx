@@ -4,6 +4,7 @@ import {
   getRackPresetName,
   listRooms,
   RACK_PRESETS,
+  suggestRackName,
   type RackLayout,
   type RackPresetName,
 } from '@tankside/domain/facility';
@@ -71,7 +72,7 @@ export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
   const form = useSaveForm({
     schema,
     defaultValues: {
-      name: rack?.name ?? `Rack ${state.rack.getAll().length + 1}`,
+      name: rack?.name ?? suggestRackName(state),
       room: rack?.roomId ?? cell?.roomId ?? rooms[0]?.id ?? 'Fish room',
       ...getLayoutValues(rack ?? RACK_PRESETS.generic),
     },
@@ -94,6 +95,7 @@ export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
   const [rowsText, colsText] = useWatch({ control: form.control, name: ['rows', 'cols'] });
 
   function applyPreset(preset: RackPresetName) {
+    if (preset === form.getValues('preset')) return;
     form.reset(
       { ...form.getValues(), ...getLayoutValues(RACK_PRESETS[preset]) },
       { keepDefaultValues: true },

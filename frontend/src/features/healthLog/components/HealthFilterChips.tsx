@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { FilterChip, listChoices } from '@/components/form';
 import { StockSheet, TankPickerSheet } from '@/components/lab';
-import { ActionButton, ChoiceChip, Row } from '@/components/ui';
+import { ChoiceChip, IconAction, Row } from '@/components/ui';
 import { useLabState } from '@/hooks';
 
 import {
@@ -23,29 +24,39 @@ export function HealthFilterChips({ filters, onChange }: HealthFilterChipsProps)
   const [openSheet, setOpenSheet] = useState<'stock' | 'tank'>();
   const closeSheet = () => setOpenSheet(undefined);
 
+  // One scrolling line, so that a filter does not move the tile that was tapped to set it.
   return (
-    <Row wrap>
-      <FilterChip
-        label="Kind"
-        noFilterLabel="Deaths and sickness"
-        choices={listChoices(HEALTH_KIND_LABELS)}
-        value={filters.kind}
-        onChange={(kind) => onChange({ ...filters, kind })}
-      />
-      <ChoiceChip
-        role="button"
-        label={stockName ?? 'Stock'}
-        isSelected={stockName !== undefined}
-        onPress={() => setOpenSheet('stock')}
-      />
-      <ChoiceChip
-        role="button"
-        label={tankName ?? 'Tank'}
-        isSelected={tankName !== undefined}
-        onPress={() => setOpenSheet('tank')}
-      />
+    <Row gap="none">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} alwaysBounceHorizontal={false}>
+        <Row>
+          <FilterChip
+            label="Kind"
+            noFilterLabel="Deaths and sickness"
+            choices={listChoices(HEALTH_KIND_LABELS)}
+            value={filters.kind}
+            onChange={(kind) => onChange({ ...filters, kind })}
+          />
+          <ChoiceChip
+            role="button"
+            label={stockName ?? 'Stock'}
+            isSelected={stockName !== undefined}
+            onPress={() => setOpenSheet('stock')}
+          />
+          <ChoiceChip
+            role="button"
+            label={tankName ?? 'Tank'}
+            isSelected={tankName !== undefined}
+            onPress={() => setOpenSheet('tank')}
+          />
+        </Row>
+      </ScrollView>
       {hasHealthFilters(filters) && (
-        <ActionButton variant="text" label="Clear filters" onPress={() => onChange(NO_FILTERS)} />
+        <IconAction
+          icon="close-circle"
+          color="primary"
+          label="Clear filters"
+          onPress={() => onChange(NO_FILTERS)}
+        />
       )}
       {openSheet === 'stock' && (
         <StockSheet

@@ -5,7 +5,7 @@ import { useExport } from '@/components/export';
 import { Page, SummaryList } from '@/components/layout';
 import { formatDateRange, PeriodPicker, usePeriod } from '@/components/period';
 import { EmptyView, FailureView, LoadingView, NoMatchesView } from '@/components/ui';
-import { useEventRange, useLabQuery, useLabState, useToday } from '@/hooks';
+import { useEventRange, useLabState, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { useLayout } from '@/theme';
 import { formatCount } from '@/utils';
@@ -21,6 +21,7 @@ import { createHealthTable } from '../services/healthExport';
 import {
   describeHealthFilters,
   hasHealthFilters,
+  NO_FILTERS,
   type HealthFilters,
 } from '../services/healthFilters';
 import { formatHealthTotals } from '../services/healthText';
@@ -43,13 +44,17 @@ export function HealthLogScreen({ route: { params }, navigation }: ScreenProps<'
 
   const { kind, stockId, tankId } = filters;
   const isReady = status === 'ready';
-  const eventsOfAllKinds = useLabQuery(listHealthEvents, period.timeRange, stockId, tankId);
+  const { healthEvent } = state;
+  const eventsOfAllKinds = useMemo(
+    () => listHealthEvents({ healthEvent }, period.timeRange, stockId, tankId),
+    [healthEvent, period.timeRange, stockId, tankId],
+  );
   const events = useMemo(
     () => eventsOfAllKinds.filter((event) => kind === null || isOfHealthKind(event, kind)),
     [eventsOfAllKinds, kind],
   );
 
-  const { csvAction, pdfAction } = useExport(() => {
+  const { csvAction, pdfAction } = useExport(async (checkpoint) => {
     const { kindName, stockName, tankName } = describeHealthFilters(state, filters);
     return {
       title: 'Health log',
@@ -59,7 +64,7 @@ export function HealthLogScreen({ route: { params }, navigation }: ScreenProps<'
         { label: 'Stock', value: stockName ?? 'All' },
         { label: 'Tank', value: tankName ?? 'All' },
       ],
-      tables: [createHealthTable(state, events)],
+      tables: [await createHealthTable(state, events, checkpoint)],
       isLandscape: true,
     };
   });
@@ -69,7 +74,12 @@ export function HealthLogScreen({ route: { params }, navigation }: ScreenProps<'
     if (status === 'loading') return <LoadingView />;
     if (status === 'error') return <FailureView onRetry={retry} />;
     if (hasHealthFilters(filters))
-      return <NoMatchesView message="Try a longer period, or clear the filters." />;
+      return (
+        <NoMatchesView
+          message="Try a longer period, or fewer filters."
+          action={{ label: 'Show all entries', onPress: () => setFilters(NO_FILTERS) }}
+        />
+      );
     return (
       <EmptyView
         icon="medkit-outline"

@@ -1,3 +1,4 @@
+import { mapInBatches, type Checkpoint } from '@tankside/domain/collections';
 import type { ExportColumn, ExportTable } from '@tankside/domain/exports';
 import { getDeathTotal, getHealthCategory, sumHealthEvents } from '@tankside/domain/health';
 import type { HealthEvent } from '@tankside/domain/model';
@@ -21,10 +22,15 @@ const TEXT_COLUMNS: ExportColumn[] = [
 ];
 
 /** A voided event has its count only in the text, so that the count columns sum to the totals. */
-export function createHealthTable(state: LabState, events: readonly HealthEvent[]): ExportTable {
+export async function createHealthTable(
+  state: LabState,
+  events: readonly HealthEvent[],
+  checkpoint: Checkpoint,
+): Promise<ExportTable> {
   const { timeZone } = getLab(state);
   const totals = sumHealthEvents(events);
-  const rows = events.map((event) => {
+
+  function createRow(event: HealthEvent) {
     const stock = state.stock.get(event.stockId);
     const label = HEALTH_KIND_LABELS[getHealthCategory(event)];
     const isVoided = event.voidedAt !== null;
@@ -40,14 +46,15 @@ export function createHealthTable(state: LabState, events: readonly HealthEvent[
       !isVoided && event.kind === 'death' ? event.count : null,
       !isVoided && event.kind === 'sickness' ? event.count : null,
     ];
-  });
+  }
+
   return {
     columns: [
       ...TEXT_COLUMNS,
       { header: 'Dead', type: 'number' },
       { header: 'Sick', type: 'number' },
     ],
-    rows,
+    rows: await mapInBatches(events, createRow, checkpoint),
     totals: [
       ...TEXT_COLUMNS.slice(1).map(() => null),
       'Total',

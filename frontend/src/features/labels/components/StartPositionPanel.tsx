@@ -52,7 +52,7 @@ export function StartPositionPanel({
       }
     >
       <Typography variant="detail" color="muted">
-        Tap the first unused label. Print at 100% scale.
+        Tap the first unused label. Print single-sided, at 100% scale.
       </Typography>
       <View role="radiogroup" aria-label="Starting position" style={styles.sheet}>
         <Grid columnCount={columnCount} gap="xs">
@@ -88,7 +88,14 @@ export function StartPositionPanel({
 }
 
 const styles = StyleSheet.create({
-  sheet: { padding: spacing.sm, borderRadius: radii.input, backgroundColor: colors.track },
+  sheet: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.detailPane,
+    padding: spacing.sm,
+    borderRadius: radii.input,
+    backgroundColor: colors.track,
+  },
   position: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,16 +1,23 @@
-import { renderApp } from '@tankside/dev/testing';
-import { fillField, openSection, pressButton, signCurrentRack } from '@tankside/dev/userActions';
+import { renderApp, setOnline, setWindowSize } from '@tankside/dev/testing';
+import {
+  fillField,
+  openSection,
+  pressButton,
+  signCurrentRack,
+  toggleCheckbox,
+} from '@tankside/dev/userActions';
 import { logDeath } from '@tankside/domain/health';
 import { signRack } from '@tankside/domain/rounds';
 import { TestLab } from '@tankside/domain/testing';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 async function renderRound() {
   const lab = new TestLab();
   lab.addStockedTank();
   lab.addRack();
-  await renderApp({ lab, user: lab.member });
+  const app = await renderApp({ lab, user: lab.member });
   await openSection('Daily round');
+  return app;
 }
 
 it('returns to the unsigned rack on Undo', async () => {
@@ -22,6 +29,19 @@ it('returns to the unsigned rack on Undo', async () => {
 
   expect(await screen.findByText('0 of 2 racks checked')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Rack 1' })).toBeOnTheScreen();
+});
+
+it('keeps a voided signature on the month’s sheet', async () => {
+  await renderRound();
+  await signCurrentRack();
+  await pressButton('Undo');
+
+  await pressButton('Month’s sheet');
+  await pressButton('Rack 1');
+
+  expect(await screen.findByRole('button', { name: 'Checked and fed' })).toHaveTextContent(
+    /Voided/,
+  );
 });
 
 it('does not sign the next rack on a double tap', async () => {
@@ -51,13 +71,34 @@ it('opens the findings from a tank that one of them emptied', async () => {
 it('signs only the current rack as not fed', async () => {
   await renderRound();
 
-  await fireEventAsync.press(await screen.findByRole('checkbox', { name: 'Not fed' }));
+  await toggleCheckbox('Not fed');
   await signCurrentRack();
 
   expect(await screen.findByText('Rack 1 checked, not fed')).toBeOnTheScreen();
   expect(
     await screen.findByRole('checkbox', { name: 'Not fed', checked: false }),
   ).toBeOnTheScreen();
+});
+
+it('keeps Not fed ticked when the device is rotated', async () => {
+  await renderRound();
+  await toggleCheckbox('Not fed');
+
+  await act(async () => setWindowSize('landscapePhone'));
+
+  expect(screen.getByRole('checkbox', { name: 'Not fed' })).toBeChecked();
+});
+
+it('starts at the first rack again on the next day', async () => {
+  const app = await renderRound();
+  await signCurrentRack();
+  await screen.findByRole('heading', { name: 'Rack 2' });
+
+  jest.setSystemTime(new Date('2027-01-09T08:00:00.000Z'));
+  // Any change of the store makes it read the clock, ahead of its minute timer.
+  await setOnline(app, false);
+
+  expect(await screen.findByRole('heading', { name: 'Rack 1' })).toBeOnTheScreen();
 });
 
 it('logs a death on a scanned tank without leaving the round', async () => {

@@ -1,3 +1,4 @@
+import { getQualifiedRackName } from '@tankside/domain/facility';
 import type { RackCheck } from '@tankside/domain/rounds';
 
 import { Column, ListRow, Pill } from '@/components/ui';
@@ -16,7 +17,7 @@ export function RackCheckRow({ check, onPress }: { check: RackCheck; onPress: ()
     <ListRow
       icon={icon}
       tone={tone}
-      title={rack.name}
+      title={getQualifiedRackName(state, rack)}
       subtitle={signedBy || label}
       hasChevron={false}
       onPress={onPress}

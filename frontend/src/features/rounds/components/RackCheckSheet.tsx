@@ -1,11 +1,12 @@
+import { getQualifiedRackName } from '@tankside/domain/facility';
 import type { RoundEvent } from '@tankside/domain/model';
-import type { RackCheck } from '@tankside/domain/rounds';
+import { listVoidedSignatures, type RackCheck } from '@tankside/domain/rounds';
 import { useState } from 'react';
 
 import { EventSheet } from '@/components/lab';
-import { Column, ListRow, SectionLabel, Sheet, Typography } from '@/components/ui';
+import { Column, ListRow, Pill, SectionLabel, Sheet, Typography } from '@/components/ui';
 import { HealthEventRow } from '@/features/healthLog';
-import { useLabState } from '@/hooks';
+import { useLabQuery, useLabState } from '@/hooks';
 
 import { CHECK_APPEARANCES, formatDayName, formatSignature } from '../services/roundText';
 
@@ -18,15 +19,17 @@ interface RackCheckSheetProps {
 /** The signatures and findings of one rack on one day. Each opens its details, and can be voided. */
 export function RackCheckSheet({ check, date, onClose }: RackCheckSheetProps) {
   const { rack, status, signatures, findings } = check;
+  const voidedSignatures = useLabQuery(listVoidedSignatures, rack.id, date);
+  const rackName = useLabQuery(getQualifiedRackName, rack);
   return (
-    <Sheet title={rack.name} subtitle={formatDayName(date)} onClose={onClose}>
+    <Sheet title={rackName} subtitle={formatDayName(date)} onClose={onClose}>
       <Column gap="xs">
         <SectionLabel>Signatures</SectionLabel>
         {signatures.length === 0 && (
           <Typography color="muted">{CHECK_APPEARANCES[status].label}</Typography>
         )}
-        {signatures.map((signature) => (
-          <SignatureRow key={signature.id} signature={signature} rackName={rack.name} />
+        {[...signatures, ...voidedSignatures].map((signature) => (
+          <SignatureRow key={signature.id} signature={signature} rackName={rackName} />
         ))}
       </Column>
       <Column gap="xs">
@@ -44,13 +47,16 @@ function SignatureRow({ signature, rackName }: { signature: RoundEvent; rackName
   const state = useLabState();
   const [isOpen, setIsOpen] = useState(false);
   const { label, icon, tone } = CHECK_APPEARANCES[signature.isFed ? 'fed' : 'notFed'];
+  const isVoided = signature.voidedAt !== null;
   return (
     <>
       <ListRow
         icon={icon}
-        tone={tone}
+        tone={isVoided ? 'neutral' : tone}
         title={label}
         subtitle={formatSignature(state, signature)}
+        isStruckThrough={isVoided}
+        trailing={isVoided && <Pill label="Voided" />}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

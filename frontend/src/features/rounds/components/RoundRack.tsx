@@ -107,6 +107,6 @@ export function RoundRack({ check, onPickTank, sideControls }: RoundRackProps) {
 }
 
 const styles = StyleSheet.create({
-  sideColumn: { width: '44%' },
+  sideColumn: { width: 288 },
   sideHeading: { gap: spacing.sm },
 });

@@ -1,36 +1,30 @@
 import { isRackSigned, type RackCheck } from '@tankside/domain/rounds';
-import { useState } from 'react';
 
 import { ActionButton, ChoiceChip, Row } from '@/components/ui';
 
-interface SignRackButtonsProps {
-  check: RackCheck;
-  onSign: (isFed: boolean) => void;
-  /** Moves on from a rack that is already signed. */
-  onContinue: () => void;
-}
+import type { DailyRound } from './useDailyRound';
 
-export function SignRackButtons({ check, onSign, onContinue }: SignRackButtonsProps) {
-  const [isFed, setIsFed] = useState(true);
+export function SignRackButtons({ round, check }: { round: DailyRound; check: RackCheck }) {
+  const signRack = () => void round.signAndAdvance(check.rack);
   return (
     <Row wrap>
       <ChoiceChip
         label="Not fed"
         icon="square-outline"
-        isSelected={!isFed}
-        onPress={() => setIsFed(!isFed)}
+        isSelected={!round.isFed}
+        onPress={round.toggleFed}
       />
       {isRackSigned(check) ? (
         <>
-          <ActionButton fill variant="secondary" label="Sign again" onPress={() => onSign(isFed)} />
-          <ActionButton fill label="Continue" onPress={onContinue} />
+          <ActionButton fill variant="secondary" label="Sign again" onPress={signRack} />
+          <ActionButton fill label="Continue" onPress={round.openNextRack} />
         </>
       ) : (
         <ActionButton
           fill
           icon="checkmark"
           label={check.findings.length === 0 ? 'Nothing found' : 'Sign rack'}
-          onPress={() => onSign(isFed)}
+          onPress={signRack}
         />
       )}
     </Row>

@@ -8,26 +8,39 @@ import { useDoubleTapGuard, useLabQuery, useToday } from '@/hooks';
 
 import { CHECK_APPEARANCES } from '../services/roundText';
 
+interface RoundStep {
+  date: string;
+  rackId: string | undefined;
+  isFed: boolean;
+}
+
+export type DailyRound = ReturnType<typeof useDailyRound>;
+
 /** Today's checks and the rack that the user is at. `currentCheck` is undefined once all are signed. */
-export function useDailyRound(initialRackId: string | undefined) {
-  const checks = useLabQuery(listTodaysChecks, useToday());
+export function useDailyRound() {
+  const today = useToday();
+  const checks = useLabQuery(listTodaysChecks, today);
   const runAction = useCommandAction();
   const { createUndoAction } = useVoidEvents();
   // The next rack appears under the same button, so a double tap would sign it unseen.
   const tapGuard = useDoubleTapGuard();
   // In state, so that the rack on screen does not change when another device signs it.
-  const [rackId, setRackId] = useState(initialRackId);
+  const [step, setStep] = useState<RoundStep>();
+  const rackId = step?.date === today ? step.rackId : undefined;
+  const isFed = step?.isFed ?? true;
+  const openRack = (id: string | undefined) => setStep({ date: today, rackId: id, isFed: true });
+  const toggleFed = () => setStep({ date: today, rackId, isFed: !isFed });
 
   const currentCheck = checks.find(({ rack }) => rack.id === rackId);
   const firstUnsignedRackId = findNextRackId(checks);
-  if (!currentCheck && firstUnsignedRackId !== undefined) setRackId(firstUnsignedRackId);
+  if (!currentCheck && firstUnsignedRackId !== undefined) openRack(firstUnsignedRackId);
 
   function openNextRack() {
     tapGuard.startInterval();
-    setRackId(findNextRackId(checks, rackId));
+    openRack(findNextRackId(checks, rackId));
   }
 
-  async function signAndAdvance(rack: Rack, isFed: boolean) {
+  async function signAndAdvance(rack: Rack) {
     if (tapGuard.isWithinInterval()) return;
     const { label } = CHECK_APPEARANCES[isFed ? 'fed' : 'notFed'];
     const isSaved = await runAction(
@@ -38,12 +51,12 @@ export function useDailyRound(initialRackId: string | undefined) {
         successMessage: `${rack.name} ${label.toLowerCase()}`,
         onUndo: ({ eventId }) => {
           createUndoAction({ eventType: 'roundEvent', eventIds: [eventId] }).onPress();
-          setRackId(rack.id);
+          openRack(rack.id);
         },
       },
     );
     if (isSaved) openNextRack();
   }
 
-  return { checks, currentCheck, openRack: setRackId, openNextRack, signAndAdvance };
+  return { checks, currentCheck, isFed, toggleFed, openRack, openNextRack, signAndAdvance };
 }

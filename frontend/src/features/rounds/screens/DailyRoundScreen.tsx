@@ -16,11 +16,11 @@ import { SignRackButtons } from '../components/SignRackButtons';
 import { useDailyRound } from '../components/useDailyRound';
 import { formatDayName } from '../services/roundText';
 
-export function DailyRoundScreen({ route, navigation }: ScreenProps<'DailyRound'>) {
+export function DailyRoundScreen({ navigation }: ScreenProps<'DailyRound'>) {
   const today = useToday();
   const { isWide, isLandscapePhone } = useLayout();
   const isStacked = !isWide && !isLandscapePhone;
-  const round = useDailyRound(route.params?.rackId);
+  const round = useDailyRound();
   const { checks, currentCheck } = round;
   const [openSheet, setOpenSheet] = useState<'racks' | 'scanner'>();
   const [findingTankId, setFindingTankId] = useState<string>();
@@ -63,14 +63,7 @@ export function DailyRoundScreen({ route, navigation }: ScreenProps<'DailyRound'
       />
     </Row>
   );
-  const signButtons = currentCheck && (
-    <SignRackButtons
-      key={currentCheck.rack.id}
-      check={currentCheck}
-      onSign={(isFed) => void round.signAndAdvance(currentCheck.rack, isFed)}
-      onContinue={round.openNextRack}
-    />
-  );
+  const signButtons = currentCheck && <SignRackButtons round={round} check={currentCheck} />;
 
   return (
     <Page

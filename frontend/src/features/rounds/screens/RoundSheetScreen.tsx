@@ -27,6 +27,8 @@ import { RoundCalendar } from '../components/RoundCalendar';
 import { createRoundDocument } from '../services/roundExport';
 import { formatDayName, formatMonthName, formatProgress } from '../services/roundText';
 
+const SHOWN_EVENT_TYPES = ['roundEvent', 'healthEvent'] as const;
+
 export function RoundSheetScreen() {
   const state = useLabState();
   const { today, timeZone } = useLabCalendar();
@@ -38,13 +40,15 @@ export function RoundSheetScreen() {
   const [openRackId, setOpenRackId] = useState<string>();
 
   const monthName = formatMonthName(month.from);
-  const { status, retry } = useEventRange(getTimeRange(month, timeZone));
+  const { status, retry } = useEventRange(getTimeRange(month, timeZone), {
+    eventTypes: SHOWN_EVENT_TYPES,
+  });
   const isReady = status === 'ready';
   const days = useLabQuery(listRoundDays, month, today, rackId);
   const checks = (isReady && days.find((day) => day.date === date)?.checks) || [];
   const openCheck = checks.find(({ rack }) => rack.id === openRackId);
-  const { csvAction, pdfAction } = useExport(() =>
-    createRoundDocument(state, days, monthName, state.rack.get(rackId)),
+  const { csvAction, pdfAction } = useExport((checkpoint) =>
+    createRoundDocument(state, days, monthName, state.rack.get(rackId), checkpoint),
   );
 
   function openMonthAt(targetDate: string) {

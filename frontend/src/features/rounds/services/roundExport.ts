@@ -1,5 +1,6 @@
-import { groupBy } from '@tankside/domain/collections';
+import { groupBy, mapInBatches, type Checkpoint } from '@tankside/domain/collections';
 import type { ExportDocument, ExportTable } from '@tankside/domain/exports';
+import { getQualifiedRackName } from '@tankside/domain/facility';
 import type { Rack } from '@tankside/domain/model';
 import { isRackSigned, type RackCheck, type RoundDay } from '@tankside/domain/rounds';
 import type { LabState } from '@tankside/domain/state';
@@ -43,7 +44,19 @@ function createRackTable(state: LabState, checks: readonly DatedCheck[]): Export
   };
 }
 
-function createSignatureTable(state: LabState, checks: readonly DatedCheck[]): ExportTable {
+async function createSignatureTable(
+  state: LabState,
+  checks: readonly DatedCheck[],
+  checkpoint: Checkpoint,
+): Promise<ExportTable> {
+  const createRow = (check: DatedCheck) => [
+    check.date,
+    check.rack.name,
+    getRoomName(state, check.rack),
+    CHECK_APPEARANCES[check.status].label,
+    check.signatures.map((signature) => formatSignature(state, signature)).join(', '),
+    formatHealthTotals(check.findings) || (isRackSigned(check) ? 'Nothing found' : null),
+  ];
   return {
     title: 'Daily checks',
     columns: [
@@ -54,39 +67,30 @@ function createSignatureTable(state: LabState, checks: readonly DatedCheck[]): E
       { header: 'Signed by' },
       { header: 'Findings' },
     ],
-    rows: checks.map((check) => [
-      check.date,
-      check.rack.name,
-      getRoomName(state, check.rack),
-      CHECK_APPEARANCES[check.status].label,
-      check.signatures.map((signature) => formatSignature(state, signature)).join(', '),
-      formatHealthTotals(check.findings) || (isRackSigned(check) ? 'Nothing found' : null),
-    ]),
+    rows: await mapInBatches(checks, createRow, checkpoint),
   };
 }
 
 /** `rack` is undefined for the sheet of every rack. */
-export function createRoundDocument(
+export async function createRoundDocument(
   state: LabState,
   days: readonly RoundDay[],
   monthName: string,
   rack: Rack | undefined,
-): ExportDocument {
+  checkpoint: Checkpoint,
+): Promise<ExportDocument> {
   const checks = days.flatMap((day) => day.checks.map((check) => ({ ...check, date: day.date })));
   const findings = days.flatMap((day) => day.findings);
   return {
     title: `Daily rounds, ${monthName}`,
     details: [
-      { label: 'Rack', value: rack?.name ?? 'All' },
+      { label: 'Rack', value: rack ? getQualifiedRackName(state, rack) : 'All' },
       { label: 'Days missed', value: String(days.filter((day) => day.status === 'missed').length) },
     ],
     tables: [
       createRackTable(state, checks),
-      createSignatureTable(state, checks),
-      {
-        ...createHealthTable(state, findings),
-        title: 'Findings',
-      },
+      await createSignatureTable(state, checks, checkpoint),
+      { ...(await createHealthTable(state, findings, checkpoint)), title: 'Findings' },
     ],
     isLandscape: true,
   };

@@ -1,6 +1,6 @@
 import { createTestScanner } from '@tankside/dev/testAdapters';
-import { renderApp } from '@tankside/dev/testing';
-import { openSection, pressButton } from '@tankside/dev/userActions';
+import { renderApp, setOnline } from '@tankside/dev/testing';
+import { openSection, openTank, pressButton } from '@tankside/dev/userActions';
 import { retireTank } from '@tankside/domain/tanks';
 import { TestLab } from '@tankside/domain/testing';
 import { fireEventAsync, screen } from '@testing-library/react-native';
@@ -8,7 +8,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 async function renderScanScreen(scanner = createTestScanner()) {
   const lab = new TestLab({ mode: 'solo' });
   lab.addTank({ labelCode: 'T-0001' });
-  lab.runCommand(retireTank, { tankId: lab.addTank({ labelCode: 'OLD-1' }).id });
+  lab.runCommand(retireTank, { tankId: lab.addTank({ labelCode: 'OLD-1', volumeL: 8 }).id });
   const { adapters } = await renderApp({ lab, adapters: { scanner } });
   await openSection('Scan');
   await screen.findByText(/Point the camera|Camera access is off/);
@@ -86,6 +86,25 @@ it('reuses a retired tank in an empty slot', async () => {
   await pressButton('Create tank');
 
   expect(await screen.findByRole('heading', { name: 'Tank B1' })).toBeOnTheScreen();
+});
+
+it('keeps the volume of a retired tank that is reused', async () => {
+  const { scanner } = await renderScanScreen();
+  scanner.emitScan('OLD-1');
+
+  await pressButton('Reuse in an empty slot');
+  await pressButton('Empty slot B1');
+
+  expect(await screen.findByLabelText('Volume')).toHaveDisplayValue('8');
+});
+
+it('says offline that an unknown label may not have synced yet', async () => {
+  const app = await renderApp({ lab: new TestLab() });
+  await openTank('NEW-42');
+
+  await setOnline(app, false);
+
+  expect(await screen.findByText(/This device is offline/)).toBeOnTheScreen();
 });
 
 it('does not offer a slot for a code that is too long for a label', async () => {

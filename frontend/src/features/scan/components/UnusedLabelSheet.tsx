@@ -1,8 +1,10 @@
 import { labelCodeSchema } from '@tankside/domain/model';
 import { useState } from 'react';
 
-import { ActionButton, Sheet, Typography } from '@/components/ui';
+import { ActionButton, Notice, Sheet, Typography } from '@/components/ui';
 import { PlaceLabelSheet } from '@/features/tanks';
+import { useAppSelector } from '@/hooks';
+import { selectSyncSummary } from '@/store';
 
 export interface UnusedLabel {
   labelCode: string;
@@ -28,6 +30,7 @@ const RETIRED_LABEL_TEXT = {
 
 /** Offers an empty slot for a label that is unknown, or whose tank is retired. */
 export function UnusedLabelSheet({ isRetired, ...placeProps }: UnusedLabelSheetProps) {
+  const { connection } = useAppSelector(selectSyncSummary);
   const [isPlacing, setIsPlacing] = useState(false);
   if (isPlacing) return <PlaceLabelSheet {...placeProps} />;
 
@@ -47,6 +50,13 @@ export function UnusedLabelSheet({ isRetired, ...placeProps }: UnusedLabelSheetP
       <Typography color="secondary">
         {isValidLabel ? message : 'This code cannot be used as a tank label.'}
       </Typography>
+      {isValidLabel && !isRetired && connection === 'offline' && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          message="This device is offline. A tank that was labelled on another device appears after the next sync."
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { renderApp } from '@tankside/dev/testing';
+import { renderApp, setWindowSize } from '@tankside/dev/testing';
 import {
   chooseRadio,
   fillField,
@@ -10,7 +10,7 @@ import {
 } from '@tankside/dev/userActions';
 import { logDeath } from '@tankside/domain/health';
 import { TestLab } from '@tankside/domain/testing';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 async function renderStockedTank() {
   const lab = new TestLab({ mode: 'solo' });
@@ -132,6 +132,45 @@ it('accepts the refused deaths after the offered recount', async () => {
   await pressButton('Save');
 
   expect(await findFishCount(3)).toBeOnTheScreen();
+});
+
+describe('a death that is dated before a recount', () => {
+  beforeEach(async () => {
+    await renderStockedTank();
+    await pressButton('Log death');
+    await fillField('Number of fish', '12');
+    await pickDate('When', '2027-01-05T12:00');
+    await pressButton('Save');
+    await pressButton('Recount');
+    await fillField('Fish counted', '15');
+    await pressButton('Save');
+  });
+
+  it('says that the count will not fall', async () => {
+    expect(
+      await screen.findByText(/recounted after that time, so it stays at 15 fish/),
+    ).toBeOnTheScreen();
+  });
+
+  it('can be subtracted from the recount instead', async () => {
+    await pressButton('Subtract them now instead');
+    await pressButton('Save');
+
+    expect(await findFishCount(3)).toBeOnTheScreen();
+  });
+});
+
+it('keeps the form beside a rack open when the tablet is rotated', async () => {
+  const lab = new TestLab({ mode: 'solo' });
+  lab.addStockedTank();
+  await renderApp({ lab, size: 'tablet' });
+  await pressButton(/^Tank A1/);
+  await pressButton('Log death');
+  await fillField('Number of fish', '3');
+
+  await act(async () => setWindowSize('portraitTablet'));
+
+  expect(screen.getByLabelText('Number of fish')).toHaveDisplayValue('3');
 });
 
 it('keeps the input for another attempt when the storage write fails', async () => {

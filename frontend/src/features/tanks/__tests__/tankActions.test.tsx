@@ -162,3 +162,12 @@ it('hides Split / move from a member who does not own the stock', async () => {
   expect(await screen.findByRole('button', { name: 'Log death' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Split / move' })).toBeNull();
 });
+
+it('says why a tank with fish cannot be retired', async () => {
+  await renderTankPane('A1');
+  await pressButton('More');
+
+  await pressButton(/Retire tank/);
+
+  expect(await screen.findByText(/Move the fish out before you retire/)).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import {
   type HealthEvent,
 } from '@tankside/domain/model';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
@@ -25,6 +26,7 @@ import { useRunCommand } from '@/hooks';
 import { formatCount, joinDetails } from '@/utils';
 
 import { FISH_ERROR_MESSAGES } from '../services/errorMessages';
+import { LaterRecountNotice } from './LaterRecountNotice';
 import { RecountSheet } from './RecountSheet';
 import { SignInput } from './SignInput';
 import { useFishSheet, type FishSheetProps } from './useFishSheet';
@@ -69,6 +71,8 @@ export function HealthEventSheet({
     },
   });
 
+  const at = useWatch({ control: form.control, name: 'at' });
+
   function closeRecount() {
     setIsRecounting(false);
     form.clearErrors('count');
@@ -106,6 +110,13 @@ export function HealthEventSheet({
           {(field) => <PastTimeInput {...field} label="When" />}
         </Field>
       </Grid>
+      {isDeath && at !== null && (
+        <LaterRecountNotice
+          location={location}
+          at={at}
+          onUseCurrentTime={() => form.setValue('at', null)}
+        />
+      )}
       {isRecounting && (
         <RecountSheet
           location={location}

@@ -57,8 +57,8 @@ export function MoveTankSheet({ tank, onClose }: { tank: Tank; onClose: () => vo
 
   return (
     <TankPickerSheet
-      title={canSwap ? 'Move or swap tank' : 'Place tank'}
-      subtitle={`${formatTankName(tank)}: choose an empty slot${canSwap ? ', or a tank to swap with' : ''}`}
+      title={`${canSwap ? 'Move' : 'Place'} ${formatTankName(tank)}`}
+      subtitle={canSwap ? 'Choose an empty slot, or a tank to swap with' : 'Choose an empty slot'}
       initialRackId={tank.rackId}
       isScannable={canSwap}
       selectedTargets={[{ tankId: tank.id }]}

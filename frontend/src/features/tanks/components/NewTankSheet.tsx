@@ -1,5 +1,5 @@
 import { formatPosition, getDefaultColumnSpan } from '@tankside/domain/facility';
-import type { SlotPosition } from '@tankside/domain/integrity';
+import { findTankByLabel, type SlotPosition } from '@tankside/domain/integrity';
 import { columnSpanSchema, labelCodeSchema, volumeSchema } from '@tankside/domain/model';
 import { createTank, suggestLabelCode } from '@tankside/domain/tanks';
 import { useState } from 'react';
@@ -44,13 +44,14 @@ export function NewTankSheet({ position, labelCode, onCreated, onClose }: NewTan
   const { showSnackbar } = useFeedback();
   const [defaultLabelCode] = useState(() => labelCode ?? suggestLabelCode(state, generateId));
   const rack = state.rack.get(position.rackId);
+  const retiredTank = findTankByLabel(state, defaultLabelCode);
 
   const form = useSaveForm({
     schema,
     defaultValues: {
       labelCode: defaultLabelCode,
-      volumeL: String(rack?.defaultVolumeL ?? ''),
-      columnSpan: 1,
+      volumeL: String(retiredTank?.volumeL ?? rack?.defaultVolumeL ?? ''),
+      columnSpan: retiredTank?.columnSpan ?? 1,
     },
     save: (values) => runCommand(createTank, { ...values, position }),
     errorMessages: TANK_ERROR_MESSAGES,

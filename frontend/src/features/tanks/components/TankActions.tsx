@@ -83,7 +83,7 @@ export function TankActions({ tank }: { tank: Tank }) {
       onPress: () =>
         navigation.navigate('ChangeHistory', { recordType: 'tank', recordId: tank.id }),
     },
-    !hasFish && {
+    canEdit && {
       label: 'Retire tank',
       icon: 'archive-outline',
       isDestructive: true,

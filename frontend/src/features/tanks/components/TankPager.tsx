@@ -2,7 +2,7 @@ import { formatPosition } from '@tankside/domain/facility';
 import type { PositionedTank } from '@tankside/domain/integrity';
 import { getAdjacentTanks } from '@tankside/domain/tanks';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -18,12 +18,20 @@ interface TankPagerProps {
   tankId: string;
   /** Shown between the two buttons. */
   heading: ReactNode;
+  /** That of `children`, with which the buttons align. */
+  horizontalPadding: ViewStyle;
   onSelectTank: (tankId: string) => void;
   children: ReactNode;
 }
 
 /** Steps to the adjacent tank on the rack, by a swipe over `children` or by a button. */
-export function TankPager({ tankId, heading, onSelectTank, children }: TankPagerProps) {
+export function TankPager({
+  tankId,
+  heading,
+  horizontalPadding,
+  onSelectTank,
+  children,
+}: TankPagerProps) {
   const { previous, next } = useLabQuery(getAdjacentTanks, tankId);
   const offset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -47,7 +55,7 @@ export function TankPager({ tankId, heading, onSelectTank, children }: TankPager
 
   return (
     <Column fill gap="none">
-      <Row gap="none" style={styles.header}>
+      <Row gap="none" style={[styles.header, horizontalPadding]}>
         <StepButton direction="Previous" tank={previous} onSelectTank={onSelectTank} />
         <Column fill gap="none" align="center">
           {heading}
@@ -84,7 +92,8 @@ function StepButton({ direction, tank, onSelectTank }: StepButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  // The margin offsets the blank side of the chevron icons.
+  header: { marginHorizontal: -spacing.xs, paddingVertical: spacing.xs },
   content: { flex: 1 },
   stepButton: {
     flexDirection: 'row',

@@ -32,9 +32,14 @@ export function TankPane({
   );
   return (
     <>
-      <TankPager tankId={tank.id} heading={heading} onSelectTank={onSelectTank}>
+      <TankPager
+        tankId={tank.id}
+        heading={heading}
+        horizontalPadding={styles.padding}
+        onSelectTank={onSelectTank}
+      >
         {contents ? (
-          <ScrollView key={tank.id} contentContainerStyle={styles.content}>
+          <ScrollView key={tank.id} contentContainerStyle={[styles.content, styles.padding]}>
             <TankSummary tank={tank} contents={contents} />
             <TankEvents tankId={tank.id} stockId={contents.stock.id} />
           </ScrollView>
@@ -51,6 +56,7 @@ export function TankPane({
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  padding: { paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md },
   actions: { padding: spacing.lg },
 });

@@ -38,16 +38,18 @@ export function useTankCommands(tank: Tank, canEdit: boolean) {
   }
 
   function confirmRetirement() {
+    const confirmation = {
+      title: `Retire ${tankName}?`,
+      message: 'Its slot becomes free. Its history is kept, and its label can be used again.',
+      confirmLabel: 'Retire tank',
+      isDestructive: true,
+    };
     void runAction(
       retireTank,
       { tankId },
       {
-        confirmation: {
-          title: `Retire ${tankName}?`,
-          message: 'Its slot becomes free. Its history is kept, and its label can be used again.',
-          confirmLabel: 'Retire tank',
-          isDestructive: true,
-        },
+        // With fish the command refuses and says why, so there is nothing to confirm.
+        confirmation: tank.stockId === null ? confirmation : undefined,
         errorMessages,
         successMessage: `${tankName} retired`,
         onUndo: () =>

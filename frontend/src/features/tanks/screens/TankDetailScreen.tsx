@@ -1,10 +1,11 @@
+import { getQualifiedRackName } from '@tankside/domain/facility';
 import { getAdjacentTanks, getTankDetail } from '@tankside/domain/tanks';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { formatTankName } from '@/components/lab';
 import { MissingRecordPage, Page, usePageInsets } from '@/components/layout';
 import { Grid, Panel, Typography } from '@/components/ui';
-import { useLabQuery } from '@/hooks';
+import { useLabQuery, useLabState } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing, useLayout } from '@/theme';
 import { formatVolume, joinDetails } from '@/utils';
@@ -17,9 +18,10 @@ import { TankSummary } from '../components/TankSummary';
 
 export function TankDetailScreen({ route, navigation }: ScreenProps<'TankDetail'>) {
   const { tankId } = route.params;
+  const state = useLabState();
   const detail = useLabQuery(getTankDetail, tankId);
   const { previous, next } = useLabQuery(getAdjacentTanks, tankId);
-  const { isWide } = useLayout();
+  const { isWide, isLandscapePhone } = useLayout();
   const { horizontalPadding } = usePageInsets();
   if (!detail) return <MissingRecordPage recordName="Tank" />;
 
@@ -33,7 +35,7 @@ export function TankDetailScreen({ route, navigation }: ScreenProps<'TankDetail'
     <Page
       title={formatTankName(tank)}
       subtitle={joinDetails(
-        rack?.name ?? 'Not on a rack',
+        rack ? getQualifiedRackName(state, rack) : 'Not on a rack',
         tank.labelCode ?? 'No label',
         formatVolume(tank.volumeL),
       )}
@@ -51,15 +53,16 @@ export function TankDetailScreen({ route, navigation }: ScreenProps<'TankDetail'
       <TankPager
         tankId={tankId}
         heading={swipeHint}
+        horizontalPadding={horizontalPadding}
         onSelectTank={(id) => navigation.setParams({ tankId: id })}
       >
         {contents ? (
           <ScrollView key={tankId} contentContainerStyle={[styles.content, horizontalPadding]}>
-            <Grid columnCount={isWide ? 2 : 1}>
-              <Panel style={styles.summary}>
+            <Grid columnCount={isWide || isLandscapePhone ? 2 : 1}>
+              <Panel style={[styles.panel, styles.summary]}>
                 <TankSummary tank={tank} contents={contents} />
               </Panel>
-              <Panel>
+              <Panel style={styles.panel}>
                 <TankEvents tankId={tankId} stockId={contents.stock.id} />
               </Panel>
             </Grid>
@@ -74,5 +77,6 @@ export function TankDetailScreen({ route, navigation }: ScreenProps<'TankDetail'
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.lg },
+  panel: { flexGrow: 1 },
   summary: { paddingBottom: spacing.xs },
 });

@@ -1,6 +1,8 @@
-import { renderApp } from '@tankside/dev/testing';
+import { renderApp, syncRemoteCommand } from '@tankside/dev/testing';
 import { chooseRadio, fillField, openSection, pressButton } from '@tankside/dev/userActions';
+import { deleteRack } from '@tankside/domain/facility';
 import { TestLab } from '@tankside/domain/testing';
+import { saveWaterSystem } from '@tankside/domain/water';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 /** Each reading is the `param`, `value` and `daysAgo` of `TestLab.addReading`. */
@@ -122,4 +124,40 @@ it('creates a water system with a rack', async () => {
 
   expect(await screen.findByRole('button', { name: 'Edit Main' })).toBeOnTheScreen();
   expect(screen.queryByText('Racks with their own water')).not.toBeOnTheScreen();
+});
+
+it('renders only the visible racks of a large water system', async () => {
+  const lab = new TestLab();
+  const rackIds = Array.from({ length: 100 }, () => lab.addRack().id);
+  lab.runCommand(saveWaterSystem, { name: 'Main', rackIds });
+  await renderApp({ lab });
+  await openSection('Water quality');
+
+  await pressMenuAction('Water systems');
+
+  expect(await screen.findByText('Rack 1')).toBeOnTheScreen();
+  expect(screen.queryByText('Rack 100')).toBeNull();
+});
+
+it('does not switch to another rack when the open one is deleted', async () => {
+  const lab = new TestLab();
+  const rack = lab.addRack();
+  lab.addRack();
+  const app = await renderApp({ lab, size: 'tablet' });
+  await openSection('Water quality');
+  await fillField('pH', '7.2');
+
+  await syncRemoteCommand(app, deleteRack, { rackId: rack.id }, lab.manager);
+
+  expect(await screen.findByText('Rack 1 was deleted')).toBeOnTheScreen();
+});
+
+it('names the room in the alert of a rack whose name is not unique', async () => {
+  const lab = new TestLab();
+  lab.addRack({ name: 'Rack A' });
+  lab.addReading(lab.addRack({ name: 'Rack A', room: { name: 'Nursery' } }), 'pH', 9);
+
+  await renderApp({ lab });
+
+  expect(await screen.findByText(/^pH 9.0 on Rack A \(Nursery\)\. Above/)).toBeOnTheScreen();
 });

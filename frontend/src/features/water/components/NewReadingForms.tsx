@@ -3,14 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { FormSheet, SubmitButton, useScreenDiscardGuard } from '@/components/form';
 import { Column, Panel, Typography } from '@/components/ui';
-import { joinDetails } from '@/utils';
 
 import { ReadingFields } from './ReadingFields';
 import { useReadingForm } from './useReadingForm';
-
-function formatSubtitle(source: WaterSource): string {
-  return joinDetails(source.name, 'Fill in only what you measured');
-}
 
 /** The form beside the chart, on a landscape tablet. */
 export function NewReadingPanel({ source }: { source: WaterSource }) {
@@ -24,7 +19,7 @@ export function NewReadingPanel({ source }: { source: WaterSource }) {
             New reading
           </Typography>
           <Typography variant="detail" color="muted">
-            {formatSubtitle(source)}
+            {readingForm.subtitle}
           </Typography>
         </Column>
         <ReadingFields {...readingForm} />
@@ -40,7 +35,7 @@ export function NewReadingSheet({ source, onClose }: { source: WaterSource; onCl
     <FormSheet
       form={readingForm.form}
       title="New reading"
-      subtitle={formatSubtitle(source)}
+      subtitle={readingForm.subtitle}
       submitLabel={readingForm.submitLabel}
       onClose={onClose}
     >

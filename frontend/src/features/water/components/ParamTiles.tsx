@@ -20,7 +20,7 @@ import {
   type PillProps,
 } from '@/components/ui';
 import { useLabCalendar, useLabState } from '@/hooks';
-import { colors, spacing, tones, useLayout } from '@/theme';
+import { colors, spacing, tones, useLayout, type Layout } from '@/theme';
 import { formatRelativeDate, type LabCalendar } from '@/utils';
 
 import { LEVEL_APPEARANCES } from '../services/waterText';
@@ -29,16 +29,21 @@ const TILE_LABELS: Record<WaterParam, string> = { ...WATER_PARAM_LABELS, DO: 'Ox
 
 type TileRows = readonly (readonly WaterParam[])[];
 
-const WIDE_ROWS: TileRows = [WATER_PARAMS];
-const PORTRAIT_ROWS: TileRows = [
+const ONE_ROW: TileRows = [WATER_PARAMS];
+const TWO_ROWS: TileRows = [
   ['temp', 'pH', 'conductivity', 'DO'],
   ['ammonia', 'nitrite', 'nitrate'],
 ];
-const PHONE_ROWS: TileRows = [
+const THREE_ROWS: TileRows = [
   ['temp', 'pH'],
   ['conductivity', 'DO'],
   ['ammonia', 'nitrite', 'nitrate'],
 ];
+
+function getTileRows({ isPhone, isLandscapePhone, isWide }: Layout): TileRows {
+  if (isWide) return ONE_ROW;
+  return isPhone && !isLandscapePhone ? THREE_ROWS : TWO_ROWS;
+}
 
 interface ParamTilesProps {
   sourceId: string;
@@ -48,11 +53,10 @@ interface ParamTilesProps {
 
 /** The latest value of each parameter. A tile selects the parameter to chart. */
 export function ParamTiles(props: ParamTilesProps) {
-  const { isPhone, isWide } = useLayout();
-  const tabletRows = isWide ? WIDE_ROWS : PORTRAIT_ROWS;
+  const rows = getTileRows(useLayout());
   return (
     <Column role="radiogroup" aria-label="Parameter" gap="sm">
-      {(isPhone ? PHONE_ROWS : tabletRows).map((params) => (
+      {rows.map((params) => (
         <Row key={params.join()} align="stretch">
           {params.map((param) => (
             <ParamTile key={param} {...props} param={param} />

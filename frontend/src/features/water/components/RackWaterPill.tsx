@@ -1,10 +1,9 @@
 import type { WaterParam } from '@tankside/domain/model';
 import { getRackWaterStatus, getWaterLevel } from '@tankside/domain/water';
 
-import { WATER_PARAM_LABELS } from '@/components/lab';
+import { formatWaterNumber, WATER_PARAM_LABELS } from '@/components/lab';
 import { Pill } from '@/components/ui';
 import { useLabQuery, useLabState, useToday } from '@/hooks';
-import { formatNumber } from '@/utils';
 
 import { LEVEL_APPEARANCES } from '../services/waterText';
 
@@ -23,7 +22,7 @@ export function RackWaterPill({ rackId }: { rackId: string }) {
   if (alertReadings.length > 1)
     return <Pill tone="error" icon="water" label={`${alertReadings.length} alerts`} />;
   if (reading) {
-    const label = `${SHORT_PARAM_LABELS[reading.param]} ${formatNumber(reading.value)}`;
+    const label = `${SHORT_PARAM_LABELS[reading.param]} ${formatWaterNumber(reading)}`;
     return <Pill {...LEVEL_APPEARANCES[getWaterLevel(state, reading)]} label={label} />;
   }
   if (kind === 'ok') return <Pill tone="success" label="Water OK" />;

@@ -7,10 +7,10 @@ import { ActionButton, Column, Panel, Row, SectionLabel, Typography } from '@/co
 import { useLabCalendar, useLabQuery } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { useLayout } from '@/theme';
-import { formatCount, joinDetails } from '@/utils';
+import { formatCount, formatTimestamp, joinDetails } from '@/utils';
 
 import { CHART_DAY_COUNT, getReadingChart } from '../services/readingChart';
-import { formatReadingTime } from '../services/waterText';
+
 import { ReadingRow } from './ReadingRow';
 
 const ROW_COUNT = 5;
@@ -44,7 +44,7 @@ export function ReadingChartPanel({ sourceId, param }: { sourceId: string; param
         label={`${WATER_PARAM_LABELS[param]} chart`}
         data={data}
         describePoint={({ reading }) =>
-          joinDetails(formatWaterValue(reading), formatReadingTime(reading, calendar))
+          joinDetails(formatWaterValue(reading), formatTimestamp(reading.at, calendar))
         }
       />
       <Column gap="none">

@@ -6,7 +6,11 @@ import { PropertyRow } from '@/components/ui';
 import { useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 
-import { formatWaterRange, getReadingSourceName, LEVEL_APPEARANCES } from '../services/waterText';
+import {
+  formatWaterRangeWithUnit,
+  getReadingSourceName,
+  LEVEL_APPEARANCES,
+} from '../services/waterText';
 
 export function ReadingSheet({ reading, onClose }: { reading: WaterReading; onClose: () => void }) {
   const state = useLabState();
@@ -33,7 +37,10 @@ export function ReadingSheet({ reading, onClose }: { reading: WaterReading; onCl
         value={sourceName}
         onPress={rack && (() => openRack(rack.id))}
       />
-      <PropertyRow label="Range" value={formatWaterRange(getWaterRange(state, reading.param))} />
+      <PropertyRow
+        label="Range"
+        value={formatWaterRangeWithUnit(reading.param, getWaterRange(state, reading.param))}
+      />
     </EventSheet>
   );
 }

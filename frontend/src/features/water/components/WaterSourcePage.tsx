@@ -17,7 +17,7 @@ import { useLayout } from '@/theme';
 import { joinDetails } from '@/utils';
 
 import { listSourceChoices } from '../services/waterSources';
-import { formatReadingTime, STALE_WATER_MESSAGE } from '../services/waterText';
+import { formatReadingTime, getSourceName, STALE_WATER_MESSAGE } from '../services/waterText';
 import { NewReadingPanel, NewReadingSheet } from './NewReadingForms';
 import { ParamTiles } from './ParamTiles';
 import { ReadingChartPanel } from './ReadingChartPanel';
@@ -40,6 +40,7 @@ export function WaterSourcePage({ source, onChangeSource }: WaterSourcePageProps
   const [param, setParam] = useState<WaterParam>(() => findAlertParam(source.id) ?? 'temp');
   const [openSheet, setOpenSheet] = useState<'source' | 'reading'>();
 
+  const sourceName = getSourceName(state, source);
   const lastReading = findLastReading(state, source.id);
   const hasOtherSources = state.rack.getAll().length + state.waterSystem.getAll().length > 1;
   const closeSheet = () => setOpenSheet(undefined);
@@ -55,7 +56,7 @@ export function WaterSourcePage({ source, onChangeSource }: WaterSourcePageProps
         <Column style={styles.sourceChip}>
           <ChoiceChip
             role="button"
-            label={source.name}
+            label={sourceName}
             isSelected
             onPress={() => setOpenSheet('source')}
           />
@@ -69,7 +70,7 @@ export function WaterSourcePage({ source, onChangeSource }: WaterSourcePageProps
     <Page
       title="Water quality"
       subtitle={joinDetails(
-        source.name,
+        sourceName,
         lastReading
           ? `Last reading ${formatReadingTime(lastReading, calendar)}`
           : 'No readings yet',
@@ -77,7 +78,7 @@ export function WaterSourcePage({ source, onChangeSource }: WaterSourcePageProps
       actions={[
         !isPhone &&
           hasOtherSources && {
-            label: source.name.length > MAX_HEADER_NAME_LENGTH ? 'Rack or system' : source.name,
+            label: sourceName.length > MAX_HEADER_NAME_LENGTH ? 'Rack or system' : sourceName,
             icon: 'chevron-down',
             onPress: () => setOpenSheet('source'),
           },

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useSaveForm } from '@/components/form';
 import { useVoidEvents } from '@/components/lab';
 import { useFeedback } from '@/components/ui';
-import { useRunCommand } from '@/hooks';
+import { useLabQuery, useRunCommand } from '@/hooks';
 import { formatCount, joinDetails } from '@/utils';
 
 import { READING_ERROR_MESSAGES } from '../services/errorMessages';
@@ -15,11 +15,13 @@ import {
   parseReadingText,
   readingSchema,
 } from '../services/waterForms';
+import { getSourceName } from '../services/waterText';
 
 export type ReadingForm = ReturnType<typeof useReadingForm>;
 
 /** The form for new readings of `source`, with the valid measurements typed so far. */
 export function useReadingForm(source: WaterSource, onSaved?: () => void) {
+  const sourceName = useLabQuery(getSourceName, source);
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
   const { createUndoAction } = useVoidEvents();
@@ -39,7 +41,7 @@ export function useReadingForm(source: WaterSource, onSaved?: () => void) {
       Keyboard.dismiss();
       onSaved?.();
       showSnackbar(
-        joinDetails(`${formatCount(eventIds.length, 'reading')} saved`, source.name),
+        joinDetails(`${formatCount(eventIds.length, 'reading')} saved`, sourceName),
         createUndoAction({ eventType: 'waterReading', eventIds }),
       );
     },
@@ -51,5 +53,6 @@ export function useReadingForm(source: WaterSource, onSaved?: () => void) {
   );
   const submitLabel =
     measurements.length > 1 ? `Save ${measurements.length} readings` : 'Save reading';
-  return { form, source, measurements, at, submitLabel };
+  const subtitle = joinDetails(sourceName, 'Fill in only what you measured');
+  return { form, source, measurements, at, subtitle, submitLabel };
 }

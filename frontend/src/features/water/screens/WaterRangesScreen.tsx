@@ -2,13 +2,13 @@ import { WATER_PARAMS } from '@tankside/domain/model';
 import { canManageFacility } from '@tankside/domain/permissions';
 import { getWaterRange } from '@tankside/domain/water';
 
-import { WATER_PARAM_LABELS, WATER_PARAM_UNITS } from '@/components/lab';
+import { WATER_PARAM_LABELS } from '@/components/lab';
 import { Page } from '@/components/layout';
 import { DividedRows, Notice, Panel, PropertyRow } from '@/components/ui';
 import { useCurrentUser, useLabState } from '@/hooks';
 
 import { WaterRangesForm } from '../components/WaterRangesForm';
-import { formatWaterRange } from '../services/waterText';
+import { formatWaterRangeWithUnit } from '../services/waterText';
 
 export function WaterRangesScreen() {
   const state = useLabState();
@@ -28,7 +28,7 @@ export function WaterRangesScreen() {
             <PropertyRow
               key={param}
               label={WATER_PARAM_LABELS[param]}
-              value={`${formatWaterRange(getWaterRange(state, param))} ${WATER_PARAM_UNITS[param]}`.trim()}
+              value={formatWaterRangeWithUnit(param, getWaterRange(state, param))}
             />
           ))}
         </DividedRows>

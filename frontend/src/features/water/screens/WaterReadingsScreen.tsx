@@ -1,7 +1,8 @@
+import type { Checkpoint } from '@tankside/domain/collections';
 import type { TimeRange } from '@tankside/domain/dates';
 import type { WaterParam } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
-import { findWaterSource, isOutOfRange, listReadings } from '@tankside/domain/water';
+import { isOutOfRange, listReadings } from '@tankside/domain/water';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -53,16 +54,17 @@ export function WaterReadingsScreen({ route }: ScreenProps<'WaterReadings'>) {
   const readings = useLabQuery(listShownReadings, period.timeRange, sourceId, param, isFlaggedOnly);
   const hasReadings = status === 'ready' && readings.length > 0;
 
-  function createDocument() {
+  async function createDocument(checkpoint: Checkpoint) {
+    const sourceName = sourceChoices.find((choice) => choice.value === sourceId)?.label;
     return {
       title: 'Water readings',
       details: [
         { label: 'Period', value: formatDateRange(period.dateRange) },
-        { label: 'Rack or system', value: findWaterSource(state, sourceId)?.name ?? 'All' },
+        { label: 'Rack or system', value: sourceName ?? 'All' },
         { label: 'Parameter', value: param === null ? 'All' : WATER_PARAM_LABELS[param] },
         { label: 'Values', value: isFlaggedOnly ? 'Out of range' : 'All' },
       ],
-      tables: [createReadingsTable(state, readings)],
+      tables: [await createReadingsTable(state, readings, checkpoint)],
     };
   }
 

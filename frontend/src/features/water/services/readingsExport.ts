@@ -1,3 +1,4 @@
+import { mapInBatches, type Checkpoint } from '@tankside/domain/collections';
 import type { ExportColumn, ExportTable } from '@tankside/domain/exports';
 import type { WaterReading } from '@tankside/domain/model';
 import { getLab, type LabState } from '@tankside/domain/state';
@@ -20,23 +21,25 @@ const COLUMNS: ExportColumn[] = [
   { header: 'Recorded by' },
 ];
 
-export function createReadingsTable(
+export async function createReadingsTable(
   state: LabState,
   readings: readonly WaterReading[],
-): ExportTable {
+  checkpoint: Checkpoint,
+): Promise<ExportTable> {
   const { timeZone } = getLab(state);
+  const createRow = (reading: WaterReading) => [
+    ...splitTimestamp(reading.at, timeZone),
+    getReadingSourceName(state, reading),
+    WATER_PARAM_LABELS[reading.param],
+    reading.value,
+    WATER_PARAM_UNITS[reading.param],
+    formatWaterRange(getWaterRange(state, reading.param)),
+    reading.voidedAt === null ? LEVEL_APPEARANCES[getWaterLevel(state, reading)].label : 'Voided',
+    state.user.get(reading.userId)?.displayName ?? null,
+  ];
   return {
     columns: COLUMNS,
-    rows: readings.map((reading) => [
-      ...splitTimestamp(reading.at, timeZone),
-      getReadingSourceName(state, reading),
-      WATER_PARAM_LABELS[reading.param],
-      reading.value,
-      WATER_PARAM_UNITS[reading.param],
-      formatWaterRange(getWaterRange(state, reading.param)),
-      reading.voidedAt === null ? LEVEL_APPEARANCES[getWaterLevel(state, reading)].label : 'Voided',
-      state.user.get(reading.userId)?.displayName ?? null,
-    ]),
+    rows: await mapInBatches(readings, createRow, checkpoint),
     note: 'Each reading is compared with the range in force on the day of this export.',
   };
 }

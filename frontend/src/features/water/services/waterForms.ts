@@ -8,9 +8,8 @@ import type { WaterMeasurement } from '@tankside/domain/water';
 import { z } from 'zod';
 
 import { createNumberTextSchema, createOptionalNumberTextSchema } from '@/components/form';
-import { WATER_PARAM_UNITS } from '@/components/lab';
 
-import { formatWaterRange } from './waterText';
+import { formatWaterRangeWithUnit } from './waterText';
 
 export function mapWaterParams<Value>(
   getValue: (param: WaterParam) => Value,
@@ -22,7 +21,7 @@ export function mapWaterParams<Value>(
 /** The message names the unit, since an impossible value is often one in another unit. */
 function createValueSchema(param: WaterParam) {
   const max = MAX_WATER_VALUES[param];
-  const message = `Enter ${formatWaterRange({ min: 0, max })} ${WATER_PARAM_UNITS[param]}`.trim();
+  const message = `Enter ${formatWaterRangeWithUnit(param, { min: 0, max })}`;
   return z.number().min(0, message).max(max, message);
 }
 

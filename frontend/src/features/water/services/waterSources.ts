@@ -13,6 +13,8 @@ import type { SelectChoice } from '@/components/form';
 import { WATER_PARAM_LABELS } from '@/components/lab';
 import { formatCount, joinDetails } from '@/utils';
 
+import { getSourceName } from './waterText';
+
 function listSources(state: LabState): WaterSource[] {
   return [...listWaterSystems(state), ...listRacks(state)];
 }
@@ -34,7 +36,7 @@ export function listSourceChoices(state: LabState): SelectChoice<string>[] {
     );
     return {
       value: source.id,
-      label: source.name,
+      label: getSourceName(state, source),
       description: joinDetails(
         alertLabels.length > 0 && `${alertLabels.join(', ')} out of range`,
         describeSource(state, source),

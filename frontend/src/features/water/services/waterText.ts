@@ -1,4 +1,6 @@
-import type { WaterReading } from '@tankside/domain/model';
+import { getCalendarDate } from '@tankside/domain/dates';
+import { getQualifiedRackName } from '@tankside/domain/facility';
+import type { WaterParam, WaterReading } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
 import {
   findWaterSource,
@@ -8,11 +10,12 @@ import {
   MAX_READING_AGE_DAYS,
   type WaterLevel,
   type WaterRange,
+  type WaterSource,
 } from '@tankside/domain/water';
 
-import { formatMeasurement } from '@/components/lab';
+import { formatMeasurement, WATER_PARAM_UNITS } from '@/components/lab';
 import type { PillProps } from '@/components/ui';
-import { formatNumber, formatTimestamp, type LabCalendar } from '@/utils';
+import { formatNumber, formatRelativeDate, formatTime, type LabCalendar } from '@/utils';
 
 export const STALE_WATER_MESSAGE = `No water reading in the last ${MAX_READING_AGE_DAYS} days.`;
 
@@ -27,13 +30,24 @@ export function formatWaterRange({ min, max }: WaterRange): string {
   return `${formatNumber(min)}–${formatNumber(max)}`;
 }
 
-export function getReadingSourceName(state: LabState, reading: WaterReading): string {
-  return findWaterSource(state, getReadingSourceId(reading))?.name ?? '';
+/** Returns `0–50 mg/L`. */
+export function formatWaterRangeWithUnit(param: WaterParam, range: WaterRange): string {
+  return `${formatWaterRange(range)} ${WATER_PARAM_UNITS[param]}`.trim();
 }
 
-/** Returns `today 08:40` or `5 Jan 08:40`, for the middle of a sentence. */
-export function formatReadingTime({ at }: WaterReading, calendar: LabCalendar): string {
-  return formatTimestamp(at, calendar).replace(/^[A-Z]/, (letter) => letter.toLowerCase());
+export function getSourceName(state: LabState, source: WaterSource): string {
+  return 'roomId' in source ? getQualifiedRackName(state, source) : source.name;
+}
+
+export function getReadingSourceName(state: LabState, reading: WaterReading): string {
+  const source = findWaterSource(state, getReadingSourceId(reading));
+  return source ? getSourceName(state, source) : '';
+}
+
+/** Returns `today at 08:40` or `5 Jan at 08:40`, for the middle of a sentence. */
+export function formatReadingTime({ at }: WaterReading, { today, timeZone }: LabCalendar): string {
+  const dateText = formatRelativeDate(getCalendarDate(at, timeZone), today);
+  return `${dateText.charAt(0).toLowerCase()}${dateText.slice(1)} at ${formatTime(at, timeZone)}`;
 }
 
 /** Describes an out-of-range reading: `pH 8.2 on Rack C`, and how it misses the range. */
