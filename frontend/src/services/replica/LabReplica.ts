@@ -1,34 +1,18 @@
 import type { Checkpoint } from '@tankside/domain/collections';
 import { createFailure, type Command } from '@tankside/domain/commands';
-import { listLiveStocks } from '@tankside/domain/counts';
 import type { TimeRange } from '@tankside/domain/dates';
 import type { Entry, EventType } from '@tankside/domain/model';
-import { listEntries, putEntries, type LabState } from '@tankside/domain/state';
-import {
-  applyChangeSet,
-  listRequiredEvents,
-  type ChangeSet,
-  type RequiredEvents,
-} from '@tankside/domain/sync';
-import { listVoidedSeriesKeys } from '@tankside/domain/water';
+import { putEntries, type LabState } from '@tankside/domain/state';
+import { applyChangeSet, type ChangeSet } from '@tankside/domain/sync';
 import { Mutex } from 'async-mutex';
 
 import type { SaveResult } from '../result';
-import type { Chunk } from '../storage/chunks';
 import { ignoreStorageError } from '../storage/errors';
 import type { JournalItem, LoggedChange, SyncData } from '../storage/journal';
 import { LabStorage, type LabStorageOptions } from '../storage/LabStorage';
-import { findPartitions, listPartitionChunkNames, type Partition } from '../storage/partitions';
-import { RETAINED_EVENT_COUNT } from '../storage/retainedEvents';
+import type { Partition } from '../storage/partitions';
 import { isChangeSetTooLarge } from '../sync/pushBatches';
-import {
-  putMissingRows,
-  readEvents,
-  readReadingSeries,
-  readRecentData,
-  readStockHistories,
-  type ConfirmedData,
-} from './eventLoading';
+import { LoadedRows } from './LoadedRows';
 
 const SERVER_LOG_RETENTION_DAYS = 30;
 
@@ -41,50 +25,42 @@ export interface ReplicaOptions extends Omit<LabStorageOptions, 'logRetentionDay
 
 /** The device's copy of one lab. Operations run one at a time; each is stored before it is shown. */
 export class LabReplica {
-  /** The confirmed rows with the outbox replayed on top. */
-  visibleState: LabState;
   private readonly mutex = new Mutex();
-  /**
-   * Events that were loaded into `visibleState` and are not yet in `confirmed`. Each switch between
-   * the two states costs time per pending change, so a tap does not touch the confirmed one.
-   */
-  private deferredChunks: Chunk[] = [];
-  private replacementCount = 0;
 
   private constructor(
     private readonly options: ReplicaOptions,
     private readonly storage: LabStorage,
-    private confirmed: ConfirmedData,
-  ) {
-    this.visibleState = confirmed.state;
-  }
+    private rows: LoadedRows,
+  ) {}
 
   static async open(options: ReplicaOptions): Promise<LabReplica> {
     const logRetentionDays = options.isSolo ? null : SERVER_LOG_RETENTION_DAYS;
     const storage = await LabStorage.open({ ...options, logRetentionDays });
-    const confirmed = await readRecentData(storage, options.getTimestamp());
-    const replica = new LabReplica(options, storage, confirmed);
-    await replica.replayOutbox();
+    const rows = await LoadedRows.loadRecentRows(storage, options.getTimestamp());
+    const replica = new LabReplica(options, storage, rows);
+    await replica.replayOutbox(rows);
     return replica;
+  }
+
+  /** The confirmed rows with the outbox replayed on top. */
+  get visibleState(): LabState {
+    return this.rows.visibleState;
+  }
+
+  get unloadedPartitions(): readonly Partition[] {
+    return this.rows.unloadedPartitions;
   }
 
   get syncData(): SyncData {
     return this.storage.syncData;
   }
 
-  get unloadedPartitions(): readonly Partition[] {
-    return this.confirmed.unloadedPartitions;
+  get writeCount(): number {
+    return this.storage.writeCount;
   }
 
   getConfirmedState(): LabState {
-    const state = putMissingRows(this.confirmed.state, this.deferredChunks);
-    this.confirmed = { ...this.confirmed, state };
-    this.deferredChunks = [];
-    return state;
-  }
-
-  get writeCount(): number {
-    return this.storage.writeCount;
+    return this.rows.getConfirmedState();
   }
 
   /** Saves all of the command's change sets or none. Rejects if storage fails. */
@@ -102,7 +78,7 @@ export class LabReplica {
       if (actionId === undefined) return { ok: true, value };
       if (changeSets.some(isChangeSetTooLarge)) return createFailure('changeTooLarge');
 
-      await this.loadEvents(listRequiredEvents(this.visibleState, changeSets));
+      await this.rows.loadRequiredEvents(this.visibleState, changeSets);
       let state = this.visibleState;
       let entries: Entry[] = [];
       for (const changeSet of changeSets) {
@@ -117,10 +93,10 @@ export class LabReplica {
         appendedChanges: changeSets.map((changeSet) => ({ changeSet, userId, actionId, status })),
         entries: isSolo ? entries : undefined,
       });
-      this.visibleState = state;
-      if (isSolo) this.confirmed = { ...this.confirmed, state };
+      this.rows.visibleState = state;
+      if (isSolo) this.rows.setConfirmedState(state);
       // The save has succeeded, and the next one repeats a failed read.
-      await this.loadVoidedSeries().catch(ignoreStorageError);
+      await this.rows.loadVoidedSeries().catch(ignoreStorageError);
       return { ok: true, value };
     });
   }
@@ -131,9 +107,8 @@ export class LabReplica {
       const item = createItem();
       if (!item) return;
       await this.storage.append(item);
-      const state = putEntries(this.getConfirmedState(), item.entries ?? []);
-      this.confirmed = { ...this.confirmed, state };
-      await this.replayOutbox();
+      this.rows.setConfirmedState(putEntries(this.getConfirmedState(), item.entries ?? []));
+      await this.replayOutbox(this.rows);
     });
   }
 
@@ -147,49 +122,34 @@ export class LabReplica {
     return this.runOperation(async () => {
       const { position, ...item } = createItem();
       await this.storage.replaceEntries(item);
-      this.confirmed = await readRecentData(this.storage, this.options.getTimestamp());
-      this.replacementCount += 1;
-      this.deferredChunks = [];
-      await this.replayOutbox();
+      const rows = await LoadedRows.loadRecentRows(this.storage, this.options.getTimestamp());
+      await this.replayOutbox(rows);
+      this.rows = rows;
       // Last, so that the cursor does not advance past rows that memory failed to take in.
       if (position) await this.storage.append({ position });
     });
   }
 
   loadStockEvents(stockIds: string[]): Promise<void> {
-    return this.runOperation(() => this.loadEvents({ stockIds, events: [] }));
+    return this.runOperation(() => this.rows.loadStockEvents(stockIds));
   }
 
   loadEventRange(timeRange: TimeRange, eventTypes: readonly EventType[]): Promise<void> {
-    return this.runOperation(async () => {
-      const { unloadedPartitions } = this.confirmed;
-      const partitions = findPartitions(unloadedPartitions, timeRange, eventTypes);
-      this.addLoadedRows(await this.storage.readChunks(listPartitionChunkNames(partitions)));
-      this.confirmed = {
-        ...this.confirmed,
-        unloadedPartitions: unloadedPartitions.filter((other) => !partitions.includes(other)),
-      };
-    });
+    return this.runOperation(() => this.rows.loadEventRange(timeRange, eventTypes));
   }
 
   /** Unlike the other loads, it lets saves and pulls run while it reads. */
   async loadLiveStockEvents(checkpoint: Checkpoint): Promise<void> {
-    if (this.confirmed.hasLiveStockEvents) return;
-    const { storage, unloadedPartitions, replacementCount } = this;
-    const stocks = listLiveStocks(this.visibleState);
-    const chunks = await readStockHistories(storage, unloadedPartitions, stocks, checkpoint);
-    await this.runOperation(async () => {
-      // A replacement can have removed rows that were read before it.
-      if (replacementCount !== this.replacementCount) return;
-      this.addLoadedRows(chunks);
-      this.confirmed = { ...this.confirmed, hasLiveStockEvents: true };
-    });
+    // If `commitReplacement` runs meanwhile, the events go to the rows that it has discarded.
+    const { rows } = this;
+    const chunks = await rows.readLiveStockEvents(checkpoint);
+    await this.runOperation(async () => rows.addLiveStockEvents(chunks));
   }
 
   /** Returns those of `changes` that would apply, in order, to the visible state. */
   listApplicableChanges(changes: readonly LoggedChange[]): Promise<LoggedChange[]> {
     return this.runOperation(async () => {
-      await this.loadEventsFor(changes, this.visibleState);
+      await this.rows.loadRequiredEvents(this.visibleState, changes.map(getChangeSet));
       return this.replayChanges(this.visibleState, changes).appliedChanges;
     });
   }
@@ -199,17 +159,8 @@ export class LabReplica {
   }
 
   /** Reads every visible row, without keeping the older events in memory. Saves can run meanwhile. */
-  async readVisibleEntries(checkpoint?: Checkpoint): Promise<Entry[]> {
-    const state = this.visibleState;
-    const entries = listEntries(state);
-    for (const chunkName of listPartitionChunkNames(this.unloadedPartitions)) {
-      await checkpoint?.();
-      for (const { type, rows } of await this.storage.readChunks([chunkName])) {
-        const unloadedRows = rows.filter((row) => !state[type].get(row.id));
-        unloadedRows.forEach((data) => entries.push({ type, data } as Entry));
-      }
-    }
-    return entries;
+  readVisibleEntries(checkpoint?: Checkpoint): Promise<Entry[]> {
+    return this.rows.readVisibleEntries(checkpoint);
   }
 
   /** Reads every visible row and the log, with no save between them. */
@@ -233,45 +184,11 @@ export class LabReplica {
     return this.mutex.runExclusive(() => operation().finally(this.options.onChange));
   }
 
-  private async loadEvents(
-    { stockIds, events }: RequiredEvents,
-    state = this.visibleState,
-  ): Promise<void> {
-    const stocks = stockIds.flatMap((stockId) => state.stock.get(stockId) ?? []);
-    this.addLoadedRows([
-      ...(await readStockHistories(this.storage, this.unloadedPartitions, stocks)),
-      ...(await readEvents(this.storage, events)),
-    ]);
-  }
-
-  private loadEventsFor(changes: readonly LoggedChange[], state: LabState): Promise<void> {
-    const changeSets = changes.map((change) => change.changeSet);
-    return this.loadEvents(listRequiredEvents(state, changeSets), state);
-  }
-
-  private addLoadedRows(chunks: readonly Chunk[]): void {
-    const isStateShared = this.visibleState === this.confirmed.state;
-    this.visibleState = putMissingRows(this.visibleState, chunks);
-    if (isStateShared) this.confirmed = { ...this.confirmed, state: this.visibleState };
-    else this.deferredChunks = this.deferredChunks.concat(chunks);
-  }
-
-  private async replayOutbox(): Promise<void> {
+  private async replayOutbox(rows: LoadedRows): Promise<void> {
     const changes = this.syncData.outbox.filter((change) => change.status !== 'rejected');
-    await this.loadEventsFor(changes, this.getConfirmedState());
-    this.visibleState = this.replayChanges(this.getConfirmedState(), changes).state;
-    await this.loadVoidedSeries();
-  }
-
-  /** Once all the retained readings of a series are voided, an older one decides its alert. */
-  private async loadVoidedSeries(): Promise<void> {
-    const { unloadedPartitions, loadedSeriesKeys } = this.confirmed;
-    const seriesKeys = listVoidedSeriesKeys(this.visibleState, RETAINED_EVENT_COUNT).filter(
-      (key) => !loadedSeriesKeys.includes(key),
-    );
-    if (seriesKeys.length === 0) return;
-    this.addLoadedRows(await readReadingSeries(this.storage, unloadedPartitions, seriesKeys));
-    this.confirmed = { ...this.confirmed, loadedSeriesKeys: [...loadedSeriesKeys, ...seriesKeys] };
+    await rows.loadRequiredEvents(rows.getConfirmedState(), changes.map(getChangeSet));
+    rows.visibleState = this.replayChanges(rows.getConfirmedState(), changes).state;
+    await rows.loadVoidedSeries();
   }
 
   /** Skips a change that no longer applies: only the server can reject it. */
@@ -294,4 +211,8 @@ export class LabReplica {
     const { generateId } = this.options;
     return applyChangeSet(state, changeSet, { userId, now: changeSet.createdAt, generateId });
   }
+}
+
+function getChangeSet(change: LoggedChange): ChangeSet {
+  return change.changeSet;
 }

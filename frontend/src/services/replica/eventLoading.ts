@@ -26,18 +26,11 @@ const RECENT_EVENT_DAYS = 35;
 
 type HistoryRow = StockEvent | TankAssignment;
 
-/** The confirmed rows in memory. They always include the rows of the journal. */
-export interface ConfirmedData {
-  state: LabState;
-  /** The partitions of which `state` may lack rows. It has those of every other chunk. */
-  unloadedPartitions: readonly Partition[];
-  /** The series of water readings that `state` has in full. */
-  loadedSeriesKeys: readonly string[];
-  hasLiveStockEvents: boolean;
-}
-
 /** Reads the records, apart from older closed assignments, and the recent events. */
-export async function readRecentData(storage: LabStorage, now: string): Promise<ConfirmedData> {
+export async function readRecentRows(
+  storage: LabStorage,
+  now: string,
+): Promise<{ state: LabState; unloadedPartitions: Partition[] }> {
   const recentStart = subDays(now, RECENT_EVENT_DAYS).toISOString();
   const isRecent = (partition: Partition) => partition.timeRange.end > recentStart;
   const { currentChunkNames, partitions } = partitionChunks(storage.listChunkNames());
@@ -47,8 +40,6 @@ export async function readRecentData(storage: LabStorage, now: string): Promise<
   return {
     state: putEntries(putChunks(createLabState(), chunks), storage.listJournalEntries()),
     unloadedPartitions: partitions.filter((partition) => !isRecent(partition)),
-    loadedSeriesKeys: [],
-    hasLiveStockEvents: false,
   };
 }
 
