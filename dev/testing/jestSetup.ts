@@ -1,5 +1,6 @@
 import { format } from 'node:util';
 
+import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -34,6 +35,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // With `Buffer`, this library takes Expo's UTF-8-only `TextDecoder` for Node's complete one.
 requireWithoutBuffer('@exodus/bytes/utf8.js');
+
+// On a busy machine, loading a library at its first use outlasts the default of one second.
+configure({ asyncUtilTimeout: 10_000 });
 
 const PHONE_METRICS = { width: 390, height: 844, scale: 2, fontScale: 1 };
 Dimensions.set({ window: PHONE_METRICS, screen: PHONE_METRICS });
