@@ -21,7 +21,12 @@ export function useRevealInput() {
 export function InputScrollView(
   props: Pick<
     ScrollViewProps,
-    'contentContainerStyle' | 'alwaysBounceVertical' | 'scrollsToTop' | 'children'
+    | 'style'
+    | 'contentContainerStyle'
+    | 'bounces'
+    | 'alwaysBounceVertical'
+    | 'scrollsToTop'
+    | 'children'
   >,
 ) {
   const scrollViewRef = useRef<ScrollView>(null);

@@ -1,5 +1,5 @@
 import { renderApp } from '@tankside/dev/testing';
-import { openSection, pressButton } from '@tankside/dev/userActions';
+import { chooseRadio, openSection, pressButton } from '@tankside/dev/userActions';
 import { TestLab } from '@tankside/domain/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView, View } from 'react-native';
@@ -47,6 +47,16 @@ it('scrolls to the focused field when the keyboard shortens the form', async () 
   fireEvent(screen.UNSAFE_getAllByType(ScrollView).at(-1), 'layout');
 
   expect(scrollTo).toHaveBeenLastCalledWith({ y: 500 + INPUT_HEIGHT + INPUT_MARGIN - 300 });
+});
+
+it('scrolls to the focused field of the sign-in form', async () => {
+  await renderApp();
+  await chooseRadio('Connect to lab server');
+  mockGeometry({ inputY: 640, viewportHeight: 460 });
+
+  fireEvent(screen.getByLabelText('Password'), 'focus');
+
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: 640 + INPUT_HEIGHT + INPUT_MARGIN - 460 });
 });
 
 it('keeps the footer above a keyboard that leaves space for it', async () => {

@@ -1,8 +1,16 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, IconAction, Logo, Row, Typography } from '@/components/ui';
+import {
+  Column,
+  IconAction,
+  InputScrollView,
+  KeyboardAvoidingScreen,
+  Logo,
+  Row,
+  Typography,
+} from '@/components/ui';
 import { colors, spacing, useLayout } from '@/theme';
 
 import { RackIllustration } from './RackIllustration';
@@ -47,13 +55,11 @@ export function WelcomeFrame({ title, onBack, children }: WelcomeFrameProps) {
   const { isPhone, isWide } = useLayout();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardAvoidingScreen
       style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       {isWide && <BrandPanel />}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <InputScrollView
         bounces={false}
         style={styles.scrollView}
         contentContainerStyle={[styles.scrollContent, { paddingBottom: bottom }]}
@@ -68,8 +74,8 @@ export function WelcomeFrame({ title, onBack, children }: WelcomeFrameProps) {
           </Row>
           {children}
         </Column>
-      </ScrollView>
-    </KeyboardAvoidingView>
+      </InputScrollView>
+    </KeyboardAvoidingScreen>
   );
 }
 
