@@ -10,6 +10,8 @@ interface RecordListProps<Item> extends FlashListProps<Item> {
   separator?: 'gap' | 'line' | 'none';
   /** The list returns to its top when this changes, as after a new search. */
   scrollResetKey?: string;
+  /** The list scrolls to this row when the value changes. -1 is no row. */
+  revealedIndex?: number;
 }
 
 const SEPARATORS = {
@@ -22,12 +24,21 @@ const SEPARATORS = {
 export function RecordList<Item>({
   separator = 'gap',
   scrollResetKey,
+  revealedIndex = -1,
   ...listProps
 }: RecordListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);
+  useEffect(() => {
+    if (revealedIndex < 0) return;
+    void listRef.current?.scrollToIndex({
+      index: revealedIndex,
+      viewPosition: 0.5,
+      animated: true,
+    });
+  }, [revealedIndex]);
 
   return (
     <FlashList

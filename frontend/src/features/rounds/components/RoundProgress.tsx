@@ -27,6 +27,7 @@ export function RoundRackList({ checks, currentRackId, onPick }: RoundRackListPr
     <RecordList
       data={checks}
       separator="none"
+      revealedIndex={checks.findIndex(({ rack }) => rack.id === currentRackId)}
       keyExtractor={({ rack }) => rack.id}
       renderItem={({ item: check }) => (
         <View style={[styles.row, check.rack.id === currentRackId && styles.currentRow]}>
