@@ -57,7 +57,7 @@ module.exports = {
     createNativeProject('android', [
       '**/__tests__/acceptance/*.test.tsx',
       '**/device/**/__tests__/*.test.ts?(x)',
-      '**/__tests__/announcements.test.tsx',
+      '**/components/ui/__tests__/*.test.tsx',
     ]),
   ],
 };

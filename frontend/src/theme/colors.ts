@@ -56,6 +56,12 @@ export const tones = {
 
 export type ToneName = keyof typeof tones;
 
+/** For pills and discs. The green is translucent, so that it also shows on a selected row. */
+export const badgeTones: Record<ToneName, Tone> = {
+  ...tones,
+  success: { ...tones.success, surface: 'rgba(17, 225, 130, 0.08)' },
+};
+
 /** Tells categories apart on a rack or in a chart. */
 export const categoryTones = {
   green: { text: colors.primaryDark, surface: '#d9f7e9', border: '#93e2c0', solid: colors.accent },

@@ -11,3 +11,8 @@ export function getInitials(name: string): string {
     .map(([firstLetter = '']) => firstLetter.toUpperCase());
   return letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('');
 }
+
+/** Fits `label` into the middle of a sentence. An acronym keeps its capitals. */
+export function lowerFirstLetter(label: string): string {
+  return label.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
+}

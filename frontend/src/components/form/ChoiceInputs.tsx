@@ -1,6 +1,7 @@
 import { Switch } from 'react-native-paper';
 
 import { ChoiceChip, ListRow, Row, SegmentPicker, type Choice } from '@/components/ui';
+import { sizes } from '@/theme';
 
 import type { InputProps } from './Field';
 import { InputFrame } from './InputFrame';
@@ -37,7 +38,7 @@ export function ChipInput<Value>({
 export function SegmentInput<Value>({ hint, error, ...pickerProps }: ChoiceInputProps<Value>) {
   return (
     <InputFrame label={pickerProps.label} hint={hint} error={error}>
-      <SegmentPicker {...pickerProps} />
+      <SegmentPicker {...pickerProps} minHeight={sizes.control} />
     </InputFrame>
   );
 }

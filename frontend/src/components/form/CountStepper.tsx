@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { announceMessage, Column, Icon, Row, TextBox, Touchable } from '@/components/ui';
-import { colors, radii, textStyles } from '@/theme';
+import { colors, radii, sizes, textStyles } from '@/theme';
+import { lowerFirstLetter } from '@/utils';
 
 import type { InputProps } from './Field';
 import { parseNumberText } from './formSchemas';
@@ -13,6 +14,8 @@ interface CountStepperProps extends InputProps<string> {
   /** The buttons stop at these. Typed text is checked by the form's schema. */
   min?: number;
   max?: number;
+  /** Matches the height of the inputs beside it. */
+  isCompact?: boolean;
 }
 
 /** A whole number with buttons that are large enough for wet gloves. */
@@ -24,7 +27,10 @@ export function CountStepper({
   onChange,
   min = 1,
   max = Infinity,
+  isCompact,
 }: CountStepperProps) {
+  const height = isCompact ? sizes.control : STEPPER_HEIGHT;
+
   function changeCount(step: number) {
     const count = Math.round(parseNumberText(value) ?? 0) + step;
     const countText = String(Math.min(Math.max(count, min), max));
@@ -34,9 +40,9 @@ export function CountStepper({
 
   return (
     <InputFrame label={label} hint={hint} error={error}>
-      <Row>
+      <Row align="stretch">
         <Touchable
-          aria-label={`Decrease ${label.toLowerCase()}`}
+          aria-label={`Decrease ${lowerFirstLetter(label)}`}
           onPress={() => changeCount(-1)}
           style={styles.button}
         >
@@ -52,11 +58,11 @@ export function CountStepper({
             value={value}
             onChangeText={onChange}
             error={error !== undefined}
-            style={styles.input}
+            style={[styles.input, { height }]}
           />
         </Column>
         <Touchable
-          aria-label={`Increase ${label.toLowerCase()}`}
+          aria-label={`Increase ${lowerFirstLetter(label)}`}
           onPress={() => changeCount(1)}
           style={styles.button}
         >
@@ -70,7 +76,6 @@ export function CountStepper({
 const styles = StyleSheet.create({
   button: {
     width: 64,
-    height: STEPPER_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,
@@ -79,7 +84,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   input: {
-    height: STEPPER_HEIGHT,
     fontSize: textStyles.figure.fontSize,
     fontWeight: '700',
     textAlign: 'center',

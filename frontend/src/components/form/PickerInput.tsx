@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, IconAction, Row, Touchable, Typography, type IconName } from '@/components/ui';
 import { colors, radii, sizes, spacing } from '@/theme';
+import { lowerFirstLetter } from '@/utils';
 
 import { InputFrame } from './InputFrame';
 
@@ -50,7 +51,7 @@ export function PickerButton({
         </Touchable>
         {clearValue && (
           <IconAction
-            label={`Clear ${label.toLowerCase()}`}
+            label={`Clear ${lowerFirstLetter(label)}`}
             icon="close-circle"
             color="muted"
             onPress={clearValue}

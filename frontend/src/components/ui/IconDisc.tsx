@@ -1,4 +1,4 @@
-import { radii, tones, type ToneName } from '@/theme';
+import { badgeTones, radii, type ToneName } from '@/theme';
 
 import { Column } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -10,7 +10,7 @@ interface IconDiscProps {
 }
 
 export function IconDisc({ icon, tone = 'success', size = 36 }: IconDiscProps) {
-  const { text, surface } = tones[tone];
+  const { text, surface } = badgeTones[tone];
   return (
     <Column
       align="center"

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Avatar } from 'react-native-paper';
 
-import { colors, maxFontScales, textStyles } from '@/theme';
+import { badgeTones, colors, maxFontScales, textStyles } from '@/theme';
 import { getInitials } from '@/utils';
 
 export function InitialsDisc({ name }: { name: string }) {
@@ -19,6 +19,6 @@ export function InitialsDisc({ name }: { name: string }) {
 }
 
 const styles = StyleSheet.create({
-  disc: { backgroundColor: colors.tint },
+  disc: { backgroundColor: badgeTones.success.surface },
   label: { fontSize: textStyles.label.fontSize, fontWeight: '700' },
 });

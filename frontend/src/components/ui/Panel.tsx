@@ -10,6 +10,8 @@ interface PanelProps extends FlexProps {
   title?: string;
   /** Shown opposite the title. */
   accessory?: ReactNode;
+  /** A text or icon button opposite the title. Its touch target extends into the padding. */
+  button?: ReactNode;
   /** `rows` suits `ListRow` and `PropertyRow` children, which have their own vertical padding. */
   padding?: 'default' | 'rows' | 'none';
 }
@@ -18,6 +20,7 @@ interface PanelProps extends FlexProps {
 export function Panel({
   title,
   accessory,
+  button,
   padding = 'default',
   style,
   children,
@@ -26,11 +29,12 @@ export function Panel({
   return (
     <Column {...flexProps} style={[panelStyle, paddingStyles[padding], style]}>
       {title !== undefined && (
-        <Row justify="space-between" wrap>
-          <Typography variant="heading" role="heading">
+        <Row justify="space-between" wrap style={button ? styles.headerWithButton : undefined}>
+          <Typography variant="heading" role="heading" style={styles.title}>
             {title}
           </Typography>
           {accessory}
+          {button}
         </Row>
       )}
       {children}
@@ -45,6 +49,11 @@ export const panelStyle = {
   borderRadius: radii.card,
   borderWidth: 1,
 } as const;
+
+const styles = StyleSheet.create({
+  headerWithButton: { marginTop: -11, marginRight: -spacing.sm },
+  title: { maxWidth: '100%' },
+});
 
 const paddingStyles = StyleSheet.create({
   default: { padding: spacing.lg },

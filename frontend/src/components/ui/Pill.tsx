@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing, tones, type ToneName } from '@/theme';
+import { badgeTones, radii, spacing, type ToneName } from '@/theme';
 
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -13,7 +13,7 @@ export interface PillProps {
 }
 
 export function Pill({ label, tone = 'neutral', icon }: PillProps) {
-  const { text, surface } = tones[tone];
+  const { text, surface } = badgeTones[tone];
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: surface }]}>
       {icon && <Icon name={icon} size={14} color={text} />}

@@ -30,7 +30,7 @@ export function RelatedRecordsPanel<Item>({
   );
 
   return (
-    <Panel title={title} accessory={addButton} gap="xs">
+    <Panel title={title} button={addButton} gap="xs">
       <PagedRows {...rowsProps} />
       {footer}
     </Panel>

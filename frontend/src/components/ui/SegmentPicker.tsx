@@ -11,12 +11,13 @@ export interface Choice<Value> {
   label: string;
 }
 
-export interface SegmentPickerProps<Value> {
+interface SegmentPickerProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   choices: readonly Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  minHeight?: number;
 }
 
 export function SegmentPicker<Value>({
@@ -24,6 +25,7 @@ export function SegmentPicker<Value>({
   choices,
   value,
   onChange,
+  minHeight = sizes.touchTarget,
 }: SegmentPickerProps<Value>) {
   // Without the outer view, Yoga widens the track to fill a parent `Row`.
   return (
@@ -37,7 +39,7 @@ export function SegmentPicker<Value>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(choice.value)}
-              style={styles.target}
+              style={[styles.target, { minHeight }]}
             >
               <Column
                 justify="center"
@@ -71,7 +73,6 @@ const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },

@@ -30,7 +30,7 @@ export function SpawningPanel({ stockId }: { stockId: string }) {
     />
   );
   return (
-    <Panel title="Spawning" accessory={addButton} gap="xs">
+    <Panel title="Spawning" button={addButton} gap="xs">
       {completedCount > 0 && (
         <Grid columnCount={2} gap="sm">
           <StatTile

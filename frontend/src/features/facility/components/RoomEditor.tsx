@@ -61,7 +61,7 @@ export function RoomEditor({ room, movingRackId, onPressCell }: RoomEditorProps)
   }
 
   return (
-    <Panel title={room.name} accessory={<RoomMenu room={room} />} gap="sm" style={styles.panel}>
+    <Panel title={room.name} button={<RoomMenu room={room} />} gap="sm">
       <Grid columnCount={ROOM_COLUMN_COUNT} gap="sm">
         {cells.map(renderCell)}
       </Grid>
@@ -70,7 +70,6 @@ export function RoomEditor({ room, movingRackId, onPressCell }: RoomEditorProps)
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingTop: spacing.sm },
   cell: {
     flexGrow: 1,
     minHeight: 64,

@@ -42,7 +42,7 @@ export function LabelPreview({ labels, design }: LabelPreviewProps) {
     </Row>
   );
   return (
-    <Panel title="Preview" accessory={pager}>
+    <Panel title="Preview" button={pager}>
       <Column align="center" style={styles.backing}>
         <LabelDrawing label={label} design={design} maxScale={5} />
       </Column>

@@ -5,7 +5,7 @@ import { CodeEntry, CountStepper, Field } from '@/components/form';
 import { formatTankTarget, MemberInput } from '@/components/lab';
 import { Grid, IconAction, Panel } from '@/components/ui';
 import { useLab, useLabQuery } from '@/hooks';
-import { spacing, useLayout } from '@/theme';
+import { useLayout } from '@/theme';
 
 import type { DistributionValues } from '../services/distributionForm';
 
@@ -28,12 +28,11 @@ export function DistributionGroupPanel({ index, target, onRemove }: Distribution
     <Panel
       title={title}
       gap="xs"
-      style={{ paddingTop: spacing.xs }}
-      accessory={<IconAction label={`Remove ${title}`} icon="close" onPress={onRemove} />}
+      button={<IconAction label={`Remove ${title}`} icon="close" onPress={onRemove} />}
     >
       <Grid columnCount={isPhone ? 1 : tabletColumnCount}>
         <Field control={control} name={`groups.${index}.count`}>
-          {(field) => <CountStepper {...field} label="Fish" />}
+          {(field) => <CountStepper {...field} label="Fish" isCompact />}
         </Field>
         <Field control={control} name={`groups.${index}.genotype`}>
           {(field) => <CodeEntry {...field} label="Genotype" placeholder="het, GFP+" />}

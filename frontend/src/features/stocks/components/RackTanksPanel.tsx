@@ -38,7 +38,7 @@ export function RackTanksPanel({ stockId, rack, stockTanks }: RackTanksPanelProp
   );
 
   return (
-    <Panel title={rack?.name ?? 'Not on a rack'} gap="sm" accessory={showButton}>
+    <Panel title={rack?.name ?? 'Not on a rack'} gap="sm" button={showButton}>
       {rack && <StockMiniature rack={rack} stockId={stockId} />}
       <DividedRows>
         {stockTanks.map(({ tank, fish }) => {

@@ -82,7 +82,7 @@ export function TransferFormScreen({ route, navigation }: ScreenProps<'TransferF
         <Panel
           key={id}
           title={`Stock ${index + 1}`}
-          accessory={
+          button={
             lines.length > 1 && (
               <IconAction
                 label={`Remove stock ${index + 1}`}
