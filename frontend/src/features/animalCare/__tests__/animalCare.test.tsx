@@ -146,3 +146,66 @@ it('exports the report of the chosen period', async () => {
     expect.arrayContaining(['Colony,,1000,100,10,93,Within limit', 'Colony,2,0,0,2,0']),
   );
 });
+
+it('states the last sync on a PDF that is made offline', async () => {
+  const { server, adapters } = await openAnimalCare(createLabFixture().lab);
+  const renderPdf = jest.spyOn(adapters.printer, 'renderPdf');
+  await act(async () => server.setFailure('unreachable'));
+  await screen.findByText(/^Last sync/);
+
+  await pressButton('Export report');
+  await pressButton('Export PDF');
+
+  await waitFor(() => expect(renderPdf).toHaveBeenCalled());
+  expect(renderPdf.mock.calls[0][0].html).toContain('last sync: <strong>8 Jan 2027 12:00<');
+});
+
+describe('with many protocols', () => {
+  function addProtocol(lab, title, { usedCount, validUntil = null }) {
+    const fields = { title, kind: 'animalProtocol', approvedFishLimit: 100, validUntil };
+    return lab.addStockedTank({
+      protocolId: lab.insertRecord('protocol', fields).id,
+      count: usedCount,
+    });
+  }
+
+  async function openEightProtocols(usedCount) {
+    const lab = new TestLab();
+    [...'ABCDEFGH'].forEach((title) => addProtocol(lab, title, { usedCount }));
+    await openAnimalCare(lab);
+  }
+
+  const findCards = () => screen.findAllByLabelText(/^Usage of/);
+
+  it('shows six cards until all are asked for', async () => {
+    await openEightProtocols(10);
+    expect(await findCards()).toHaveLength(6);
+
+    await pressButton('Show all 8 protocols');
+
+    expect(await findCards()).toHaveLength(8);
+  });
+
+  it('hides no protocol that has a warning', async () => {
+    await openEightProtocols(90);
+
+    expect(await findCards()).toHaveLength(8);
+  });
+
+  it('lists an expired protocol first if it has live fish, and last if it has none', async () => {
+    const lab = new TestLab();
+    const validUntil = lab.getDate(-1);
+    const { tank } = addProtocol(lab, 'Finished', { usedCount: 100, validUntil });
+    lab.runCommand(logDeath, { tankId: tank.id, count: 100 });
+    addProtocol(lab, 'Current', { usedCount: 50 });
+    addProtocol(lab, 'Lapsed', { usedCount: 10, validUntil });
+
+    await openAnimalCare(lab);
+
+    expect((await findCards()).map((card) => card.props['aria-label'])).toEqual([
+      'Usage of Lapsed',
+      'Usage of Current',
+      'Usage of Finished',
+    ]);
+  });
+});

@@ -3,7 +3,7 @@ import type { DateRange } from '@tankside/domain/dates';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DividedRows, Panel, Row, Touchable, Typography } from '@/components/ui';
+import { Column, DividedRows, PagedRows, Panel, Row, Touchable, Typography } from '@/components/ui';
 import { useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { sizes, spacing, useLayout } from '@/theme';
@@ -29,15 +29,18 @@ export function DeathTable({ stats }: { stats: ProtocolStats }) {
         <TableRow>
           {PERIOD_FIGURES.map((figure) => (
             <View key={figure} style={styles.cell}>
-              <Typography variant={isPhone ? 'small' : 'label'} color="muted" align="center">
+              <Typography variant={isPhone ? 'small' : 'label'} color="muted" align="right">
                 {isWide ? FIGURE_LABELS[figure] : FIGURE_LABELS[figure].replace(' ', '\n')}
               </Typography>
             </View>
           ))}
         </TableRow>
-        {rows.map((row) => (
-          <FigureRow key={row.protocolId} row={row} range={stats} />
-        ))}
+        <Column gap="none">
+          <PagedRows
+            items={rows}
+            renderRow={(row) => <FigureRow key={row.protocolId} row={row} range={stats} />}
+          />
+        </Column>
         {rows.length > 1 && (
           <FigureRow row={{ title: 'Total', totals: stats.total }} range={stats} />
         )}
@@ -93,5 +96,5 @@ const styles = StyleSheet.create({
   cells: { flex: 3 },
   phoneHeading: { width: '100%', paddingTop: spacing.sm },
   phoneCells: { width: '100%' },
-  cell: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  cell: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center' },
 });

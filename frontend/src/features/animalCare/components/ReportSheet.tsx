@@ -3,14 +3,17 @@ import type { ProtocolStats } from '@tankside/domain/api';
 import { ExportButtons } from '@/components/export';
 import { formatDateRange } from '@/components/period';
 import { DividedRows, PropertyRow, Sheet } from '@/components/ui';
-import { useLabQuery, useToday } from '@/hooks';
+import { useAppSelector, useLabQuery, useToday } from '@/hooks';
+import { selectSyncSummary } from '@/store';
 import { formatCount } from '@/utils';
 
 import { createAnimalCareReport } from '../services/createAnimalCareReport';
 import { OfflineNotice } from './OfflineNotice';
 
 export function ReportSheet({ stats, onClose }: { stats: ProtocolStats; onClose: () => void }) {
-  const report = useLabQuery(createAnimalCareReport, stats, useToday());
+  const { connection, lastSyncedAt } = useAppSelector(selectSyncSummary);
+  const offlineSince = connection === 'offline' ? lastSyncedAt : null;
+  const report = useLabQuery(createAnimalCareReport, stats, useToday(), offlineSince);
   return (
     <Sheet
       title={report.title}

@@ -1,4 +1,5 @@
-import { getDisplayCount, sumDisplayCounts } from '@tankside/domain/counts';
+import { countLiveFish } from '@tankside/domain/animalCare';
+import { getDisplayCount } from '@tankside/domain/counts';
 import type { Stock } from '@tankside/domain/model';
 import {
   getProtocolUsage,
@@ -27,7 +28,7 @@ export function ProtocolStocksScreen({ route, navigation }: ScreenProps<'Protoco
   const state = useLabState();
   const stocks = useLabQuery(listStocks, route.params);
   const protocol = state.protocol.get(protocolId);
-  const liveCount = sumDisplayCounts(listLiveProtocolStocks(state, protocolId));
+  const liveCount = countLiveFish(state, protocolId);
   const stockText = formatCount(stocks.length, 'stock');
 
   return (

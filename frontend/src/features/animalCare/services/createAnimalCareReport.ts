@@ -1,12 +1,14 @@
 import type { PeriodTotals, ProtocolStats } from '@tankside/domain/api';
 import { getDisplayCount, sumDisplayCounts } from '@tankside/domain/counts';
+import { getCalendarDate } from '@tankside/domain/dates';
 import type { ExportColumn, ExportDocument, ExportTable } from '@tankside/domain/exports';
 import { listLiveProtocolStocks } from '@tankside/domain/protocols';
-import type { LabState } from '@tankside/domain/state';
+import { getLab, type LabState } from '@tankside/domain/state';
 import { sortStocks } from '@tankside/domain/stocks';
 
 import { formatDateRange } from '@/components/period';
 import { getStatusPill } from '@/features/protocols';
+import { formatDate, formatTime } from '@/utils';
 
 import {
   FIGURE_LABELS,
@@ -21,11 +23,22 @@ const FIGURE_COLUMNS = PERIOD_FIGURES.map((figure): ExportColumn => ({
   type: 'number',
 }));
 
+/** `offlineSince` is the last sync of an offline device, whose figures lack later entries. */
 export function createAnimalCareReport(
   state: LabState,
   stats: ProtocolStats,
   today: string,
+  offlineSince: string | null,
 ): ExportDocument {
+  const details = [{ label: 'Period', value: formatDateRange(stats) }];
+  if (offlineSince !== null) {
+    const { timeZone } = getLab(state);
+    const date = formatDate(getCalendarDate(offlineSince, timeZone));
+    details.push({
+      label: 'Made offline, last sync',
+      value: `${date} ${formatTime(offlineSince, timeZone)}`,
+    });
+  }
   const tables = [
     createUsageTable(state, stats, today),
     createProtocolDeathTable(state, stats),
@@ -34,7 +47,7 @@ export function createAnimalCareReport(
   ];
   return {
     title: 'Animal care report',
-    details: [{ label: 'Period', value: formatDateRange(stats) }],
+    details,
     tables: tables.filter((table) => table.rows.length > 0),
   };
 }

@@ -1,5 +1,5 @@
 import type { PeriodTotals, ProtocolStats } from '@tankside/domain/api';
-import { DEATH_CAUSES, type StockEvent } from '@tankside/domain/model';
+import { DEATH_CAUSES, type Protocol, type StockEvent } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
 
 import { DEATH_CAUSE_LABELS } from '@/components/lab';
@@ -35,8 +35,13 @@ export function isEventInFigure(event: StockEvent, figure: PeriodFigure): boolea
   return event.kind === 'death' && (figure === 'deaths' || event.cause === figure);
 }
 
+export interface ProtocolTotals {
+  protocol: Protocol;
+  totals: ProtocolStats['protocols'][number];
+}
+
 /** Pairs totals with their protocols. The server can list one that the device has not pulled yet. */
-export function listProtocolTotals(state: LabState, stats: ProtocolStats) {
+export function listProtocolTotals(state: LabState, stats: ProtocolStats): ProtocolTotals[] {
   return stats.protocols.flatMap((totals) => {
     const protocol = state.protocol.getUndeleted(totals.protocolId);
     return protocol ? [{ protocol, totals }] : [];
