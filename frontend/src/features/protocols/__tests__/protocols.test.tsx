@@ -90,6 +90,15 @@ describe('the form', () => {
     expect(await screen.findByRole('heading', { name: 'A value out of range' })).toBeOnTheScreen();
   });
 
+  it('keeps a typed title when a template is chosen', async () => {
+    await openNewDocument();
+
+    await pressButton('Start from a template');
+    await pressButton('Water testing');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Feeding');
+  });
+
   it('previews text that the toolbar formatted', async () => {
     await openNewDocument();
     await fillField('Text', 'Mornings');
@@ -122,6 +131,15 @@ describe('the text reader', () => {
 
     expect(await screen.findByText('Three')).toBeOnTheScreen();
     expect(screen.queryByRole('link')).toBeNull();
+  });
+
+  it.each([
+    ['Dose 5*3*2 mL', 'Dose 5×3×2 mL'],
+    ['Wait 5~10 or 20~30 min', 'Wait 5–10 or 20–30 min'],
+  ])('keeps the numbers of "%s" apart', async (body, expectedText) => {
+    await openText(body);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it('loads no image', async () => {

@@ -13,7 +13,7 @@ interface FigureLinkProps {
 export function FigureLink({ value, label, onPress }: FigureLinkProps) {
   return (
     <Touchable role="link" onPress={() => onPress()} style={styles.link}>
-      <Typography variant="detail" color="muted">
+      <Typography variant="detail" color="muted" style={styles.text}>
         <Typography variant="strong">{value}</Typography>
         {`\n${label}`}
       </Typography>
@@ -24,8 +24,10 @@ export function FigureLink({ value, label, onPress }: FigureLinkProps) {
 const styles = StyleSheet.create({
   link: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
+
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
+  // Wider than most values, so that the figures of neighbouring cards line up.
+  text: { minWidth: 64 },
 });

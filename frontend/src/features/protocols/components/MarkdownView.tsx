@@ -52,6 +52,11 @@ const markdownStyles: MarkedStyles = {
   hr: { borderBottomColor: colors.border, marginVertical: spacing.md },
 };
 
+/** Markdown would take the marks in `5*3*2` and `5~10~15` for formatting, and show `532`. */
+function replaceNumberOperators(markdown: string): string {
+  return markdown.replace(/(\d)\*(?=\d)/g, '$1×').replace(/(\d)~(?=\d)/g, '$1–');
+}
+
 /** The boundary keeps text that the parser cannot handle from closing the form around its preview. */
 export function MarkdownView({ markdown }: { markdown: string }) {
   return (
@@ -70,6 +75,9 @@ function MarkdownBlocks({ markdown }: { markdown: string }) {
       }),
     [showSnackbar],
   );
-  const blocks = useMarkdown(markdown, { renderer, styles: markdownStyles });
+  const blocks = useMarkdown(replaceNumberOperators(markdown), {
+    renderer,
+    styles: markdownStyles,
+  });
   return <View>{Children.toArray(blocks)}</View>;
 }

@@ -80,11 +80,11 @@ export function UsageCard({ protocol, usage, hasTitle, children }: UsageCardProp
             markRatio={USAGE_WARNING_PERCENTAGE / 100}
           />
         )}
-        <Row wrap style={styles.figures}>
+        <Row wrap gap="xs" style={styles.figures}>
           {approvedFishLimit !== null && (
             <FigureLink
               value={formatNumber(Math.abs(approvedFishLimit - usedCount))}
-              label={usedCount > approvedFishLimit ? 'over the limit' : 'remaining'}
+              label={usedCount > approvedFishLimit ? 'over limit' : 'remaining'}
               onPress={() => openStocks('used')}
             />
           )}

@@ -6,7 +6,11 @@ import {
   protocolSchema,
   type Protocol,
 } from '@tankside/domain/model';
-import type { DocumentTemplate, ProtocolInput } from '@tankside/domain/protocols';
+import {
+  DOCUMENT_TEMPLATES,
+  type DocumentTemplate,
+  type ProtocolInput,
+} from '@tankside/domain/protocols';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -100,8 +104,12 @@ export function ProtocolFormScreen({ route, navigation }: ScreenProps<'ProtocolF
         isDestructive: true,
       }));
     if (!isConfirmed) return;
+
+    const title = form.getValues('title').trim();
+    const hasOwnTitle = title !== '' && !DOCUMENT_TEMPLATES.some((other) => other.title === title);
+    const values = hasOwnTitle ? { ...template, title } : template;
     for (const field of ['title', 'kind', 'body'] as const)
-      form.setValue(field, template[field], { shouldDirty: true, shouldValidate: true });
+      form.setValue(field, values[field], { shouldDirty: true, shouldValidate: true });
   }
 
   return (

@@ -10,7 +10,7 @@ import { DetailPane, RecordListPage, type RecordRowProps } from '@/components/la
 import { EmptyView, ListRow, Pill, SegmentPicker } from '@/components/ui';
 import { useCurrentUser, useLabQuery, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
-import { formatCount, joinDetails } from '@/utils';
+import { formatCount, formatNumber, joinDetails } from '@/utils';
 
 import { ProtocolView } from '../components/ProtocolView';
 import { useProtocolActions } from '../components/useProtocolActions';
@@ -91,7 +91,10 @@ function ProtocolRow({ protocol, ...rowProps }: { protocol: Protocol } & RecordR
       hasChevron={false}
       trailing={
         usage.usedPercentage !== null && (
-          <Pill {...getStatusPill(protocol, usage, today)} label={`${usage.usedPercentage}%`} />
+          <Pill
+            {...getStatusPill(protocol, usage, today)}
+            label={`${formatNumber(usage.usedPercentage)}%`}
+          />
         )
       }
     />
