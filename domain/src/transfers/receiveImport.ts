@@ -17,7 +17,7 @@ import {
   type TankTarget,
   type TankTargetErrorCode,
 } from '../tanks';
-import { createClosingEvent } from './transferCommands';
+import { createClosingEvent, createDateCorrection } from './transferCommands';
 
 /** The fish of one import line that arrived alive. */
 export interface Arrival {
@@ -100,6 +100,7 @@ export function receiveImport(
     [
       createChangeSet(context, { records: newTankRecords }),
       createChangeSet(context, { records: stocks, events }),
+      createDateCorrection(state, transfer, context),
       ...(isQuarantined ? quarantineStoredTanks(state, tankIds, context) : []),
     ],
     { tankIds },

@@ -11,7 +11,12 @@ import type { Transfer } from '../model';
 import type { LabState } from '../state';
 import { listStockLocations, sumFishCounts } from '../stocks';
 import { findLocatedFish } from '../tanks';
-import { createClosingEvent, findLineError, type TransferLineErrorCode } from './transferCommands';
+import {
+  createClosingEvent,
+  createDateCorrection,
+  findLineError,
+  type TransferLineErrorCode,
+} from './transferCommands';
 
 /** The fish that an export takes from one tank, or from a stock's fish without a tank. */
 export interface Removal {
@@ -68,7 +73,10 @@ export function shipExport(
       }),
     );
   }
-  return createSuccess([createChangeSet(context, { events })]);
+  return createSuccess([
+    createChangeSet(context, { events }),
+    createDateCorrection(state, transfer, context),
+  ]);
 }
 
 function doRemovalsMatchLines(removals: readonly Removal[], { lines }: Transfer): boolean {

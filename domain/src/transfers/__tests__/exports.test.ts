@@ -2,7 +2,7 @@ import { logDeath } from '../../health';
 import { listStockLocations } from '../../stocks';
 import { moveFish } from '../../tanks';
 import { addPendingExport, TestLab } from '../../testing';
-import { createTransfer, shipExport } from '..';
+import { createTransfer, editTransfer, shipExport } from '..';
 
 let lab, tank, stockId;
 
@@ -64,6 +64,21 @@ describe('shipExport', () => {
     lab.runCommand(shipExport, addPendingExport(lab, stockId, 30));
 
     expect(getStock()).toMatchObject({ currentCount: 0, status: 'archived' });
+  });
+
+  it.each([
+    ['2027-01-15', '2027-01-08'],
+    ['2027-01-02', '2027-01-02'],
+  ])('dates an export that was planned for %s on %s', (date, expectedDate) => {
+    const { transferId } = addPendingExport(lab, stockId, 4);
+    lab.runCommand(editTransfer, { transferId, date });
+
+    lab.runCommand(shipExport, { transferId });
+
+    expect(lab.getRow('transfer', transferId)).toMatchObject({
+      date: expectedDate,
+      state: 'completed',
+    });
   });
 
   it('checks the count again', () => {

@@ -42,6 +42,14 @@ describe('receiveImport', () => {
     });
   });
 
+  it('dates an import that arrives early on today', () => {
+    lab.runCommand(editTransfer, { transferId, date: lab.getDate(4) });
+
+    lab.runCommand(receiveImport, createInput());
+
+    expect(lab.getRow('transfer', transferId).date).toBe(lab.getDate());
+  });
+
   it('divides a stock among its tanks', () => {
     const placements = [30, 20].map((count) => ({ target: { tankId: lab.addTank().id }, count }));
 

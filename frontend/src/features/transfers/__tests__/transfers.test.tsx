@@ -95,6 +95,17 @@ it('shows how many of the expected fish arrived', async () => {
   );
 });
 
+it('asks before it receives more fish than expected', async () => {
+  addPendingImport(lab, { count: 50 });
+  await openTransfers({ size: 'tablet' });
+
+  await pressButton('Mark as received');
+  await fillField('Fish alive', '500');
+  await pressButton('Complete import');
+
+  expect(await screen.findByText('casper: 500 fish entered, 50 expected.')).toBeOnTheScreen();
+});
+
 it('asks for a missing birth date on arrival', async () => {
   addPendingImport(lab, { birthDate: null });
   await openTransfers({ size: 'tablet' });

@@ -1,25 +1,15 @@
-import { groupBy } from '@tankside/domain/collections';
 import type { Transfer } from '@tankside/domain/model';
-import { sumFishCounts } from '@tankside/domain/stocks';
 import { getTransferDetail } from '@tankside/domain/transfers';
 import { ScrollView } from 'react-native';
 
-import {
-  Column,
-  DividedRows,
-  IconDisc,
-  Panel,
-  Pill,
-  PropertyRow,
-  Row,
-  Typography,
-} from '@/components/ui';
-import { ProtocolLimitNotice } from '@/features/protocols';
-import { useLabCalendar, useLabState } from '@/hooks';
-import { formatCount, formatDate, formatFishCount, formatTimestamp } from '@/utils';
+import { Column, DividedRows, IconDisc, Panel, Pill, Row, Typography } from '@/components/ui';
+import { useLabState } from '@/hooks';
+import { formatCount, formatFishCount } from '@/utils';
 
 import { DIRECTIONS, STATE_PILLS } from '../services/transferText';
+import { ImportLimitNotices } from './ImportLimitNotices';
 import { TransferLineRow } from './TransferLineRow';
+import { TransferProperties } from './TransferProperties';
 
 /** A transfer, on its own screen or in a detail pane. It fills its parent. */
 export function TransferView({ transfer }: { transfer: Transfer }) {
@@ -57,38 +47,4 @@ export function TransferView({ transfer }: { transfer: Transfer }) {
       </Column>
     </ScrollView>
   );
-}
-
-export function TransferProperties({ transfer }: { transfer: Transfer }) {
-  const calendar = useLabCalendar();
-  const { dateLabel, completedLabel } = DIRECTIONS[transfer.direction];
-  const closedLabel = transfer.state === 'cancelled' ? 'Cancelled' : completedLabel;
-  const closingUser = useLabState().user.get(transfer.closedBy);
-  return (
-    <Panel padding="rows">
-      <DividedRows>
-        <PropertyRow
-          label={transfer.direction === 'import' ? 'From' : 'To'}
-          value={transfer.institution}
-        />
-        <PropertyRow label={dateLabel} value={formatDate(transfer.date)} />
-        <PropertyRow label="Permit number" value={transfer.permitNo || 'Not recorded'} />
-        {transfer.closedAt !== null && (
-          <PropertyRow label={closedLabel} value={formatTimestamp(transfer.closedAt, calendar)} />
-        )}
-        {closingUser && <PropertyRow label={`${closedLabel} by`} value={closingUser.displayName} />}
-      </DividedRows>
-    </Panel>
-  );
-}
-
-/** Warns for each protocol that cannot take its part of `lines`. */
-export function ImportLimitNotices({ lines }: { lines: Transfer['lines'] }) {
-  return [...groupBy(lines, (line) => line.protocolId ?? '')].map(([protocolId, protocolLines]) => (
-    <ProtocolLimitNotice
-      key={protocolId}
-      protocolId={protocolId}
-      addedCount={sumFishCounts(protocolLines)}
-    />
-  ));
 }

@@ -1,6 +1,6 @@
 import type { Transfer } from '@tankside/domain/model';
 import { sumFishCounts } from '@tankside/domain/stocks';
-import { receiveImport, type ReceiveErrorCode } from '@tankside/domain/transfers';
+import { receiveImport, type Arrival, type ReceiveErrorCode } from '@tankside/domain/transfers';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -16,10 +16,10 @@ import { MissingRecordPage } from '@/components/layout';
 import { Panel, useFeedback } from '@/components/ui';
 import { useLabState, useRunCommand } from '@/hooks';
 import { useLabNavigation, type ScreenProps } from '@/navigation/routes';
-import { formatFishCount } from '@/utils';
+import { formatFishCount, formatNumber } from '@/utils';
 
 import { ArrivalFields } from '../components/ArrivalFields';
-import { ImportLimitNotices } from '../components/TransferView';
+import { ImportLimitNotices } from '../components/ImportLimitNotices';
 import {
   getReceiveFormValues,
   listArrivedLines,
@@ -48,12 +48,31 @@ function ReceiveForm({ transfer }: { transfer: Transfer }) {
   const state = useLabState();
   const navigation = useLabNavigation();
   const runCommand = useRunCommand();
-  const { showSnackbar } = useFeedback();
+  const { showSnackbar, requestConfirmation } = useFeedback();
   const [defaultValues] = useState(() => getReceiveFormValues(state, transfer));
+
+  /** An excess is usually a typing error, or a second tank whose fish are still in the first's count. */
+  async function confirmExcess(arrivals: readonly Arrival[]): Promise<boolean> {
+    const messages = transfer.lines.flatMap(({ stockId, strainId, count }) => {
+      const arrival = arrivals.find((other) => other.stockId === stockId);
+      const arrivedCount = sumFishCounts(arrival?.placements ?? []);
+      if (arrivedCount <= count) return [];
+      return `${state.strain.get(strainId)?.name}: ${formatFishCount(arrivedCount)} entered, ${formatNumber(count)} expected.`;
+    });
+    return (
+      messages.length === 0 ||
+      requestConfirmation({
+        title: 'More fish than expected?',
+        message: messages.join('\n'),
+        confirmLabel: 'Receive them',
+      })
+    );
+  }
 
   const form = useSaveForm({
     schema: receiveFormSchema,
     defaultValues,
+    confirmSave: (values) => confirmExcess(values.arrivals),
     save: (values) => runCommand(receiveImport, { ...values, transferId: transfer.id }),
     errorMessages: ERROR_MESSAGES,
     onSaved: ({ tankIds }, { arrivals }) => {

@@ -26,7 +26,7 @@ import { useLabState, useRunCommand } from '@/hooks';
 import { useLabNavigation, type ScreenProps } from '@/navigation/routes';
 import { formatFishCount } from '@/utils';
 
-import { TransferProperties } from '../components/TransferView';
+import { TransferProperties } from '../components/TransferProperties';
 import { LINE_ERROR_MESSAGES } from '../services/transferText';
 
 const COUNT_EXCEEDS_TANK_MESSAGE = 'Count exceeds fish in tank';
