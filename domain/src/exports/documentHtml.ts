@@ -20,6 +20,8 @@ const PAGE_MARGIN = 36;
 
 /** Includes a tolerance for the print engine's rounding. */
 const FOOTER_HEIGHT = 26;
+/** A titled table starts on the next page unless this many of its rows fit. */
+const MIN_ROW_COUNT_UNDER_TITLE = 4;
 
 async function writeTable(
   writer: PageWriter,
@@ -47,7 +49,8 @@ async function writeTable(
   const blocks = [...rows.slice(0, -1), ending];
 
   const opening = joinBlocks([SPACER, createTextBlock('h2', table.title ?? '', width), tableStart]);
-  if (!writer.canFit(opening, ...blocks.slice(0, 1))) writer.startPage();
+  const firstBlocks = blocks.slice(0, table.title ? MIN_ROW_COUNT_UNDER_TITLE : 1);
+  if (!writer.canFit(opening, ...firstBlocks)) writer.startPage();
   writer.writeBlock(opening);
   for (const block of blocks) {
     if (!writer.canFit(block)) {

@@ -3,7 +3,12 @@ import { formatPosition } from '../facility';
 import { isTankPositioned } from '../integrity';
 import type { Rack, Tank } from '../model';
 import type { LabState } from '../state';
-import { formatLocations, getLocationOrder, NO_TANK_TEXT } from './reportLocations';
+import {
+  formatLocations,
+  formatTankRowLocation,
+  getLocationOrder,
+  NO_TANK_TEXT,
+} from './reportLocations';
 import type { ReportRow } from './reportRows';
 
 export interface ReportColumn extends ExportColumn {
@@ -46,7 +51,7 @@ const COLUMNS = {
   },
   rack: { header: 'Rack', getValue: (row, state) => findRack(row, state)?.name },
   position: { header: 'Position', getValue: formatTankPosition },
-  location: { header: 'Location', getValue: formatLocations, getOrder: getLocationOrder },
+  location: { header: 'Location', getValue: formatTankRowLocation, getOrder: getLocationOrder },
   volume: {
     header: 'Volume (L)',
     type: 'number',

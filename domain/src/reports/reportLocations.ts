@@ -6,6 +6,7 @@ import type { LabState } from '../state';
 import type { ReportRow } from './reportRows';
 
 export const NO_TANK_TEXT = 'No tank';
+const NO_POSITION_TEXT = 'No position';
 
 /** Ranks tanks by the floor plan, then by shelf and slot. Tanks without a position are last. */
 export function createTankOrderLookup(state: LabState): (tank: Tank) => number {
@@ -22,6 +23,12 @@ export function getLocationOrder(row: ReportRow): number {
   return row.tanks.reduce((minimum, { order }) => Math.min(minimum, order), Infinity);
 }
 
+/** Returns the location of a tank's row, whose label has a column of its own. */
+export function formatTankRowLocation(row: ReportRow, state: LabState): string {
+  const isPositioned = row.tanks.every(({ tank }) => isTankPositioned(tank));
+  return isPositioned ? formatLocations(row, state) : NO_POSITION_TEXT;
+}
+
 /** Returns `Rack A · B1, B2; Rack C · A4`. A tank without a position is named by its label. */
 export function formatLocations(row: ReportRow, state: LabState): string {
   const tanks = [...row.tanks]
@@ -31,7 +38,7 @@ export function formatLocations(row: ReportRow, state: LabState): string {
     const tankNames = rackTanks.map((tank) =>
       isTankPositioned(tank) ? formatPosition(tank) : (tank.labelCode ?? 'unlabelled'),
     );
-    return `${state.rack.get(rackId)?.name ?? 'No position'} · ${tankNames.join(', ')}`;
+    return `${state.rack.get(rackId)?.name ?? NO_POSITION_TEXT} · ${tankNames.join(', ')}`;
   });
   if (row.unassignedCount > 0) locations.push(NO_TANK_TEXT);
   return locations.join('; ');

@@ -55,6 +55,18 @@ it('keeps the totals on the page of the last row', async () => {
   }
 });
 
+it('keeps a short titled table on one page', async () => {
+  const columns = [{ header: 'Strain' }];
+  const shortTable = { title: 'Unassigned', columns, rows: [['casper'], ['nacre']] };
+  for (let rowCount = 30; rowCount < 45; rowCount += 1) {
+    const tables = [{ columns, rows: createRows(rowCount) }, shortTable];
+
+    const document = await renderPrintDocument({ title: 'Report', details: [], tables }, CONTEXT);
+
+    expect(listPages(document).at(-1)).toMatch(/Unassigned.*casper.*nacre/);
+  }
+});
+
 it('continues a cell that is taller than a page on the next page', async () => {
   const pages = listPages(await renderTable({ rows: [[createRows(100).join('\n')]] }));
 

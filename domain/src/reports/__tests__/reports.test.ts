@@ -6,6 +6,7 @@ import {
   sortReportRows,
 } from '..';
 import { renderCsv } from '../../exports';
+import { clearTankPositions } from '../../spreadsheetImport';
 import { moveFish, recountFish } from '../../tanks';
 import { TestLab } from '../../testing';
 
@@ -100,6 +101,17 @@ it('lists fish without a tank in a last row of the tank report', () => {
   addSplitStock(lab);
 
   expect(listValues(lab, 'tank', 'location')).toEqual(['Rack 1 · A1', 'Rack 1 · A2', 'No tank']);
+});
+
+it.each([
+  ['tank', 'location', 'No position'],
+  ['stock', 'tanks', 'No position · K1'],
+])('names a tank without a position once in the %s report', (type, columnId, expectedText) => {
+  const lab = new TestLab();
+  const { tank } = lab.addStockedTank({ tank: { labelCode: 'K1' } });
+  lab.runCommand(clearTankPositions, { placements: [{ tankId: tank.id }] });
+
+  expect(listValues(lab, type, columnId)).toEqual([expectedText]);
 });
 
 it("groups a stock's tanks by rack", () => {

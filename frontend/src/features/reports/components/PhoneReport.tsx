@@ -96,5 +96,5 @@ function RowCard({ type, row }: { type: ReportType; row: ReportRow }) {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
-  card: { ...panelStyle, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  card: { ...panelStyle, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   cell: { minWidth: sizes.touchTarget, fontSize: 14, lineHeight: 19 },
   // The margin separates a right-aligned column from a left-aligned one after it.
