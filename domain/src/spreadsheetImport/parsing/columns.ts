@@ -31,7 +31,7 @@ const HEADER_NAMES = {
 };
 
 export type ImportField = keyof typeof HEADER_NAMES;
-export const IMPORT_FIELDS = Object.keys(HEADER_NAMES) as ImportField[];
+const IMPORT_FIELDS = Object.keys(HEADER_NAMES) as ImportField[];
 
 /** The column index of each field that the file has. */
 export type ColumnMapping = Partial<Record<ImportField, number>>;

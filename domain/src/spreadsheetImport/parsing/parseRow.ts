@@ -70,7 +70,7 @@ function readCount(row: SheetRow, columnIndex: number | undefined, name: string)
   const text = getCellValue(row, columnIndex);
   const count = text === '' ? null : parseCount(text);
   if (count === undefined)
-    throw new RowError(`${name} “${text}” is not a whole number from 0 to 100000.`);
+    throw new RowError(`${name} “${text}” is not a whole number from 0 to 100,000.`);
   return count;
 }
 

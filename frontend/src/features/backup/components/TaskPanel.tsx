@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, IconDisc, Panel, Row, Typography, type IconName } from '@/components/ui';
 
@@ -11,9 +12,10 @@ interface TaskPanelProps {
   children: ReactNode;
 }
 
+/** Fills its cell of a `Grid`, so that the panels of a row and their buttons line up. */
 export function TaskPanel({ icon, title, description, accessory, children }: TaskPanelProps) {
   return (
-    <Panel>
+    <Panel style={styles.grow}>
       <Row gap="md">
         <IconDisc icon={icon} />
         <Column fill>
@@ -23,8 +25,14 @@ export function TaskPanel({ icon, title, description, accessory, children }: Tas
         </Column>
         {accessory}
       </Row>
-      <Typography color="secondary">{description}</Typography>
+      <Typography color="secondary" style={styles.grow}>
+        {description}
+      </Typography>
       {children}
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+});

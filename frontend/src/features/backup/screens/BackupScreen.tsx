@@ -1,5 +1,5 @@
 import { Page } from '@/components/layout';
-import { Column, Grid, PropertyRow } from '@/components/ui';
+import { Grid, PropertyRow } from '@/components/ui';
 import { useAppSelector, useLab } from '@/hooks';
 import { selectSession } from '@/store';
 import { useLayout } from '@/theme';
@@ -20,26 +20,22 @@ export function BackupScreen() {
     <Page title="Backup and export" subtitle={lab.name} isNarrow={!isSolo}>
       {isSolo ? (
         <Grid columnCount={isWide ? 2 : 1}>
-          <Column>
-            <BackupFilePanel />
-            <RestorePanel />
-          </Column>
-          <Column>
-            <AutomaticBackupPanel />
-            <TableExportPanel />
-          </Column>
+          <BackupFilePanel />
+          <RestorePanel />
+          <AutomaticBackupPanel />
+          <TableExportPanel />
         </Grid>
       ) : (
-        <>
+        <Grid columnCount={1}>
           <TableExportPanel />
           <TaskPanel
             icon="server-outline"
             title="Backups are made on the server"
-            description="A backup of the lab server's database holds every record, document and account. Ask whoever runs the server how often one is made."
+            description="A backup of the lab server’s database holds every record, document and account. Ask whoever runs the server how often one is made."
           >
             <PropertyRow label="Lab server" value={serverUrl ?? ''} />
           </TaskPanel>
-        </>
+        </Grid>
       )}
     </Page>
   );

@@ -18,7 +18,7 @@ export function StorageErrorScreen() {
         <Column>
           <FailureView
             title="Could not open your records"
-            message="The device's storage could not be read. Nothing has been changed or deleted."
+            message="The device’s storage could not be read. Nothing has been changed or deleted."
             onRetry={() => void dispatch(startApp())}
           />
           {hasSoloLab && <RestoreOffer />}

@@ -34,6 +34,15 @@ it('names the file while it is being read', async () => {
   expect(await screen.findByText('Reading tanks.csv…')).toBeVisible();
 });
 
+it('says so if the picker cannot get the file', async () => {
+  const { fileExchange } = (await openImport()).adapters;
+  jest.spyOn(fileExchange, 'pickFile').mockRejectedValue(new Error('Simulated copy failure'));
+
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText('Could not open the file')).toBeOnTheScreen();
+});
+
 it('refuses a manager who becomes a member during the review', async () => {
   const lab = new TestLab();
   const app = await reviewFile(LINES, { lab, user: lab.manager });

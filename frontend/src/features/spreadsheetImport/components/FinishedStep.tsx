@@ -23,6 +23,7 @@ export function FinishedStep({
   return (
     <ImportPage
       stepName="Import"
+      isFinished
       isNarrow
       draft={draft}
       action={{ label: 'Done', onPress: () => navigation.goBack() }}

@@ -11,6 +11,7 @@ const STEP_NAMES = ['File', 'Columns', 'Review', 'Import'] as const;
 
 interface ImportPageProps extends Pick<PageProps, 'layout' | 'isNarrow' | 'children'> {
   stepName: (typeof STEP_NAMES)[number];
+  isFinished?: boolean;
   draft?: ImportDraft;
   action: ActionButtonProps;
   onBack?: () => void;
@@ -19,6 +20,7 @@ interface ImportPageProps extends Pick<PageProps, 'layout' | 'isNarrow' | 'child
 /** The frame of every step: the stepper above, and the step's buttons below. */
 export function ImportPage({
   stepName,
+  isFinished,
   draft,
   action,
   onBack,
@@ -49,7 +51,7 @@ export function ImportPage({
         </Row>
       }
     >
-      <Stepper stepNames={STEP_NAMES} currentName={stepName} />
+      <Stepper stepNames={STEP_NAMES} currentName={stepName} isFinished={isFinished} />
       {children}
     </Page>
   );

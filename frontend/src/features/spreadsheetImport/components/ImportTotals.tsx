@@ -8,9 +8,10 @@ import type { ImportReview } from '../services/importReview';
 import { LIST_TITLES, ReviewListSheet, type ListName } from './ReviewListSheet';
 
 /** What the import adds. Each total opens the rows behind it. */
-export function ImportTotals({ plan, summary }: Pick<ImportReview, 'plan' | 'summary'>) {
+export function ImportTotals(props: Pick<ImportReview, 'plan' | 'summary'>) {
+  const { plan, summary } = props;
   const { isPhone } = useLayout();
-  const [openListName, setOpenListName] = useState<ListName>();
+  const [openList, setOpenList] = useState<ListName>();
   const totals = [
     { listName: 'tanks', count: summary.tanks.length, tone: 'success' },
     { listName: 'liveRows', count: summary.liveFishCount, tone: 'success' },
@@ -27,18 +28,11 @@ export function ImportTotals({ plan, summary }: Pick<ImportReview, 'plan' | 'sum
             label={LIST_TITLES[listName]}
             value={formatNumber(count)}
             tone={tone}
-            onPress={() => setOpenListName(listName)}
+            onPress={() => setOpenList(listName)}
           />
         ))}
       </Grid>
-      {openListName && (
-        <ReviewListSheet
-          listName={openListName}
-          plan={plan}
-          summary={summary}
-          onClose={() => setOpenListName(undefined)}
-        />
-      )}
+      <ReviewListSheet {...props} listName={openList} onClose={() => setOpenList(undefined)} />
     </>
   );
 }

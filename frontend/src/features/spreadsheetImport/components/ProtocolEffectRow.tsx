@@ -18,7 +18,7 @@ export function ProtocolEffectRow({ protocol, isNew, previousCount, usage }: Pro
       : `${formatNumber(usedCount)} of ${formatFishCount(approvedFishLimit)}`;
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row justify="space-between" wrap>
         <Typography variant="strong">{protocol.title}</Typography>
         {isNew ? <Pill tone="info" label="New, no limit yet" /> : <Pill {...pill} />}

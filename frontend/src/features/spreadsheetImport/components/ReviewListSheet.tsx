@@ -12,7 +12,7 @@ export const LIST_TITLES = {
   tanks: 'Tanks',
   liveRows: 'Live fish',
   strains: 'New strains',
-  archivedRows: 'Archived',
+  archivedRows: 'Archived rows',
   existingRows: 'Already in the lab',
   problems: 'Problems',
 };
@@ -62,12 +62,14 @@ function renderRows<Item>(items: readonly Item[], describeItem: (item: Item) => 
 }
 
 interface ReviewListSheetProps extends Pick<ImportReview, 'plan' | 'summary'> {
-  listName: ListName;
+  /** Undefined while the sheet is closed. */
+  listName: ListName | undefined;
   onClose: () => void;
 }
 
 /** Lists the rows behind one of the review's totals. */
 export function ReviewListSheet({ listName, plan, summary, onClose }: ReviewListSheetProps) {
+  if (!listName) return null;
   const renderers = {
     tanks: () => renderRows(summary.tanks, describeTank),
     liveRows: () => renderRows(summary.liveRows, describeRow),

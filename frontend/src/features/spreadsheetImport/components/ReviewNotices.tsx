@@ -8,15 +8,16 @@ import type { ImportReview } from '../services/importReview';
 import { ReviewListSheet, type ListName } from './ReviewListSheet';
 
 /** Accounts for the rows that the totals leave out or that need a second look. */
-export function ReviewNotices({ plan, summary }: Pick<ImportReview, 'plan' | 'summary'>) {
+export function ReviewNotices(props: Pick<ImportReview, 'plan' | 'summary'>) {
+  const { plan, summary } = props;
   const { isWide } = useLayout();
-  const [openListName, setOpenListName] = useState<ListName>();
+  const [openList, setOpenList] = useState<ListName>();
   const { errorCount } = summary;
   const warningCount = plan.problems.length - errorCount;
   // A landscape tablet has the problems beside the review.
   const problemsAction = isWide
     ? undefined
-    : { label: 'Show problems', onPress: () => setOpenListName('problems') };
+    : { label: 'Show problems', onPress: () => setOpenList('problems') };
 
   return (
     <>
@@ -41,17 +42,10 @@ export function ReviewNotices({ plan, summary }: Pick<ImportReview, 'plan' | 'su
           tone="info"
           title={`${formatCount(plan.existingRows.length, 'row is', 'rows are')} already in the lab.`}
           message="Nothing is created twice."
-          action={{ label: 'Show rows', onPress: () => setOpenListName('existingRows') }}
+          action={{ label: 'Show rows', onPress: () => setOpenList('existingRows') }}
         />
       )}
-      {openListName && (
-        <ReviewListSheet
-          listName={openListName}
-          plan={plan}
-          summary={summary}
-          onClose={() => setOpenListName(undefined)}
-        />
-      )}
+      <ReviewListSheet {...props} listName={openList} onClose={() => setOpenList(undefined)} />
     </>
   );
 }

@@ -26,6 +26,7 @@ interface ReviewStepProps extends DraftProps {
 export function ReviewStep({ draft, onChange, onBack, onImport }: ReviewStepProps) {
   const review = useImportReview(draft);
   const rowCount = review?.summary.rowCount ?? 0;
+  const importLabel = rowCount > 0 ? `Import ${formatCount(rowCount, 'row')}` : 'Nothing to import';
   useScreenDiscardGuard({ isDirty: rowCount > 0, hasSaved: () => false });
 
   return (
@@ -35,7 +36,7 @@ export function ReviewStep({ draft, onChange, onBack, onImport }: ReviewStepProp
       draft={draft}
       onBack={onBack}
       action={{
-        label: rowCount > 0 ? `Import ${formatCount(rowCount, 'row')}` : 'Import',
+        label: review ? importLabel : 'Import',
         isDisabled: rowCount === 0,
         isBusy: review !== undefined && review.draft !== draft,
         onPress: () => review && onImport(review.plan),

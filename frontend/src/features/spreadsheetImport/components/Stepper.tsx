@@ -9,10 +9,12 @@ const DISC_SIZE = 28;
 interface StepperProps {
   stepNames: readonly string[];
   currentName: string;
+  /** Marks the current step as done too. */
+  isFinished?: boolean;
 }
 
 /** Shows how far a flow has come. A phone names only the current step. */
-export function Stepper({ stepNames, currentName }: StepperProps) {
+export function Stepper({ stepNames, currentName, isFinished }: StepperProps) {
   const { isPhone } = useLayout();
   const currentIndex = stepNames.indexOf(currentName);
   return (
@@ -27,7 +29,7 @@ export function Stepper({ stepNames, currentName }: StepperProps) {
           <Fragment key={name}>
             {index > 0 && <View style={[styles.line, isReached && styles.reached]} />}
             <View style={[styles.disc, isReached && styles.reached]}>
-              {index < currentIndex ? (
+              {index < currentIndex || isFinished ? (
                 <Icon name="checkmark" size={16} color={colors.onPrimary} />
               ) : (
                 <Typography

@@ -43,7 +43,7 @@ function MappingPanel({ values, renderInput, ...panelProps }: MappingPanelProps)
 
 export function StatusMappingPanel({ draft, onChange, review }: MappingProps) {
   const { undatedRowCount } = review.summary;
-  const undatedText = `${formatCount(undatedRowCount, 'archived row has', 'archived rows have')} no death date. Those fish are booked out on their birth date, so they do not show as recent deaths.`;
+  const undatedText = `${formatCount(undatedRowCount, 'archived row has', 'archived rows have')} no death date. Those fish are booked out on their birth date, and Animal care counts their deaths on that day.`;
   return (
     <MappingPanel
       title="Statuses"
