@@ -77,6 +77,8 @@ test('solo backup and restore', async ({ page, openApp, pickDate, captureScreen 
   });
   await page.getByText('Records this device had before').scrollIntoViewIfNeeded();
   await captureScreen('backup-refused');
+  await pressButton(page, /^Delete the backup/);
+  await captureScreen('backup-delete');
 
   await page.evaluate(() => void indexedDB.deleteDatabase('tankside-storage'));
   await openApp();

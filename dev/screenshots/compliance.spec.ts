@@ -2,14 +2,23 @@ import type { Page } from '@playwright/test';
 import { saveProtocol } from '@tankside/domain/protocols';
 import { addPendingExport, TestLab } from '@tankside/domain/testing';
 
-import { fillField, fillSearch, getButton, openSection, pressButton } from '../browser/userActions';
+import {
+  chooseFile,
+  fillField,
+  fillSearch,
+  getButton,
+  openSection,
+  pressButton,
+} from '../browser/userActions';
 import { test } from './fixtures';
 import { returnToList } from './returnToList';
 
 async function choosePdf(page: Page, buffer: Buffer): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose PDF');
-  await (await chooser).setFiles({ name: 'feeding.pdf', mimeType: 'application/pdf', buffer });
+  await chooseFile(page, 'Choose PDF', {
+    name: 'feeding.pdf',
+    mimeType: 'application/pdf',
+    buffer,
+  });
 }
 
 test('animal care', async ({ page, context, openLab, captureScreen }) => {
@@ -35,6 +44,14 @@ test('animal care', async ({ page, context, openLab, captureScreen }) => {
   await pressButton(page, 'Export report');
   await captureScreen('animal-care-export');
   await pressButton(page, 'Close');
+  await pressButton(page, 'See stocks');
+  await captureScreen('animal-care-without-protocol');
+  await pressButton(page, 'Back');
+
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await captureScreen('animal-care-custom-period');
+  await pressButton(page, 'Close');
+
   await context.setOffline(true);
   await page.getByRole('radio', { name: 'Quarter' }).click();
   await page
@@ -42,6 +59,37 @@ test('animal care', async ({ page, context, openLab, captureScreen }) => {
     .first()
     .waitFor();
   await captureScreen('animal-care-offline');
+});
+
+test('many protocols, as a member', async ({ page, context, openLab, captureScreen }) => {
+  const lab = new TestLab({ now: new Date().toISOString() });
+  const title =
+    'AUP-0098 Genetic and pharmacological dissection of cardiac regeneration in adult zebrafish';
+  const fields = { kind: 'animalProtocol', approvedFishLimit: 1_200 } as const;
+  const { protocolId } = lab.runCommand(saveProtocol, {
+    ...fields,
+    title,
+    validUntil: lab.getDate(-3),
+    fileRef: lab.generateId(),
+    fileName: 'Approval.pdf',
+  });
+  lab.addStockedTank({ protocolId, count: 1_260 });
+  for (let number = 1; number <= 8; number++)
+    lab.runCommand(saveProtocol, { ...fields, title: `AUP-030${number} Line maintenance` });
+  await openLab('member', lab);
+
+  await openSection(page, 'Animal care');
+  await page.getByText('Deaths by cause').waitFor();
+  await captureScreen('animal-care-expired');
+  await page.getByRole('link', { name: /^Total, All deaths/ }).scrollIntoViewIfNeeded();
+  await captureScreen('animal-care-many');
+
+  await page.getByRole('link', { name: title }).first().click();
+  await captureScreen('protocol-expired');
+  await context.setOffline(true);
+  await pressButton(page, /^Approval.pdf/);
+  await page.getByText('Not downloaded yet').waitFor();
+  await captureScreen('protocol-pdf-not-downloaded');
 });
 
 test('reading protocols', async ({ page, demoLab, openLab, captureScreen }) => {
@@ -62,10 +110,13 @@ test('reading protocols', async ({ page, demoLab, openLab, captureScreen }) => {
   await pressButton(page, /Heart and vessel/);
   await captureScreen('protocol-detail');
   await pressButton(page, 'More actions');
+  await captureScreen('protocol-menu');
   await pressButton(page, /Move to protocol/);
   await pressButton(page, /^New protocol:/);
   await pressButton(page, /Tumour/);
   await captureScreen('protocol-move');
+  await pressButton(page, /^Move [\d,]+ fish/);
+  await captureScreen('protocol-move-confirm');
 });
 
 test('writing protocols', async ({ page, context, openLab, captureScreen }) => {
@@ -136,6 +187,9 @@ test('transfers', async ({ page, openLab, captureScreen }) => {
   await pressButton(page, 'Back');
   await pressButton(page, /Northfield.*Pending/);
   await captureScreen('transfer-pending');
+  await pressButton(page, 'Cancel export');
+  await captureScreen('transfer-cancel');
+  await pressButton(page, 'Keep it');
   await pressButton(page, 'Mark as shipped');
   await captureScreen('transfer-ship');
   await pressButton(page, 'Back');
@@ -143,7 +197,13 @@ test('transfers', async ({ page, openLab, captureScreen }) => {
   await returnToList(page);
   await pressButton(page, /Stock Centre.*Pending/);
   await pressButton(page, 'Mark as received');
-  await page.getByRole('textbox', { name: 'Fish alive' }).first().fill('9');
+  const countField = page.getByRole('textbox', { name: 'Fish alive' }).first();
+  await countField.fill('90');
+  await pressButton(page, 'Complete import');
+  await captureScreen('transfer-receive-excess');
+  await pressButton(page, 'Cancel');
+  await countField.fill('9');
+  await getButton(page, 'None arrived').last().click();
   await captureScreen('transfer-receive');
   await pressButton(page, 'Complete import');
   await captureScreen('transfer-received');

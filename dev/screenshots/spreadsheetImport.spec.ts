@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { editMember } from '@tankside/domain/members';
 import { TestLab } from '@tankside/domain/testing';
 
 import { chooseFile, fillField, openSection, pressButton } from '../browser/userActions';
+import { connectApiClient } from '../serverTesting';
 import { test } from './fixtures';
 
 const HEADER = 'Tank ID,Line,DOB,No. fish,Status,Owner,Protocol,Tank size,Diet';
@@ -90,6 +92,39 @@ test('import and placement', async ({ page, openLab, captureScreen }) => {
   await captureScreen('place-tanks-scanner');
   await pressButton(page, 'Use tank');
   await captureScreen('place-tanks-tap');
+});
+
+test('repeated import without a rack', async ({ page, openLab, captureScreen }) => {
+  await openLab('manager', new TestLab({ now: new Date().toISOString() }));
+  await openImport(page);
+  await chooseCsv(page, createLines(6));
+  await openReview(page);
+  await pressButton(page, 'Import 6 rows');
+  await pressButton(page, /Place \d+ tanks/);
+  await captureScreen('place-tanks-no-rack');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Done');
+
+  await pressButton(page, /Import a spreadsheet/);
+  await chooseCsv(page, createLines(6));
+  await openReview(page);
+  await captureScreen('import-review-repeated');
+  await pressButton(page, 'Back one step');
+  await pressButton(page, /^Clear line/i);
+  await captureScreen('import-columns-missing');
+});
+
+test('refusal of a member', async ({ page, openLab, captureScreen }) => {
+  const lab = createLab();
+  const server = await openLab('manager', lab);
+  await openImport(page);
+
+  lab.runCommand(editMember, { userId: lab.manager.id, role: 'member' }, lab.admin);
+  const client = await connectApiClient(server.url, lab.admin.email);
+  await client.pushChangeSets(lab.log.slice(-1).map(({ changeSet }) => changeSet));
+
+  await page.getByText('Only managers can import').waitFor();
+  await captureScreen('import-member');
 });
 
 test('slow file', async ({ page, openLab, captureScreen }) => {
