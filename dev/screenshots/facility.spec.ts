@@ -20,6 +20,12 @@ function findLongNameTank({ state }: TestLab) {
 test('floor plan and rack', async ({ page, openLab, captureScreen }) => {
   await openLab();
   await captureScreen('floor-plan');
+  const moreTab = page.getByRole('tab', { name: 'More' });
+  if (await moreTab.isVisible()) {
+    await moreTab.click();
+    await captureScreen('more');
+    await openSection(page, 'Facility');
+  }
   await pressButton(page, 'Edit layout');
   await pressButton(page, 'Add room');
   await captureScreen('layout-new-room');
@@ -154,6 +160,9 @@ test('needs attention', async ({ page, demoLab, openLab, captureScreen }) => {
 test('empty lab', async ({ page, openLab, captureScreen }) => {
   await openLab('manager', new TestLab({ now: new Date().toISOString() }));
   await captureScreen('floor-plan-empty');
+  await pressButton(page, 'Edit layout');
+  await captureScreen('layout-empty');
+  await pressButton(page, 'Back');
   await openSection(page, 'Needs attention');
   await captureScreen('attention-empty');
   await openSection(page, 'Water quality');

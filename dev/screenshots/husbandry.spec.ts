@@ -86,6 +86,16 @@ test('a lab without history, as a member', async ({ page, openLab, captureScreen
   await openLab('member', lab);
   await openSection(page, 'Health log');
   await captureScreen('health-log-empty');
+  await openSection(page, 'Daily round');
+  await pressButton(page, 'Nothing found');
+  await pressButton(page, 'Undo');
+  await pressButton(page, 'Month’s sheet');
+  await pressButton(page, /^Rack 1/);
+  await captureScreen('round-voided-signature');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Previous month');
+  await captureScreen('round-sheet-empty');
+  await pressButton(page, 'Back');
   await openSection(page, 'Water quality');
   await captureScreen('water-quality-empty');
   await pressMenuAction(page, 'Water ranges');

@@ -65,6 +65,9 @@ test('smallest rack', async ({ page, openApp, captureScreen }) => {
   await captureScreen('tank-label-menu');
   await pressButton(page, 'Reassign label');
   await captureScreen('tank-relabel');
+  await pressButton(page, 'Scan a label');
+  await captureScreen('tank-relabel-scan');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Close');
   await pressButton(page, 'More');
   await pressButton(page, 'Change size');

@@ -1,3 +1,4 @@
+import { moveFish } from '../../tanks';
 import { createChangeSet, createEvent, voidEvents } from '../../commands';
 import { logDeath } from '../../health';
 import { generateTestId, TestLab } from '../../testing';
@@ -127,6 +128,17 @@ it.each([
   logDeaths(lab, dayOffsets);
 
   expect(hasWarning(lab, 'repeatedDeaths')).toBe(expected);
+});
+
+it('does not count the deaths of the previous stock of a tank', () => {
+  const lab = new TestLab();
+  logDeaths(lab, [-3, -2, -1]);
+  const [{ id: tankId }] = lab.state.tank.getAll();
+  lab.runCommand(logDeath, { tankId, count: 7, cause: 'euthanized' });
+
+  lab.runCommand(moveFish, { tankId: lab.addStockedTank().tank.id, count: 10, target: { tankId } });
+
+  expect(hasWarning(lab, 'repeatedDeaths')).toBe(false);
 });
 
 it('does not count euthanized fish as found dead', () => {

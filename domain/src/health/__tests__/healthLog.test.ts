@@ -4,6 +4,7 @@ import {
   logSickness,
   sumHealthEvents,
   sumHealthEventsByWeek,
+  sumHealthEventsByStock,
 } from '..';
 import { voidEvents } from '../../commands';
 import { getTimeRange } from '../../dates';
@@ -85,5 +86,18 @@ it('starts a week on Monday in the time zone of the lab', () => {
   expect(sumHealthEventsByWeek(listEvents(), DATE_RANGE, TIME_ZONE)).toMatchObject([
     { from: '2026-12-30', to: '2027-01-03', totals: { foundDead: 1 } },
     { from: '2027-01-04', to: '2027-01-07', totals: { foundDead: 2 } },
+  ]);
+});
+
+it('lists the stock with the most affected fish first', () => {
+  const lab = new TestLab();
+  const [first, second] = [lab.addStockedTank(), lab.addStockedTank()];
+  lab.runCommand(logDeath, { tankId: first.tank.id, count: 3 });
+  lab.runCommand(logDeath, { tankId: second.tank.id, count: 2 });
+  lab.runCommand(logDeath, { tankId: second.tank.id, count: 2 });
+
+  expect(sumHealthEventsByStock(lab.state.healthEvent.getAll())).toEqual([
+    { stockId: second.stock.id, fishCount: 4 },
+    { stockId: first.stock.id, fishCount: 3 },
   ]);
 });

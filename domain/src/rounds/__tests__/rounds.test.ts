@@ -1,4 +1,11 @@
-import { findNextRackId, getMonthRange, listRoundDays, listTodaysChecks, signRack } from '..';
+import {
+  findNextRackId,
+  getMonthRange,
+  listRoundDays,
+  listTodaysChecks,
+  signRack,
+  listVoidedSignatures,
+} from '..';
 import { createChangeSet, editRecord, voidEvents } from '../../commands';
 import { logDeath } from '../../health';
 import { TestLab } from '../../testing';
@@ -98,4 +105,14 @@ it('returns to a skipped rack after the last one', () => {
   const nextRackId = findNextRackId(listTodaysChecks(lab.state, '2027-01-08'), lastRack.id);
 
   expect(nextRackId).toBe(skippedRack.id);
+});
+
+it('lists a voided signature only on its own date', () => {
+  const lab = new TestLab();
+  const rackId = lab.addRack().id;
+  const { eventId } = lab.runCommand(signRack, { rackId, isFed: true });
+  lab.runCommand(voidEvents, { eventType: 'roundEvent', eventIds: [eventId] });
+
+  expect(listVoidedSignatures(lab.state, rackId, lab.getDate())).toMatchObject([{ id: eventId }]);
+  expect(listVoidedSignatures(lab.state, rackId, lab.getDate(-1))).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { voidEvents } from '../../commands';
 import {
   countRackFish,
   findPreviousStock,
@@ -7,7 +8,7 @@ import {
   moveFish,
   suggestLabelCode,
 } from '..';
-import { logDeath } from '../../health';
+import { logDeath, logSickness } from '../../health';
 import { generateTestId, TestLab } from '../../testing';
 
 it('describes a tank with its position and contents', () => {
@@ -72,4 +73,20 @@ describe('suggestLabelCode', () => {
     const ids = ['00000000-0000-4000-8000-000000000000', '00000000-0000-4000-8000-000000000001'];
     expect(suggestLabelCode(lab.state, () => ids.shift())).toBe('T-322222');
   });
+});
+
+it('finds no previous stock in voided events', () => {
+  const lab = new TestLab();
+  const tankId = lab.addTank().id;
+  const move = lab.runCommand(moveFish, {
+    tankId: lab.addStockedTank().tank.id,
+    count: 4,
+    target: { tankId },
+  });
+  const sickness = lab.runCommand(logSickness, { tankId, count: 1 });
+
+  lab.runCommand(voidEvents, { eventType: 'healthEvent', eventIds: [sickness.eventId] });
+  lab.runCommand(voidEvents, { eventType: 'countEvent', eventIds: [move.eventId] });
+
+  expect(findPreviousStock(lab.state, tankId, lab.getDate())).toBeUndefined();
 });

@@ -13,13 +13,14 @@ interface PanelSegmentProps {
 /** One item's part of a panel that spans several items of a virtualized list. */
 export function PanelSegment({ isFirst, isLast, style, children }: PanelSegmentProps) {
   return (
-    <View style={[panelStyle, !isFirst && styles.openTop, !isLast && styles.openBottom, style]}>
+    <View style={[styles.panel, !isFirst && styles.openTop, !isLast && styles.openBottom, style]}>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { ...panelStyle },
   openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

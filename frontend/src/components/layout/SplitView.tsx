@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, Panel, Row } from '@/components/ui';
 import { sizes, useLayout } from '@/theme';
@@ -20,14 +21,14 @@ export function SplitView({ pane, paneWidth = sizes.detailPane, children }: Spli
     <Row fill gap="lg" align="stretch">
       <Column fill>{children}</Column>
       {hasPane && (
-        <Panel
-          padding="none"
-          gap="none"
-          style={{ width: paneWidth, display: isWide ? 'flex' : 'none' }}
-        >
+        <Panel padding="none" gap="none" style={[{ width: paneWidth }, !isWide && styles.hidden]}>
           {pane}
         </Panel>
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

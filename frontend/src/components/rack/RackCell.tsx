@@ -17,9 +17,15 @@ interface RackCellProps extends CellAppearance {
   onPress: (row: number, col: number) => void;
 }
 
-function getTextColor({ tone, isSelected, isAvailable, isDimmed }: CellAppearance): string {
+function getTextColor({
+  tone,
+  isSelected,
+  isAvailable,
+  isDimmed,
+  isQuarantined,
+}: CellAppearance): string {
   if (isSelected) return colors.onPrimary;
-  if (isAvailable) return colors.primary;
+  if (isAvailable && !isQuarantined) return colors.primary;
   return isDimmed || !tone ? colors.muted : tone.text;
 }
 
@@ -33,7 +39,15 @@ export const RackCell = memo(function RackCell({
   onPress,
   ...appearance
 }: RackCellProps) {
-  const { accessibilityLabel, tone, hasSickness, isSelected, isDimmed, isAvailable } = appearance;
+  const {
+    accessibilityLabel,
+    tone,
+    hasSickness,
+    isSelected,
+    isDimmed,
+    isAvailable,
+    isQuarantined,
+  } = appearance;
   const toneStyle = tone
     ? { backgroundColor: tone.surface, borderColor: tone.border }
     : styles.freeSlot;
@@ -50,7 +64,7 @@ export const RackCell = memo(function RackCell({
         { width, height },
         toneStyle,
         isDimmed && styles.dimmed,
-        isAvailable && styles.available,
+        isAvailable && !isQuarantined && styles.available,
         isSelected && styles.selected,
       ]}
     >

@@ -47,6 +47,15 @@ it.each([
   expect(await findFirstTank()).toHaveTextContent(expectedCaption);
 });
 
+it('says on a phone how to add the first tank', async () => {
+  const lab = new TestLab({ mode: 'solo' });
+  lab.addRack();
+
+  await renderApp({ lab });
+
+  expect(await screen.findByText('Tap a slot to add your first tank.')).toBeOnTheScreen();
+});
+
 it('marks a tank with a recent sickness', async () => {
   const lab = new TestLab({ mode: 'solo' });
   lab.runCommand(logSickness, { tankId: lab.addStockedTank().tank.id, count: 1 });

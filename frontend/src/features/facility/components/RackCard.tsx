@@ -37,7 +37,7 @@ export function RackCard({ rack, isCheckedToday }: { rack: Rack; isCheckedToday:
       onPress={() => navigation.navigate('Rack', { rackId: rack.id })}
       style={[styles.card, hasWaterAlert && styles.alertCard]}
     >
-      <Row>
+      <Row style={styles.nameRow}>
         <Typography variant="heading" numberOfLines={2} style={styles.name}>
           {rack.name}
         </Typography>
@@ -80,6 +80,7 @@ export function AddRackCard({ onPress }: { onPress: () => void }) {
 const styles = StyleSheet.create({
   card: { ...panelStyle, flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   alertCard: { borderColor: tones.error.border },
+  nameRow: { flexGrow: 1 },
   name: { flex: 1 },
   alertDot: {
     width: 16,

@@ -105,6 +105,13 @@ export function RackPage({ rack, selection, onChangeSelection }: RackPageProps) 
     >
       <SplitView pane={pane}>
         <RackWaterNotice rackId={rack.id} />
+        {tankIds.length === 0 && !isWide && (
+          <Notice
+            tone="success"
+            icon="hand-left-outline"
+            message="Tap a slot to add your first tank."
+          />
+        )}
         {highlightedStock && (
           <Notice
             tone="info"

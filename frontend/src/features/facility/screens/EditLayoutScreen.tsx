@@ -8,6 +8,7 @@ import type { Rack } from '@tankside/domain/model';
 import { useState } from 'react';
 
 import { useCommandAction } from '@/components/form';
+import { useUndoAction } from '@/components/lab';
 import { Page } from '@/components/layout';
 import { ActionButton, EmptyView, Notice, Typography } from '@/components/ui';
 import { useLabQuery } from '@/hooks';
@@ -21,6 +22,7 @@ import { RACK_ERROR_MESSAGES as errorMessages } from '../services/errorMessages'
 export function EditLayoutScreen({ navigation }: ScreenProps<'EditLayout'>) {
   const rooms = useLabQuery(listRooms);
   const runAction = useCommandAction();
+  const createUndoAction = useUndoAction();
   const [isAddingRoom, setIsAddingRoom] = useState(false);
   const [menuRack, setMenuRack] = useState<Rack>();
   const [movingRack, setMovingRack] = useState<Rack>();
@@ -33,11 +35,7 @@ export function EditLayoutScreen({ navigation }: ScreenProps<'EditLayout'>) {
         errorMessages,
         successMessage: `${name} moved`,
         onUndo: ({ previousCell }) =>
-          void runAction(
-            moveRack,
-            { rackId, target: previousCell },
-            { errorMessages, successMessage: 'Undone' },
-          ),
+          createUndoAction(moveRack, { rackId, target: previousCell }, errorMessages).onPress(),
       },
     );
   }

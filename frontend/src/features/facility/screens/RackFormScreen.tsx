@@ -63,7 +63,7 @@ export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
   const state = useLabState();
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
-  const { isWide } = useLayout();
+  const { isPhone, isWide } = useLayout();
   // Fixed while the form is open, since it decides what the `room` field holds.
   const [rooms] = useState(() => listRooms(state));
   const { rackId, cell } = route.params ?? {};
@@ -112,7 +112,7 @@ export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
     >
       <Grid columnCount={isWide ? 2 : 1}>
         <Panel gap="lg" style={styles.panel}>
-          <Grid columnCount={isWide ? 1 : 2} gap="lg">
+          <Grid columnCount={isPhone || isWide ? 1 : 2} gap="lg">
             <Field control={form.control} name="name">
               {(field) => <TextEntry {...field} label="Rack name" />}
             </Field>

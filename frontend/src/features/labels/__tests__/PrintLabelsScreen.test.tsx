@@ -22,6 +22,14 @@ it("previews a tank's code, strain, stock, birth date and owner", async () => {
   ).toBeOnTheScreen();
 });
 
+it('leaves lines to fill in on the label of an empty tank', async () => {
+  await renderRackLabels();
+
+  expect(
+    await screen.findByRole('img', { name: /^Label Bäck-1, Stock _+, Born _+, Owner _+$/ }),
+  ).toBeOnTheScreen();
+});
+
 it('prints from the tapped position', async () => {
   const { printer } = (await renderRackLabels()).adapters;
 

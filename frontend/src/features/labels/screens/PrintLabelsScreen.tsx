@@ -101,15 +101,16 @@ function LabelsPage({ tankIds, preferences, onChange }: LabelsPageProps) {
         </Column>
         {hasLabels && (
           <Column style={isWide && styles.pane}>
-            {isSheet && (
+            {isSheet ? (
               <StartPositionPanel
                 format={format}
                 labels={labels}
                 startIndex={startIndex}
                 onChange={setStartIndex}
               />
+            ) : (
+              <RollPreview labels={labels} design={design} />
             )}
-            {!isSheet && isWide && <RollPreview labels={labels} design={design} />}
           </Column>
         )}
       </Column>

@@ -171,3 +171,32 @@ it('says why a tank with fish cannot be retired', async () => {
 
   expect(await screen.findByText(/Move the fish out before you retire/)).toBeOnTheScreen();
 });
+
+describe('Undo', () => {
+  it.each([
+    ['a swap', 'A1', ['Move or swap tank', /^Tank A2/], 'Tank A1, AB, 10 fish'],
+    ['a quarantine', 'A1', ['Start quarantine'], 'Tank A1, AB, 10 fish'],
+    ['a retirement', 'A3', ['Retire tank', 'Retire tank'], 'Tank A3, empty'],
+  ])('reverses %s', async (_action, position, buttonNames, expectedCellName) => {
+    await renderTankPane(position);
+    await pressButton('More');
+    for (const buttonName of buttonNames) await pressButton(buttonName);
+
+    await pressButton('Undo');
+
+    await screen.findByText('Undone');
+    expect(await findCell(expectedCellName)).toBeOnTheScreen();
+  });
+
+  it('restores the previous label', async () => {
+    await renderTankPane('A1');
+    await pressButton('Label');
+    await pressButton(/Reassign label/);
+    await fillField('New label', 'Z-77');
+    await pressButton('Save');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('T-0001 · 3.5 L')).toBeOnTheScreen();
+  });
+});

@@ -18,11 +18,7 @@ export function EmptyTankView({ tank }: { tank: Tank }) {
   const state = useLabState();
   const stock = findPreviousStock(state, tank.id, useToday());
   const statusView =
-    tank.state === 'retired' ? (
-      <RetiredTankView labelCode={tank.labelCode} />
-    ) : (
-      <AvailableTankView tank={tank} />
-    );
+    tank.state === 'retired' ? <RetiredTankView tank={tank} /> : <AvailableTankView tank={tank} />;
   if (!stock) return statusView;
 
   return (
@@ -60,7 +56,8 @@ function AvailableTankView({ tank }: { tank: Tank }) {
   );
 }
 
-function RetiredTankView({ labelCode }: Pick<Tank, 'labelCode'>) {
+function RetiredTankView({ tank: { id, labelCode } }: { tank: Tank }) {
+  const navigation = useLabNavigation();
   const [isPlacing, setIsPlacing] = useState(false);
   return (
     <>
@@ -72,6 +69,10 @@ function RetiredTankView({ labelCode }: Pick<Tank, 'labelCode'>) {
         action={
           labelCode !== null && { label: 'Reuse this tank', onPress: () => setIsPlacing(true) }
         }
+        secondaryAction={{
+          label: 'Change history',
+          onPress: () => navigation.navigate('ChangeHistory', { recordType: 'tank', recordId: id }),
+        }}
       />
       {isPlacing && labelCode !== null && (
         <PlaceLabelSheet labelCode={labelCode} onClose={() => setIsPlacing(false)} />

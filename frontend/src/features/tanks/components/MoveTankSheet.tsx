@@ -3,8 +3,13 @@ import type { Tank } from '@tankside/domain/model';
 import { moveTank, type TankTarget } from '@tankside/domain/tanks';
 import { useRef, useState } from 'react';
 
-import { getErrorMessage, useCommandAction } from '@/components/form';
-import { formatSlotLocation, formatTankName, TankPickerSheet } from '@/components/lab';
+import { getErrorMessage } from '@/components/form';
+import {
+  formatSlotLocation,
+  formatTankName,
+  TankPickerSheet,
+  useUndoAction,
+} from '@/components/lab';
 import { useFeedback } from '@/components/ui';
 import { useLabState, useRunCommand } from '@/hooks';
 
@@ -14,19 +19,11 @@ import { TANK_ERROR_MESSAGES } from '../services/errorMessages';
 export function MoveTankSheet({ tank, onClose }: { tank: Tank; onClose: () => void }) {
   const state = useLabState();
   const runCommand = useRunCommand();
-  const runAction = useCommandAction();
+  const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
   const [error, setError] = useState<string>();
   const isSavingRef = useRef(false);
   const canSwap = isTankPositioned(tank);
-
-  function moveBack(position: SlotPosition) {
-    void runAction(
-      moveTank,
-      { tankId: tank.id, position },
-      { errorMessages: TANK_ERROR_MESSAGES, successMessage: 'Undone' },
-    );
-  }
 
   async function moveTo(position: SlotPosition) {
     if (isSavingRef.current) return;
@@ -36,7 +33,9 @@ export function MoveTankSheet({ tank, onClose }: { tank: Tank; onClose: () => vo
       onClose();
       showSnackbar(
         `Tank moved to ${formatSlotLocation(state, position)}`,
-        canSwap ? { label: 'Undo', onPress: () => moveBack(tank) } : undefined,
+        canSwap
+          ? createUndoAction(moveTank, { tankId: tank.id, position: tank }, TANK_ERROR_MESSAGES)
+          : undefined,
       );
     } else {
       isSavingRef.current = false;

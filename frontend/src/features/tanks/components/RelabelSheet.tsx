@@ -2,8 +2,8 @@ import { labelCodeSchema, type Tank } from '@tankside/domain/model';
 import { relabelTank } from '@tankside/domain/tanks';
 import { z } from 'zod';
 
-import { Field, FormSheet, useCommandAction, useSaveForm } from '@/components/form';
-import { formatTankName } from '@/components/lab';
+import { Field, FormSheet, useSaveForm } from '@/components/form';
+import { formatTankName, useUndoAction } from '@/components/lab';
 import { useFeedback } from '@/components/ui';
 import { useRunCommand } from '@/hooks';
 
@@ -14,17 +14,9 @@ const schema = z.object({ labelCode: labelCodeSchema });
 
 export function RelabelSheet({ tank, onClose }: { tank: Tank; onClose: () => void }) {
   const runCommand = useRunCommand();
-  const runAction = useCommandAction();
+  const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
   const { id: tankId, labelCode: previousCode } = tank;
-
-  function restoreLabel(labelCode: string) {
-    void runAction(
-      relabelTank,
-      { tankId, labelCode },
-      { errorMessages: TANK_ERROR_MESSAGES, successMessage: 'Undone' },
-    );
-  }
 
   const form = useSaveForm({
     schema,
@@ -37,7 +29,7 @@ export function RelabelSheet({ tank, onClose }: { tank: Tank; onClose: () => voi
         `Label changed to ${labelCode}`,
         previousCode === null
           ? undefined
-          : { label: 'Undo', onPress: () => restoreLabel(previousCode) },
+          : createUndoAction(relabelTank, { tankId, labelCode: previousCode }, TANK_ERROR_MESSAGES),
       );
     },
   });

@@ -2,21 +2,23 @@ import type { Tank } from '@tankside/domain/model';
 import { restoreTank, retireTank, setQuarantine } from '@tankside/domain/tanks';
 
 import { useCommandAction } from '@/components/form';
-import { formatTankName } from '@/components/lab';
+import { formatTankName, useUndoAction } from '@/components/lab';
 
 import { TANK_ERROR_MESSAGES as errorMessages } from '../services/errorMessages';
-
-const UNDO_OPTIONS = { errorMessages, successMessage: 'Undone' };
 
 /** The actions on `tank` that need no form. */
 export function useTankCommands(tank: Tank, canEdit: boolean) {
   const runAction = useCommandAction();
+  const createUndoAction = useUndoAction();
   const tankId = tank.id;
   const tankName = formatTankName(tank);
 
   function changeQuarantine(isQuarantined: boolean) {
-    const undo = () =>
-      void runAction(setQuarantine, { tankId, isQuarantined: !isQuarantined }, UNDO_OPTIONS);
+    const undoAction = createUndoAction(
+      setQuarantine,
+      { tankId, isQuarantined: !isQuarantined },
+      errorMessages,
+    );
     void runAction(
       setQuarantine,
       { tankId, isQuarantined },
@@ -32,7 +34,7 @@ export function useTankCommands(tank: Tank, canEdit: boolean) {
         successMessage: isQuarantined
           ? `${tankName} is in quarantine`
           : `${tankName} is out of quarantine`,
-        onUndo: canEdit ? undo : undefined,
+        onUndo: canEdit ? undoAction.onPress : undefined,
       },
     );
   }
@@ -52,8 +54,8 @@ export function useTankCommands(tank: Tank, canEdit: boolean) {
         confirmation: tank.stockId === null ? confirmation : undefined,
         errorMessages,
         successMessage: `${tankName} retired`,
-        onUndo: () =>
-          void runAction(restoreTank, { tankId, previousState: tank.state }, UNDO_OPTIONS),
+        onUndo: createUndoAction(restoreTank, { tankId, previousState: tank.state }, errorMessages)
+          .onPress,
       },
     );
   }
