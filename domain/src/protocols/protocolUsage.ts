@@ -1,3 +1,4 @@
+import { memoizeByText } from '../collections';
 import type { Protocol, Stock } from '../model';
 import { memoizeByObject, stocksByProtocolId, type LabState } from '../state';
 
@@ -36,16 +37,27 @@ export function listCountedStocks(state: StockTable, protocolId: string): Stock[
     .filter((stock) => isStockCounted(state, stock));
 }
 
-const getUsedCountCache = memoizeByObject<LabState['stock'], Map<string, number>>(() => new Map());
-
-function getUsedCount(state: StockTable, protocolId: string): number {
-  const cache = getUsedCountCache(state.stock);
-  const usedCount =
-    cache.get(protocolId) ??
-    listCountedStocks(state, protocolId).reduce((sum, stock) => sum + stock.initialCount, 0);
-  cache.set(protocolId, usedCount);
-  return usedCount;
+function sumInitialCounts(stocks: readonly Stock[]): number {
+  return stocks.reduce((sum, stock) => sum + stock.initialCount, 0);
 }
+
+/** Lasts until one of a protocol's `stocks` changes. A distributed stock also depends on its sources. */
+const splitByOrigin = memoizeByObject((stocks: readonly Stock[]) => ({
+  undistributedCount: sumInitialCounts(stocks.filter((stock) => stock.sourceStockId === null)),
+  distributedStocks: stocks.filter((stock) => stock.sourceStockId !== null),
+}));
+
+const getUsedCountLookup = memoizeByObject((table: LabState['stock']) =>
+  memoizeByText((protocolId) => {
+    const { undistributedCount, distributedStocks } = splitByOrigin(
+      table.findBy(stocksByProtocolId, protocolId),
+    );
+    const countedStocks = distributedStocks.filter((stock) =>
+      isStockCounted({ stock: table }, stock),
+    );
+    return undistributedCount + sumInitialCounts(countedStocks);
+  }),
+);
 
 function getUsageLevel(usedPercentage: number | null): UsageLevel {
   if (usedPercentage === null || usedPercentage < USAGE_WARNING_PERCENTAGE) return 'withinLimit';
@@ -54,7 +66,7 @@ function getUsageLevel(usedPercentage: number | null): UsageLevel {
 
 export function getProtocolUsage(state: StockTable, protocol: Protocol): ProtocolUsage {
   const { approvedFishLimit } = protocol;
-  const usedCount = getUsedCount(state, protocol.id);
+  const usedCount = getUsedCountLookup(state.stock)(protocol.id);
   const usedPercentage =
     approvedFishLimit === null ? null : Math.floor((usedCount * 100) / approvedFishLimit);
   return { usedCount, approvedFishLimit, usedPercentage, level: getUsageLevel(usedPercentage) };
