@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { formatPosition, listRacks } from '../facility';
+import { formatPosition, getQualifiedRackName, listRacks } from '../facility';
 import { isTankPositioned } from '../integrity';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, type Tank } from '../model';
 import type { LabState } from '../state';
@@ -38,7 +38,9 @@ export function formatLocations(row: ReportRow, state: LabState): string {
     const tankNames = rackTanks.map((tank) =>
       isTankPositioned(tank) ? formatPosition(tank) : (tank.labelCode ?? 'unlabelled'),
     );
-    return `${state.rack.get(rackId)?.name ?? NO_POSITION_TEXT} · ${tankNames.join(', ')}`;
+    const rack = state.rack.get(rackId);
+    const rackName = rack ? getQualifiedRackName(state, rack) : NO_POSITION_TEXT;
+    return `${rackName} · ${tankNames.join(', ')}`;
   });
   if (row.unassignedCount > 0) locations.push(NO_TANK_TEXT);
   return locations.join('; ');

@@ -114,6 +114,14 @@ it.each([
   expect(listValues(lab, type, columnId)).toEqual([expectedText]);
 });
 
+it('adds the room to a rack whose name another room also has', () => {
+  const lab = new TestLab();
+  lab.addStockedTank();
+  lab.addRack({ name: 'Rack 1', room: { name: 'Nursery' } });
+
+  expect(listValues(lab, 'stock', 'tanks')).toEqual(['Rack 1 (Fish room) · A1']);
+});
+
 it("groups a stock's tanks by rack", () => {
   const lab = new TestLab();
   addSplitStock(lab);
@@ -130,6 +138,25 @@ it("sums a strain's stocks in one row", async () => {
   expect((await createReportTable(lab.state, 'strain', listRows(lab, 'strain'))).rows).toEqual([
     ['AB', '', 3, 3, 18, 20, 400, 'Researcher One, Researcher Two'],
   ]);
+});
+
+it('sorts locations rack by rack', () => {
+  const lab = new TestLab();
+  const [firstRack, secondRack] = [lab.addRack(), lab.addRack()];
+  lab.addStockedTank({ tank: { position: { rackId: secondRack.id, row: 1, col: 1 } } });
+  lab.addStockedTank({ tank: { position: { rackId: firstRack.id, row: 2, col: 1 } } });
+
+  expect(listValues(lab, 'tank', 'location')).toEqual(['Rack 1 · B1', 'Rack 2 · A1']);
+});
+
+it('totals the stocks, tanks and fish of an export', async () => {
+  const lab = new TestLab();
+  addSplitStock(lab);
+  lab.addStockedTank({ strainName: 'casper', count: 7 });
+
+  const { totals } = await createReportTable(lab.state, 'strain', listRows(lab, 'strain'));
+
+  expect(totals).toEqual(['Total', null, 2, 3, 17, null, null, null]);
 });
 
 it('sorts text in natural order', () => {
