@@ -113,3 +113,9 @@ describe('deleting the moved stock', () => {
     expect(() => moveAndDelete(lab.member)).toThrow('forbidden');
   });
 });
+
+it('does not move a stock to the protocol that it is on', () => {
+  expect(lab.getErrorCode(moveToProtocol, { ...input, protocolId: source.id })).toBe(
+    'nothingToMove',
+  );
+});

@@ -2,6 +2,7 @@ import { listProtocolEffects, suggestOwners } from '..';
 import { findDiscrepancies } from '../../attention';
 import { listLiveStocks } from '../../counts';
 import { getProtocolUsage } from '../../protocols';
+import { retireTank } from '../../tanks';
 import { TestLab } from '../../testing';
 import { getLabelledTank, importLines, listMessages, planLines } from './importFixtures';
 
@@ -56,6 +57,18 @@ describe('live rows', () => {
     expect(lab.getRow('tank', tank.id)).toMatchObject({
       stockId: expect.any(String),
       state: 'quarantine',
+    });
+  });
+
+  it('returns a retired tank with the row’s label to service', async () => {
+    const tank = lab.addTank({ labelCode: 'K1' });
+    lab.runCommand(retireTank, { tankId: tank.id });
+
+    await importLines(lab, ['Tank,Strain,Born,Fish', 'K1,AB,2026-03-14,5']);
+
+    expect(getLabelledTank(lab, 'K1')).toMatchObject({
+      tank: { id: tank.id, state: 'active' },
+      contents: { assignment: { count: 5 } },
     });
   });
 
@@ -167,6 +180,19 @@ describe('parents', () => {
       femaleParentId: getStock('K2').id,
       maleParentId: stock.id,
     });
+  });
+
+  it('saves a parent before its offspring, however far down the file it is', async () => {
+    const otherLines = Array(100).fill(',,AB,2026-01-01,5');
+
+    await importLines(lab, [
+      HEADER,
+      'K1,,AB,2026-03-14,5,K2',
+      ...otherLines,
+      'K2,,AB,2025-03-14,5',
+    ]);
+
+    expect(getStock('K1').femaleParentId).toBe(getStock('K2').id);
   });
 
   it('keeps a parent that is not older in the notes', async () => {

@@ -28,6 +28,18 @@ describe('importing again', () => {
     expect(lab.state.stock.getAll()).toHaveLength(5);
   });
 
+  it('derives the stock IDs that version 0.1.0 stored', async () => {
+    const lines = [HEADER, ',AB,2026-03-14,5', 'K1,AB,2026-03-14,5', 'K2,AB,2026-03-14,5,,,,S1'];
+
+    const { stocks } = await planLines(new TestLab(), lines);
+
+    expect(stocks.map(({ fields }) => fields.id)).toEqual([
+      '55b59905-053a-379c-8033-a37385a726ed',
+      '089344a3-6541-3d82-8008-cc82aa716b75',
+      'c037cbe6-3c51-3389-81b7-fafe1a84175e',
+    ]);
+  });
+
   it('finds nothing to add, in whatever order the rows are', async () => {
     const lab = new TestLab();
     await importLines(lab, LINES);

@@ -2,7 +2,7 @@ import { logDeath } from '../../health';
 import { listStockLocations } from '../../stocks';
 import { moveFish } from '../../tanks';
 import { addPendingExport, TestLab } from '../../testing';
-import { createTransfer, editTransfer, shipExport } from '..';
+import { cancelTransfer, createTransfer, editTransfer, listTransfers, shipExport } from '..';
 
 let lab, tank, stockId;
 
@@ -99,4 +99,20 @@ describe('shipExport', () => {
 
     expect(lab.getErrorCode(shipExport, input)).toBe(expectedErrorCode);
   });
+});
+
+it('lists pending transfers by due date, then the others newest first', () => {
+  const transferIds = ['2026-01-01', '2026-02-01', '2026-03-01', '2026-04-01'].map((date) => {
+    const { transferId } = addPendingExport(lab, stockId, 1);
+    lab.runCommand(editTransfer, { transferId, date });
+    return transferId;
+  });
+  transferIds.slice(0, 2).forEach((transferId) => lab.runCommand(cancelTransfer, { transferId }));
+
+  expect(listTransfers(lab.state).map(({ transfer }) => transfer.date)).toEqual([
+    '2026-03-01',
+    '2026-04-01',
+    '2026-02-01',
+    '2026-01-01',
+  ]);
 });

@@ -50,6 +50,14 @@ describe('receiveImport', () => {
     expect(lab.getRow('transfer', transferId).date).toBe(lab.getDate());
   });
 
+  it('receives embryos that were born today', () => {
+    birthDate = lab.getDate();
+
+    lab.runCommand(receiveImport, createInput());
+
+    expect(lab.getRow('stock', stockId).birthDate).toBe(lab.getDate());
+  });
+
   it('divides a stock among its tanks', () => {
     const placements = [30, 20].map((count) => ({ target: { tankId: lab.addTank().id }, count }));
 
@@ -129,4 +137,12 @@ describe('suggestArrivalTargets', () => {
 
     expect(suggestArrivalTargets(lab.state)[0]).toEqual({ tankId: emptyTank.id });
   });
+});
+
+it('suggests no tank on a colony rack that has one tank in quarantine', () => {
+  const [{ tank }] = [lab.addStockedTank(), lab.addStockedTank()];
+  lab.runCommand(setQuarantine, { tankId: tank.id, isQuarantined: true });
+  lab.addRack();
+
+  expect(suggestArrivalTargets(lab.state)).toEqual([]);
 });
