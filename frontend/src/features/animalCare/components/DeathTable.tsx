@@ -14,12 +14,24 @@ import {
   getFigureValue,
   listPeriodRows,
   PERIOD_FIGURES,
+  type PeriodFigure,
   type PeriodRow,
 } from '../services/periodFigures';
 
-/** Deaths per protocol and cause, beside the net recount difference. */
+/** In proportion to the headers, which fill a phone's width. */
+const COLUMN_WEIGHTS: Record<PeriodFigure, number> = {
+  foundDead: 4,
+  euthanized: 6,
+  missing: 5,
+  deaths: 4,
+  recounts: 5,
+};
+
+/** Deaths per protocol and cause, most first, beside the net recount difference. */
 export function DeathTable({ stats }: { stats: ProtocolStats }) {
-  const rows = listPeriodRows(useLabState(), stats);
+  const rows = listPeriodRows(useLabState(), stats).sort(
+    (first, second) => second.totals.deathCount - first.totals.deathCount,
+  );
   const { isPhone, isWide } = useLayout();
   if (rows.length === 0) return null;
 
@@ -28,7 +40,7 @@ export function DeathTable({ stats }: { stats: ProtocolStats }) {
       <DividedRows>
         <TableRow>
           {PERIOD_FIGURES.map((figure) => (
-            <View key={figure} style={styles.cell}>
+            <View key={figure} style={[styles.cell, { flex: COLUMN_WEIGHTS[figure] }]}>
               <Typography variant={isPhone ? 'small' : 'label'} color="muted" align="right">
                 {isWide ? FIGURE_LABELS[figure] : FIGURE_LABELS[figure].replace(' ', '\n')}
               </Typography>
@@ -64,7 +76,7 @@ function FigureRow({ row, range: { from, to } }: { row: PeriodRow; range: DateRa
           role="link"
           aria-label={`${title}, ${FIGURE_LABELS[figure]}: ${formatFigure(totals, figure)}`}
           onPress={() => navigation.navigate('ProtocolEvents', { protocolId, from, to, figure })}
-          style={styles.cell}
+          style={[styles.cell, { flex: COLUMN_WEIGHTS[figure] }]}
         >
           <Typography
             variant="strong"
@@ -96,5 +108,5 @@ const styles = StyleSheet.create({
   cells: { flex: 3 },
   phoneHeading: { width: '100%', paddingTop: spacing.sm },
   phoneCells: { width: '100%' },
-  cell: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center' },
+  cell: { minHeight: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center' },
 });

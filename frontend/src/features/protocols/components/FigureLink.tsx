@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   // Wider than most values, so that the figures of neighbouring cards line up.
-  text: { minWidth: 64 },
+  text: { minWidth: 48 },
 });

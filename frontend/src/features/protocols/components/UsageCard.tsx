@@ -80,7 +80,7 @@ export function UsageCard({ protocol, usage, hasTitle, children }: UsageCardProp
             markRatio={USAGE_WARNING_PERCENTAGE / 100}
           />
         )}
-        <Row wrap gap="xs" style={styles.figures}>
+        <Row wrap style={styles.figures}>
           {approvedFishLimit !== null && (
             <FigureLink
               value={formatNumber(Math.abs(approvedFishLimit - usedCount))}

@@ -4,6 +4,7 @@ import type { ProtocolEffect } from '@tankside/domain/spreadsheetImport';
 import { Column, Meter, Pill, Row, Typography } from '@/components/ui';
 import { getStatusPill } from '@/features/protocols';
 import { useToday } from '@/hooks';
+import { spacing } from '@/theme';
 import { formatFishCount, formatNumber, joinDetails } from '@/utils';
 
 /** An animal protocol's usage before and after the import. */
@@ -18,7 +19,7 @@ export function ProtocolEffectRow({ protocol, isNew, previousCount, usage }: Pro
       : `${formatNumber(usedCount)} of ${formatFishCount(approvedFishLimit)}`;
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={{ paddingBottom: spacing.sm }}>
       <Row justify="space-between" wrap>
         <Typography variant="strong">{protocol.title}</Typography>
         {isNew ? <Pill tone="info" label="New, no limit yet" /> : <Pill {...pill} />}

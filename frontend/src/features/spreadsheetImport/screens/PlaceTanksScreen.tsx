@@ -10,6 +10,7 @@ import { PLACEMENT_TITLE, PlacementPage } from '../components/PlacementPage';
 
 export function PlaceTanksScreen({ navigation }: ScreenProps<'PlaceTanks'>) {
   const user = useCurrentUser();
+  const canAddRack = canManageFacility(user);
   const tanks = useLabQuery(listTanksToPlace, user);
   const defaultRack = useLabQuery(findEmptiestRack);
   if (tanks.length > 0 && defaultRack)
@@ -28,9 +29,13 @@ export function PlaceTanksScreen({ navigation }: ScreenProps<'PlaceTanks'>) {
         <EmptyView
           icon="grid-outline"
           title="No racks yet"
-          message="The tanks need a rack to stand on. A manager can add one."
+          message={
+            canAddRack
+              ? 'Add a rack for the tanks to stand on.'
+              : 'The tanks need a rack to stand on. A manager can add one.'
+          }
           action={
-            canManageFacility(user) && {
+            canAddRack && {
               label: 'Add rack',
               icon: 'add',
               onPress: () => navigation.navigate('RackForm'),
