@@ -33,6 +33,7 @@ export const stocksByProtocolId: TableIndex<Stock> = (stock) => stock.protocolId
 
 export const stocksBySourceStockId: TableIndex<Stock> = (stock) => stock.sourceStockId;
 
+/** Most stocks have one distinct parent or none, and a single key is cheaper than a list. */
 export const stocksByParentId: TableIndex<Stock> = ({ femaleParentId, maleParentId }) =>
   femaleParentId && maleParentId && femaleParentId !== maleParentId
     ? [femaleParentId, maleParentId]
