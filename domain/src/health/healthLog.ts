@@ -10,7 +10,7 @@ import {
   type TimeRange,
 } from '../dates';
 import { DEATH_CAUSES, type HealthEvent } from '../model';
-import { byStockId, byTankId, memoizeByObject, type LabState, type TableIndex } from '../state';
+import { byStockId, byTankId, byUtcDate, memoizeByObject, type LabState } from '../state';
 
 export const HEALTH_CATEGORIES = [...DEATH_CAUSES, 'sickness'] as const;
 export type HealthCategory = (typeof HEALTH_CATEGORIES)[number];
@@ -37,8 +37,6 @@ export function isOfHealthKind(event: HealthEvent, kind: HealthKindFilter): bool
 }
 
 type HealthEventTable = Pick<LabState, 'healthEvent'>;
-
-const eventsByUtcDate: TableIndex<HealthEvent> = (event) => event.at.slice(0, 10);
 
 /** A table replaces only the groups that a write changes, so a new event sorts one group again. */
 const sortNewestFirst = memoizeByObject((events: readonly HealthEvent[]) =>
@@ -67,11 +65,7 @@ function listCandidateGroups(
 ) {
   if (stockId !== null) return [healthEvent.findBy(byStockId, stockId)];
   if (tankId !== null) return [healthEvent.findBy(byTankId, tankId)];
-  return sortByStringKey(
-    healthEvent.listGroups(eventsByUtcDate),
-    ([event]) => event?.at ?? '',
-    true,
-  );
+  return sortByStringKey(healthEvent.listGroups(byUtcDate), ([event]) => event?.at ?? '', true);
 }
 
 /** Voided events count for nothing, here and in the other sums. */

@@ -7,6 +7,9 @@ export const byStockId: TableIndex<{ stockId: string }> = (row) => row.stockId;
 /** For `healthEvent`, `countEvent` and `tankAssignment`. */
 export const byTankId: TableIndex<{ tankId: string | null }> = (row) => row.tankId;
 
+/** For events. The key is a calendar date in UTC. */
+export const byUtcDate = (event: { at: string }): string => event.at.slice(0, 10);
+
 export const racksByRoomId: TableIndex<Rack> = (rack) => rack.roomId;
 
 export const racksByWaterSystemId: TableIndex<Rack> = (rack) => rack.waterSystemId;

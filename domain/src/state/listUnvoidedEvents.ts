@@ -1,5 +1,6 @@
 import { addCalendarDays, isInTimeRange, type TimeRange } from '../dates';
-import type { Table, TableIndex } from './Table';
+import { byUtcDate } from './indexes';
+import type { Table } from './Table';
 
 interface VoidableRow {
   id: string;
@@ -7,26 +8,16 @@ interface VoidableRow {
   voidedAt: string | null;
 }
 
-function getUtcDate(timestamp: string): string {
-  return timestamp.slice(0, 10);
-}
-
-const unvoidedEventsByUtcDate: TableIndex<VoidableRow> = (event) =>
-  event.voidedAt === null ? getUtcDate(event.at) : null;
-
 /** Returns the loaded, unvoided events of `table` in `timeRange`, in no particular order. */
 export function listUnvoidedEvents<Event extends VoidableRow>(
   table: Table<Event>,
   timeRange: TimeRange,
 ): Event[] {
+  const firstDate = byUtcDate({ at: timeRange.start });
   const utcDates: string[] = [];
-  for (
-    let date = getUtcDate(timeRange.start);
-    date < timeRange.end;
-    date = addCalendarDays(date, 1)
-  )
+  for (let date = firstDate; date < timeRange.end; date = addCalendarDays(date, 1))
     utcDates.push(date);
   return utcDates
-    .flatMap((date) => table.findBy(unvoidedEventsByUtcDate, date))
-    .filter((event) => isInTimeRange(event.at, timeRange));
+    .flatMap((date) => table.findBy(byUtcDate, date))
+    .filter((event) => event.voidedAt === null && isInTimeRange(event.at, timeRange));
 }

@@ -2,10 +2,12 @@ import { searchBioTools } from '@tankside/domain/bioTools';
 import type { Checkpoint } from '@tankside/domain/collections';
 import { findOpenAssignment, listOpenAssignments } from '@tankside/domain/counts';
 import { listStockCrosses } from '@tankside/domain/crosses';
+import { listHealthEvents } from '@tankside/domain/health';
 import { findTankByLabel } from '@tankside/domain/integrity';
 import {
   byStockId,
   byTankId,
+  byUtcDate,
   stocksByParentId,
   stocksBySourceStockId,
   stocksByStrainId,
@@ -17,6 +19,7 @@ import { listStrains, listStrainStocks, searchStrains } from '@tankside/domain/s
 import type { LabReplica } from './LabReplica';
 
 const ANY_KEY = 'any';
+const EMPTY_TIME_RANGE = { start: '', end: '' };
 
 /** The first call of each builds an index or a sorted list of a large table. The rack's come first. */
 const WARM_UP_QUERIES: ((state: LabState) => unknown)[] = [
@@ -25,6 +28,7 @@ const WARM_UP_QUERIES: ((state: LabState) => unknown)[] = [
   (state) => listOpenAssignments(state, ANY_KEY),
   (state) => state.healthEvent.findBy(byStockId, ANY_KEY),
   (state) => state.countEvent.findBy(byStockId, ANY_KEY),
+  (state) => state.healthEvent.findBy(byUtcDate, ANY_KEY),
   (state) => state.healthEvent.findBy(byTankId, ANY_KEY),
   (state) => state.countEvent.findBy(byTankId, ANY_KEY),
   (state) => state.stock.findBy(stocksByParentId, ANY_KEY),
@@ -33,6 +37,7 @@ const WARM_UP_QUERIES: ((state: LabState) => unknown)[] = [
   (state) => listStrainStocks(state, ANY_KEY, 'live'),
   (state) => findStocks(state, 'archived', ''),
   (state) => listStockCrosses(state, ANY_KEY),
+  (state) => listHealthEvents(state, EMPTY_TIME_RANGE),
   (state) => listStrains(state),
   (state) => searchStrains(state, ANY_KEY),
   (state) => searchBioTools(state, ANY_KEY),
