@@ -1,7 +1,7 @@
 import type { BioTool, Strain } from '../model';
 import { createSearch, sortByText } from '../search';
 import { memoizeByObject, type LabState, type Table, type TableIndex } from '../state';
-import { findMatchingStrains } from '../strains';
+import { findMatchingStrainIds } from '../strains';
 
 const toolsByStrainId: TableIndex<BioTool> = (tool) => tool.strainIds;
 
@@ -27,9 +27,7 @@ export function listLinkedStrains(state: Pick<LabState, 'strain'>, tool: BioTool
  */
 export function searchBioTools(state: LabState, query: string): BioTool[] {
   const tools = sortAllTools(state.bioTool);
-  const strainIds = new Set(
-    findMatchingStrains(state.strain.getAll(), query).map((strain) => strain.id),
-  );
+  const strainIds = findMatchingStrainIds(state, query);
   const linkedTools = tools.filter((tool) => tool.strainIds.some((id) => strainIds.has(id)));
   return [...new Set([...findMatchingTools(tools, query), ...linkedTools])];
 }

@@ -3,7 +3,7 @@ import { findTankByLabel } from '../integrity';
 import type { Cross } from '../model';
 import { createSearch } from '../search';
 import { memoizeByObject, type LabState, type Table } from '../state';
-import { listStrainSearchTerms } from '../strains';
+import { findMatchingStrainIds } from '../strains';
 import { listStockCrosses, sortCrosses } from './crossQueries';
 
 /** Larvae go to the nursery at about 5 days. An older clutch is no longer listed as one to raise. */
@@ -68,22 +68,26 @@ export function createCrossSearch(
   state: LabState,
   crosses: readonly Cross[],
 ): (query: string) => readonly Cross[] {
-  // The terms come from other tables too, so they are cached per state, not at module level.
-  const search = createSearch<Cross>(({ notes, femaleStockId, maleStockId }) =>
-    [notes].concat(listParentTerms(state, femaleStockId), listParentTerms(state, maleStockId)),
-  );
+  const getStock = (stockId: string) => state.stock.getOrThrow(stockId);
+  // The terms come from the stock table too, so they are cached per state, not at module level.
+  const search = createSearch<Cross>(({ notes, femaleStockId, maleStockId }) => [
+    notes,
+    getStock(femaleStockId).code,
+    getStock(maleStockId).code,
+  ]);
 
   return (query) => {
     if (query.trim() === '') return crosses;
     const matches = new Set(search(crosses, query));
+    const strainIds = findMatchingStrainIds(state, query);
     const tankId = findTankByLabel(state, query)?.id;
     return crosses.filter(
-      (cross) => matches.has(cross) || cross.femaleTankId === tankId || cross.maleTankId === tankId,
+      (cross) =>
+        matches.has(cross) ||
+        cross.femaleTankId === tankId ||
+        cross.maleTankId === tankId ||
+        strainIds.has(getStock(cross.femaleStockId).strainId) ||
+        strainIds.has(getStock(cross.maleStockId).strainId),
     );
   };
-}
-
-function listParentTerms(state: LabState, stockId: string): string[] {
-  const { code, strainId } = state.stock.getOrThrow(stockId);
-  return [code].concat(listStrainSearchTerms(state.strain.getOrThrow(strainId)));
 }

@@ -17,6 +17,7 @@ import {
 } from '../tanks';
 import { createFirstAssignment } from './createFirstAssignment';
 import { findStockFieldError, type StockFieldErrorCode } from './stockValidation';
+import { listNewTankIds } from './undoNewStocks';
 
 type OptionalField =
   'code' | 'ownerId' | 'protocolId' | 'femaleParentId' | 'maleParentId' | 'genotype' | 'notes';
@@ -33,7 +34,7 @@ export function addStock(
   state: LabState,
   input: AddStockInput,
   context: CommandContext,
-): CommandResult<AddStockErrorCode, { stockId: string }> {
+): CommandResult<AddStockErrorCode, { stockId: string; newTankIds: string[] }> {
   const { target, count, femaleCount, maleCount, ownerId = context.userId, ...fields } = input;
   const stock = { ...fields, id: context.generateId(), ownerId, initialCount: count };
 
@@ -53,5 +54,6 @@ export function addStock(
   ];
   return createSuccess([createChangeSet(context, { records, events: [assignment] })], {
     stockId: stock.id,
+    newTankIds: listNewTankIds(state, targets.tankIds),
   });
 }

@@ -12,9 +12,9 @@ import type { Stock } from '../model';
 import type { LabState } from '../state';
 import { resolveTankTargets, type TankTarget, type TankTargetErrorCode } from '../tanks';
 import { buildDistributionEntries } from './buildDistributionEntries';
-import { deleteStock } from './deleteStock';
 import { planDistribution } from './planDistribution';
 import { listStockLocations, type StockLocation } from './stockLocations';
+import { listNewTankIds, undoNewStocks, type NewStocks } from './undoNewStocks';
 
 export const MAX_DISTRIBUTION_TARGET_COUNT = 100;
 
@@ -31,9 +31,8 @@ export interface DistributeStockInput {
 export type DistributeStockErrorCode =
   TankTargetErrorCode | 'stockNotFound' | 'tooManyTargets' | 'countExceedsSource';
 
-export interface Distribution {
+export interface Distribution extends NewStocks {
   /** `stockIds` and `tankIds` are in the order of the groups. */
-  stockIds: string[];
   tankIds: string[];
   poolingEventIds: string[];
 }
@@ -90,18 +89,19 @@ export function distributeStock(
     ],
   });
   const poolingEventIds = poolingMoves.map((move) => move.id);
-  return createSuccess([changeSet], { stockIds, tankIds, poolingEventIds });
+  const newTankIds = listNewTankIds(state, tankIds);
+  return createSuccess([changeSet], { stockIds, tankIds, newTankIds, poolingEventIds });
 }
 
 /** Deletes the new stocks and returns their fish to the tanks that they came from. */
 export function undoDistribution(
   state: LabState,
-  { stockIds, poolingEventIds }: Distribution,
+  distribution: Distribution,
   context: CommandContext,
 ): CommandResult<'distributionInUse'> {
   const results = [
-    ...stockIds.map((stockId) => deleteStock(state, { stockId }, context)),
-    voidEvents(state, { eventType: 'countEvent', eventIds: poolingEventIds }, context),
+    undoNewStocks(state, distribution, context),
+    voidEvents(state, { eventType: 'countEvent', eventIds: distribution.poolingEventIds }, context),
   ];
   if (!results.every((result) => result.ok)) return createFailure('distributionInUse');
   return createSuccess(results.flatMap((result) => result.changeSets));

@@ -15,3 +15,4 @@ export * from './stockLocations';
 export * from './stockSearch';
 export * from './stockValidation';
 export * from './strainColony';
+export * from './undoNewStocks';

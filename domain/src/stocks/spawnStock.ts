@@ -13,6 +13,7 @@ import type { LabState } from '../state';
 import { resolveTankTargets, type TankTarget, type TankTargetErrorCode } from '../tanks';
 import { createFirstAssignment } from './createFirstAssignment';
 import { findStockFieldError, type StockFieldErrorCode } from './stockValidation';
+import { listNewTankIds } from './undoNewStocks';
 
 export interface SpawnStockInput
   extends
@@ -68,7 +69,10 @@ export function spawnStock(
   state: LabState,
   input: SpawnStockInput,
   context: CommandContext,
-): CommandResult<SpawnStockErrorCode, { stockId: string; tankIds: string[] }> {
+): CommandResult<
+  SpawnStockErrorCode,
+  { stockId: string; tankIds: string[]; newTankIds: string[] }
+> {
   const {
     target,
     count,
@@ -103,6 +107,6 @@ export function spawnStock(
         events: [createFirstAssignment({ stockId, targetTankId: tankIds[0] }, context)],
       }),
     ],
-    { stockId, tankIds },
+    { stockId, tankIds, newTankIds: listNewTankIds(state, tankIds) },
   );
 }

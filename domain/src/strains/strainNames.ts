@@ -9,8 +9,7 @@ function getComparisonKey(name: string): string {
   return normalizeSearchText(name).replace(IGNORED_CHARACTER_PATTERN, '');
 }
 
-const strainsByComparisonKey: TableIndex<Strain> = (strain) =>
-  [strain.name, ...strain.aliases].map(getComparisonKey);
+const strainsByAlias: TableIndex<Strain> = (strain) => strain.aliases.map(getComparisonKey);
 
 const strainsByName: TableIndex<Strain> = (strain) => getComparisonKey(strain.name);
 
@@ -25,7 +24,9 @@ export function findSimilarStrain(
   name: string,
   ignoredStrainId?: string,
 ): Strain | undefined {
-  return state.strain
-    .findBy(strainsByComparisonKey, getComparisonKey(name))
+  const key = getComparisonKey(name);
+  // The strain that has the name precedes one that has it as an alias.
+  return [strainsByName, strainsByAlias]
+    .flatMap((index) => state.strain.findBy(index, key))
     .find((strain) => strain.id !== ignoredStrainId);
 }

@@ -10,7 +10,7 @@ export const listStrainSearchTerms = memoizeByObject(({ name, alleles, aliases }
   [name].concat(alleles, aliases).map(normalizeSearchText),
 );
 
-export const findMatchingStrains = createSearch(listStrainSearchTerms);
+const findMatchingStrains = createSearch(listStrainSearchTerms);
 
 const sortStrains = memoizeByObject((strains: Table<Strain>) =>
   sortByText(strains.getAll(), (strain) => strain.name),
@@ -29,4 +29,9 @@ export function isStrainQueryLongEnough(query: string): boolean {
 export function searchStrains(state: Pick<LabState, 'strain'>, query: string): Strain[] {
   if (!isStrainQueryLongEnough(query)) return [];
   return findMatchingStrains(listStrains(state), query).slice(0, MAX_STRAIN_RESULT_COUNT);
+}
+
+/** For the search of records that refer to strains. It has no minimum length and no limit. */
+export function findMatchingStrainIds(state: Pick<LabState, 'strain'>, query: string): Set<string> {
+  return new Set(findMatchingStrains(listStrains(state), query).map((strain) => strain.id));
 }

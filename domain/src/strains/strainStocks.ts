@@ -1,7 +1,5 @@
 import type { Stock } from '../model';
-import type { LabState, TableIndex } from '../state';
-
-const stocksByStrainAndStatus: TableIndex<Stock> = (stock) => `${stock.strainId}/${stock.status}`;
+import { stocksByStrainId, type LabState } from '../state';
 
 /** Returns the stocks of `strainId` that have `status`, in no particular order. */
 export function listStrainStocks(
@@ -9,5 +7,5 @@ export function listStrainStocks(
   strainId: string,
   status: Stock['status'],
 ): readonly Stock[] {
-  return state.stock.findBy(stocksByStrainAndStatus, `${strainId}/${status}`);
+  return state.stock.findBy(stocksByStrainId, strainId).filter((stock) => stock.status === status);
 }

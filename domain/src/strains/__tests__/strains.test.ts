@@ -1,5 +1,13 @@
-import { createStrain, deleteStrain, editStrain, getShortStrainName, searchStrains } from '..';
+import {
+  createStrain,
+  deleteStrain,
+  editStrain,
+  findSimilarStrain,
+  getShortStrainName,
+  searchStrains,
+} from '..';
 import { logDeath } from '../../health';
+import { createLabState, listEntries } from '../../state';
 import { TestLab } from '../../testing';
 
 const NACRE = { name: 'nacre', alleles: ['b692'], aliases: ['mitfa^w2'] };
@@ -93,4 +101,11 @@ it.each([
   ['tp53^zdf1; nf1a^zdf30; nf1b^zdf31', 'tp53 zdf1 +'],
 ])('shortens %s to %s', (name, expected) => {
   expect(getShortStrainName(name)).toBe(expected);
+});
+
+it('prefers the strain with a name to one that has it as an alias', () => {
+  lab.runCommand(editStrain, { strainId: lab.addStrain('casper').id, aliases: ['nacre'] });
+  const restartedState = createLabState(listEntries(lab.state));
+
+  expect(findSimilarStrain(restartedState, 'Nacre').name).toBe('nacre');
 });

@@ -5,6 +5,7 @@ import { isTankPositioned } from '@tankside/domain/integrity';
 import type { Stock } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
 import { listStockLocations } from '@tankside/domain/stocks';
+import { getShortStrainName } from '@tankside/domain/strains';
 
 import type { OptionDescription } from '@/components/ui';
 import { formatCount, formatFishCount, joinDetails } from '@/utils';
@@ -12,10 +13,15 @@ import { formatCount, formatFishCount, joinDetails } from '@/utils';
 import { formatTankLocation } from './labText';
 
 const MAX_LISTED_LOCATION_COUNT = 2;
+const MAX_STRAIN_NAME_LENGTH = 22;
 
-/** Returns `AB · 260608-K7M`. */
+/** Returns `AB · 260608-K7M`. A long strain name is shortened, so that one line has room for the code. */
 export function formatStockName(state: LabState, stock: Stock): string {
-  return joinDetails(state.strain.get(stock.strainId)?.name, stock.code);
+  const name = state.strain.get(stock.strainId)?.name ?? '';
+  return joinDetails(
+    name.length > MAX_STRAIN_NAME_LENGTH ? getShortStrainName(name) : name,
+    stock.code,
+  );
 }
 
 /** Returns `12 fish` or `Archived`. */

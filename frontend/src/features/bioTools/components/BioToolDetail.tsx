@@ -16,6 +16,7 @@ import {
 } from '@/components/ui';
 import { useLabCalendar, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
+import { spacing } from '@/theme';
 import { formatTimestamp, joinDetails } from '@/utils';
 
 import { KIND_MARKS } from '../services/bioToolKinds';
@@ -58,7 +59,7 @@ export function BioToolDetail({ tool, pageTitle, onDeleted }: BioToolDetailProps
         />
       </DividedRows>
       <NotesSection notes={tool.notes} />
-      <Column gap="xs">
+      <Column gap="xs" style={{ paddingTop: spacing.sm }}>
         <SectionLabel>Linked strains</SectionLabel>
         <PagedRows
           items={strains}

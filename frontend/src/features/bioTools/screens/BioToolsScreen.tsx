@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { listChoices } from '@/components/form';
 import { BIO_TOOL_KIND_LABELS } from '@/components/lab';
 import { RecordListPage } from '@/components/layout';
-import { EmptyView, SegmentPicker } from '@/components/ui';
+import { EmptyView, SegmentPicker, type Action } from '@/components/ui';
 import { useLabState } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatCount } from '@/utils';
@@ -19,7 +19,11 @@ export function BioToolsScreen({ navigation }: ScreenProps<'BioTools'>) {
   const state = useLabState();
   const [kind, setKind] = useState<BioTool['kind'] | 'all'>('all');
   const toolCount = state.bioTool.getAll().length;
-  const addAction = { label: 'New tool', onPress: () => navigation.navigate('BioToolForm') };
+  const addAction: Action = {
+    label: 'New tool',
+    icon: 'add',
+    onPress: () => navigation.navigate('BioToolForm'),
+  };
   return (
     <RecordListPage<BioTool>
       title="Biological tools"

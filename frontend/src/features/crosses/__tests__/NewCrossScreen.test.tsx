@@ -80,7 +80,7 @@ it('shows the code, genotype and age of the scanned fish', async () => {
 
   scanLabel('T-0003');
 
-  expect(await screen.findByText('HOM-1 · hom · 120 days')).toBeOnTheScreen();
+  expect(await screen.findByText('HOM-1 · 120 days · hom')).toBeOnTheScreen();
 });
 
 it('swaps the tanks when the males were scanned first', async () => {

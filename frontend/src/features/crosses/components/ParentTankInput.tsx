@@ -71,8 +71,8 @@ export function ParentTankInput({
     contents &&
     joinDetails(
       contents.stock.code,
-      contents.stock.genotype,
       formatStockAge(contents.stock, today),
+      contents.stock.genotype,
     );
   const isQuarantined = tank?.state === 'quarantine';
 

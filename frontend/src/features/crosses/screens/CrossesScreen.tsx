@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 
 import { formatStockName } from '@/components/lab';
 import { RecordListPage } from '@/components/layout';
-import { EmptyView, SegmentPicker } from '@/components/ui';
+import { EmptyView, SegmentPicker, type Action } from '@/components/ui';
 import {
   useCurrentUser,
   useDoubleTapGuard,
@@ -39,7 +39,12 @@ export function CrossesScreen({ route, navigation }: ScreenProps<'Crosses'>) {
   const searchCrosses = useLabQuery(createCrossSearch, crosses);
   const stock = state.stock.get(stockId);
   const editedCross = state.cross.get(editedCrossId);
-  const addAction = { label: 'New cross', onPress: () => navigation.navigate('NewCross') };
+  const dueText = `${dueCount === 0 ? 'Nothing' : formatNumber(dueCount)} due today`;
+  const addAction: Action = {
+    label: 'New cross',
+    icon: 'add',
+    onPress: () => navigation.navigate('NewCross'),
+  };
   const creatorChoices = [
     { value: undefined, label: 'Everyone' },
     { value: user.id, label: 'Mine' },
@@ -48,7 +53,7 @@ export function CrossesScreen({ route, navigation }: ScreenProps<'Crosses'>) {
     <>
       <RecordListPage<Cross>
         title="Crosses"
-        subtitle={stock ? formatStockName(state, stock) : `${formatNumber(dueCount)} due today`}
+        subtitle={stock ? formatStockName(state, stock) : dueText}
         addAction={addAction}
         searchLabel="Search crosses"
         searchPlaceholder="Strain, stock code or tank label"

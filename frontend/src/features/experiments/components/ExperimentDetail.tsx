@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { useCurrentUser, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
+import { spacing } from '@/theme';
 import { formatDate } from '@/utils';
 
 interface ExperimentDetailProps {
@@ -60,7 +61,7 @@ export function ExperimentDetail({ experiment, pageTitle, onDeleted }: Experimen
         <PropertyRow label="Created by" value={creatorName} />
       </DividedRows>
       <NotesSection notes={experiment.notes} />
-      <Column gap="xs">
+      <Column gap="xs" style={{ paddingTop: spacing.sm }}>
         <SectionLabel>Stocks</SectionLabel>
         <PagedRows
           items={stocks}

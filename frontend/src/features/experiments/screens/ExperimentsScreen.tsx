@@ -1,7 +1,7 @@
 import { createExperimentSearch } from '@tankside/domain/experiments';
 
 import { RecordListPage } from '@/components/layout';
-import { EmptyView } from '@/components/ui';
+import { EmptyView, type Action } from '@/components/ui';
 import { useLabQuery, useLabState } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatCount } from '@/utils';
@@ -12,8 +12,9 @@ import { ExperimentRow } from '../components/ExperimentRow';
 export function ExperimentsScreen({ navigation }: ScreenProps<'Experiments'>) {
   const experimentCount = useLabState().experiment.getAll().length;
   const searchExperiments = useLabQuery(createExperimentSearch);
-  const addAction = {
+  const addAction: Action = {
     label: 'New experiment',
+    icon: 'add',
     onPress: () => navigation.navigate('ExperimentForm'),
   };
   return (

@@ -4,6 +4,7 @@ import {
   InitialsDisc,
   Panel,
   Row,
+  SectionLabel,
   Typography,
   useFeedback,
 } from '@/components/ui';
@@ -18,21 +19,24 @@ export function ProfilePanel() {
   const user = useCurrentUser();
   const hasServer = useLab().mode === 'server';
   return (
-    <Panel>
-      <Row gap="md">
-        <InitialsDisc name={user.displayName} />
-        <Column gap="none" fill>
-          <Typography variant="heading" numberOfLines={2}>
-            {user.displayName}
-          </Typography>
-          <Typography variant="detail" color="muted" numberOfLines={2}>
-            {hasServer ? user.email : 'Single rack, stored only on this device'}
-          </Typography>
-        </Column>
-        {hasServer && <RolePill user={user} />}
-      </Row>
-      {hasServer && <SignOutButton />}
-    </Panel>
+    <Column gap="sm">
+      <SectionLabel>{hasServer ? 'Signed in' : 'This device'}</SectionLabel>
+      <Panel>
+        <Row gap="md">
+          <InitialsDisc name={user.displayName} />
+          <Column gap="none" fill>
+            <Typography variant="heading" numberOfLines={2}>
+              {user.displayName}
+            </Typography>
+            <Typography variant="detail" color="muted" numberOfLines={2}>
+              {hasServer ? user.email : 'Single rack, stored only on this device'}
+            </Typography>
+          </Column>
+          {hasServer && <RolePill user={user} />}
+        </Row>
+        {hasServer && <SignOutButton />}
+      </Panel>
+    </Column>
   );
 }
 

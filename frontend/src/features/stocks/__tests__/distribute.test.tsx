@@ -109,12 +109,12 @@ it("gives the new stock its target's count, genotype and owner", async () => {
 it('withdraws the offer of labels when the distribution is undone', async () => {
   await renderDistribution(['B1', 'B2']);
   await pressButton('Distribute fish');
-  await screen.findByRole('button', { name: 'Print their labels' });
+  await screen.findByRole('button', { name: 'Print labels' });
 
   await pressButton('Undo');
 
   await screen.findByLabelText('Live fish: 20 in 2 tanks');
-  expect(screen.queryByRole('button', { name: 'Print their labels' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Print labels' })).toBeNull();
 });
 
 it('offers a member no Undo for fish that now have another owner', async () => {

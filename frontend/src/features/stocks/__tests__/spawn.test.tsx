@@ -41,7 +41,7 @@ async function renderIncrossForm(protocolFields = {}) {
 it('offers to print the label of the filled tank', async () => {
   await renderIncrossForm();
   await pressButton('Create stock');
-  expect(await screen.findByRole('button', { name: 'Print its label' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Print label' })).toBeOnTheScreen();
 });
 
 it('returns to the parent when the spawn is undone', async () => {
@@ -80,6 +80,24 @@ it("lists the parents' strains first", async () => {
 
   const [firstOption] = await screen.findAllByRole('button', { name: /^(AB|TU)$/ });
   expect(firstOption).toHaveTextContent('TU');
+});
+
+it('stays an incross when the female parent is corrected', async () => {
+  await renderIncrossForm();
+  await openPicker('Female parent');
+  await pressButton(/^S-2/);
+  expect(await screen.findByLabelText('Male parent: TU · S-2')).toBeOnTheScreen();
+});
+
+it("shortens a long strain name, so that a parent's code stays in view", async () => {
+  const { lab } = createParentFixture();
+  lab.addStockedTank({ code: 'S-3', strainName: 'Tg(elavl3:H2B-GCaMP6s)jf5Tg' });
+  await renderApp({ lab });
+  await openStock('S-3');
+
+  await pressButton('New spawn');
+
+  expect(await screen.findByLabelText('Female parent: elavl3:GCaMP6s · S-3')).toBeOnTheScreen();
 });
 
 it('clears the default strain when the parents differ', async () => {

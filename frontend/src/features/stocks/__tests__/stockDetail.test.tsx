@@ -148,6 +148,19 @@ it('opens the stock that an entry distributed fish to', async () => {
   expect(await screen.findByLabelText('Distributed from: AB · S-1')).toBeOnTheScreen();
 });
 
+it('names the first source as the place to correct a stock that was distributed twice', async () => {
+  const distributeAllFish = (stockId) => {
+    const groups = [{ target: { tankId: lab.addTank().id }, count: 10 }];
+    return lab.runCommand(distributeStock, { stockId, groups }).stockIds[0];
+  };
+  const { code } = lab.getRow('stock', distributeAllFish(distributeAllFish(stock.id)));
+  await renderStockDetail(lab.member, code);
+
+  await chooseMenuAction('Edit stock');
+
+  expect(await screen.findByText(/come from stock S-1\./)).toBeOnTheScreen();
+});
+
 it('gives no age for an archived stock', async () => {
   lab.runCommand(logDeath, { tankId: tank.id, count: 10 });
   lab.addStockedTank({ code: 'S-2', femaleParentId: stock.id, ageDays: 50 });

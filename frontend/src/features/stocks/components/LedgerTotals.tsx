@@ -1,6 +1,7 @@
 import { getDisplayCount } from '@tankside/domain/counts';
 import { LEDGER_KINDS, type LedgerKind, type StockLedger } from '@tankside/domain/stocks';
-import { StyleSheet } from 'react-native';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, DividedRows, PropertyRow, Row, SectionLabel, Typography } from '@/components/ui';
 import { spacing } from '@/theme';
@@ -24,9 +25,9 @@ export function LedgerTotals({ ledger, onSelectKind }: LedgerTotalsProps) {
     <Column gap="sm" style={styles.totals}>
       <SectionLabel>Totals</SectionLabel>
       <DividedRows>
-        <PropertyRow label="Starting count" value={formatNumber(initialCount)} />
+        <TotalRow label="Starting count" value={formatNumber(initialCount)} />
         {LEDGER_KINDS.map((kind) => (
-          <PropertyRow
+          <TotalRow
             key={kind}
             label={LEDGER_KIND_LABELS[kind]}
             value={formatSignedNumber(countChanges[kind])}
@@ -34,14 +35,14 @@ export function LedgerTotals({ ledger, onSelectKind }: LedgerTotalsProps) {
           />
         ))}
         {currentCount < 0 && (
-          <PropertyRow label="Recorded beyond its fish" value={formatSignedNumber(-currentCount)} />
+          <TotalRow label="Recorded beyond its fish" value={formatSignedNumber(-currentCount)} />
         )}
         <Row
           accessible
           role="group"
           aria-label={`Live now: ${liveCountText}`}
           justify="space-between"
-          style={styles.result}
+          style={[styles.result, styles.withoutChevron]}
         >
           <Typography variant="strong">Live now</Typography>
           <Typography variant="figure">{liveCountText}</Typography>
@@ -51,7 +52,17 @@ export function LedgerTotals({ ledger, onSelectKind }: LedgerTotalsProps) {
   );
 }
 
+/** Indents a value that has no chevron, so that the digits of the sum line up. */
+function TotalRow(props: ComponentProps<typeof PropertyRow>) {
+  return (
+    <View style={!props.onPress && styles.withoutChevron}>
+      <PropertyRow {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   totals: { paddingTop: spacing.lg },
   result: { paddingVertical: spacing.md },
+  withoutChevron: { paddingRight: 20 },
 });

@@ -1,5 +1,5 @@
 import { idSchema, type Cross, type Stock } from '@tankside/domain/model';
-import { deleteStock, getSpawnDefaults, spawnStock } from '@tankside/domain/stocks';
+import { getSpawnDefaults, spawnStock, undoNewStocks } from '@tankside/domain/stocks';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -79,11 +79,11 @@ export function SpawnForm({ initialParents, cross }: SpawnFormProps) {
     },
     save: (values) => runCommand(spawnStock, { ...values, crossId: cross?.id }),
     errorMessages: SPAWN_ERROR_MESSAGES,
-    onSaved: ({ stockId, tankIds }, { count }) => {
+    onSaved: ({ stockId, tankIds, newTankIds }, { count }) => {
       navigation.replace('StockDetail', { stockId, filledTankIds: tankIds });
       const undoAction = createUndoAction(
-        deleteStock,
-        { stockId },
+        undoNewStocks,
+        { stockIds: [stockId], newTankIds },
         DELETE_STOCK_ERROR_MESSAGES,
         () => closeStockDetail(stockId),
       );

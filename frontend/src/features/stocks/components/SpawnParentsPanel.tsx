@@ -20,7 +20,7 @@ export function SpawnParentsPanel({ isReadOnly }: { isReadOnly: boolean }) {
     control,
     name: ['femaleParentId', 'maleParentId'],
   });
-  const isIncross = femaleParentId === maleParentId;
+  const isIncross = femaleParentId !== null && femaleParentId === maleParentId;
 
   function changeValue(name: keyof FormValues, value: string | null) {
     setValue(name, value, { shouldDirty: true });
@@ -31,6 +31,7 @@ export function SpawnParentsPanel({ isReadOnly }: { isReadOnly: boolean }) {
   function changeParent(name: ParentField, stockId: string | null) {
     const previousDefaults = getSpawnDefaults(state, getValues());
     changeValue(name, stockId);
+    if (name === 'femaleParentId' && isIncross) changeValue('maleParentId', stockId);
     const nextDefaults = getSpawnDefaults(state, getValues());
     for (const field of ['strainId', 'protocolId'] as const) {
       if (getValues(field) === previousDefaults[field]) changeValue(field, nextDefaults[field]);

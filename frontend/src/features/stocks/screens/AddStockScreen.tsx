@@ -1,5 +1,5 @@
 import { idSchema } from '@tankside/domain/model';
-import { addStock, deleteStock } from '@tankside/domain/stocks';
+import { addStock, undoNewStocks } from '@tankside/domain/stocks';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -74,11 +74,15 @@ export function AddStockScreen({ route, navigation }: ScreenProps<'AddStock'>) {
       ...TANK_TARGET_ERROR_MESSAGES,
       ...SEX_COUNT_ERROR_MESSAGES,
     },
-    onSaved: ({ stockId }, { count }) => {
+    onSaved: ({ stockId, newTankIds }, { count }) => {
       navigation.goBack();
       showSnackbar(
         `Stock of ${formatFishCount(count)} added`,
-        createUndoAction(deleteStock, { stockId }, DELETE_STOCK_ERROR_MESSAGES),
+        createUndoAction(
+          undoNewStocks,
+          { stockIds: [stockId], newTankIds },
+          DELETE_STOCK_ERROR_MESSAGES,
+        ),
       );
     },
   });

@@ -53,7 +53,7 @@ function StockPage({ stock, route, navigation }: ScreenProps<'StockDetail'> & { 
             icon="pricetag-outline"
             message={`You just filled ${formatCount(filledTankIds.length, 'tank')}.`}
             action={{
-              label: filledTankIds.length === 1 ? 'Print its label' : 'Print their labels',
+              label: filledTankIds.length === 1 ? 'Print label' : 'Print labels',
               onPress: printLabels,
             }}
           />

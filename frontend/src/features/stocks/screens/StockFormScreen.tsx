@@ -1,3 +1,4 @@
+import { getFirstSource } from '@tankside/domain/genealogy';
 import { fishCountSchema, idSchema, type Stock } from '@tankside/domain/model';
 import { canManageFacility } from '@tankside/domain/permissions';
 import { editStock } from '@tankside/domain/stocks';
@@ -56,7 +57,7 @@ function StockForm({ stock }: { stock: Stock }) {
   const runCommand = useRunCommand();
   const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
-  const source = state.stock.get(stock.sourceStockId);
+  const source = stock.origin === 'distributed' && getFirstSource(state, stock);
 
   const form = useSaveForm({
     schema,
