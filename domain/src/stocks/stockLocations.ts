@@ -1,5 +1,5 @@
 import { listOpenAssignments, type FishGroup } from '../counts';
-import { formatPosition } from '../facility';
+import { formatPosition, getQualifiedRackName } from '../facility';
 import { isTankPositioned } from '../integrity';
 import type { Stock } from '../model';
 import { sortByText } from '../search';
@@ -13,7 +13,7 @@ export interface StockLocation extends FishGroup {
 function getTankSortText(state: LabState, tankId: string): string {
   const tank = state.tank.get(tankId);
   if (!tank || !isTankPositioned(tank)) return tank?.labelCode ?? '';
-  return `${state.rack.get(tank.rackId)?.name} ${formatPosition(tank)}`;
+  return `${getQualifiedRackName(state, state.rack.getOrThrow(tank.rackId))} ${formatPosition(tank)}`;
 }
 
 /** Returns where the live fish of `stock` are: those without a tank first, then by rack and slot. */

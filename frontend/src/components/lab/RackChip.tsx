@@ -1,4 +1,4 @@
-import { listRacks } from '@tankside/domain/facility';
+import { getQualifiedRackName, listRacks } from '@tankside/domain/facility';
 import type { Rack } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
 import { useState } from 'react';
@@ -18,6 +18,7 @@ export function listRackChoices(state: LabState): SelectChoice<string>[] {
 /** Switches between the lab's racks. A lab with one rack shows nothing. */
 export function RackChip({ rack, onChange }: { rack: Rack; onChange: (rackId: string) => void }) {
   const choices = useLabQuery(listRackChoices);
+  const rackName = useLabQuery(getQualifiedRackName, rack);
   const [isOpen, setIsOpen] = useState(false);
   if (choices.length < 2) return null;
   return (
@@ -25,7 +26,7 @@ export function RackChip({ rack, onChange }: { rack: Rack; onChange: (rackId: st
       <ChoiceChip
         role="button"
         icon="grid-outline"
-        label={rack.name}
+        label={rackName}
         isSelected
         onPress={() => setIsOpen(true)}
       />

@@ -1,5 +1,5 @@
 import { doSexCountsExceedCount, type FishGroup } from '@tankside/domain/counts';
-import { formatPosition } from '@tankside/domain/facility';
+import { formatPosition, getQualifiedRackName } from '@tankside/domain/facility';
 import { isTankPositioned, type SlotPosition } from '@tankside/domain/integrity';
 import type { BioTool, Cross, DeathCause, Protocol, Role, Tank } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
@@ -54,7 +54,8 @@ export function formatTankName(tank: Tank): string {
 
 /** Returns `Rack A · B4`. */
 export function formatSlotLocation(state: LabState, position: SlotPosition): string {
-  return joinDetails(state.rack.get(position.rackId)?.name, formatPosition(position));
+  const rack = state.rack.get(position.rackId);
+  return joinDetails(rack && getQualifiedRackName(state, rack), formatPosition(position));
 }
 
 /** Returns `Rack A · B4`, the name of a tank without a position, or `No tank` for a null `tankId`. */

@@ -52,6 +52,17 @@ it("names a rack once for a stock's tanks on it", async () => {
   expect(await screen.findByText('S-1 · Rack 1 · A1, A2')).toBeOnTheScreen();
 });
 
+it("names the room of a rack that shares its name with another room's", async () => {
+  const lab = new TestLab();
+  lab.addStockedTank({ code: 'S-1' });
+  lab.addRack({ name: 'Rack 1', room: { name: 'Nursery' } });
+  await renderApp({ lab });
+
+  await openSection('Stocks');
+
+  expect(await screen.findByText('S-1 · Rack 1 (Fish room) · A1')).toBeOnTheScreen();
+});
+
 it('adds the first stock from the empty list', async () => {
   const lab = new TestLab({ mode: 'solo' });
   lab.addRack();

@@ -21,8 +21,8 @@ export function DistributionGroupPanel({ index, target, onRemove }: Distribution
   const { control } = useFormContext<DistributionValues>();
   const title = useLabQuery(formatTankTarget, target);
   const hasMembers = useLab().mode === 'server';
-  const { isPhone } = useLayout();
-  const tabletColumnCount = hasMembers ? 3 : 2;
+  const { isPhone, isWide } = useLayout();
+  const tabletColumnCount = hasMembers && isWide ? 3 : 2;
 
   return (
     <Panel

@@ -1,4 +1,5 @@
 import type { FishGroup } from '@tankside/domain/counts';
+import { getQualifiedRackName } from '@tankside/domain/facility';
 import type { Rack, Tank } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
 import { listRackShelves } from '@tankside/domain/tanks';
@@ -6,7 +7,7 @@ import { listRackShelves } from '@tankside/domain/tanks';
 import { formatSexCounts, formatTankName } from '@/components/lab';
 import { RackMiniature, type MiniatureCell } from '@/components/rack';
 import { ActionButton, DividedRows, ListRow, Panel, Typography } from '@/components/ui';
-import { useLabQuery } from '@/hooks';
+import { useLabQuery, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { colors } from '@/theme';
 import { formatFishCount, joinDetails } from '@/utils';
@@ -27,6 +28,7 @@ interface RackTanksPanelProps {
 
 /** The tanks of one stock on one rack. */
 export function RackTanksPanel({ stockId, rack, stockTanks }: RackTanksPanelProps) {
+  const state = useLabState();
   const navigation = useLabNavigation();
   const showButton = rack && (
     <ActionButton
@@ -38,7 +40,11 @@ export function RackTanksPanel({ stockId, rack, stockTanks }: RackTanksPanelProp
   );
 
   return (
-    <Panel title={rack?.name ?? 'Not on a rack'} gap="sm" button={showButton}>
+    <Panel
+      title={rack ? getQualifiedRackName(state, rack) : 'Not on a rack'}
+      gap="sm"
+      button={showButton}
+    >
       {rack && <StockMiniature rack={rack} stockId={stockId} />}
       <DividedRows>
         {stockTanks.map(({ tank, fish }) => {
