@@ -58,6 +58,7 @@ module.exports = {
       '**/__tests__/acceptance/*.test.tsx',
       '**/device/**/__tests__/*.test.ts?(x)',
       '**/components/ui/__tests__/*.test.tsx',
+      '**/__tests__/*.test.android.tsx',
     ]),
   ],
 };
