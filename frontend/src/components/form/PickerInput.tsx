@@ -43,7 +43,7 @@ export function PickerButton({
           <Typography
             variant="input"
             color={valueText === undefined ? 'muted' : 'text'}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {valueText ?? placeholder}
           </Typography>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -62,6 +62,12 @@ export function useSaveForm<
   });
   const [saveError, setSaveError] = useState<string>();
   const phaseRef = useRef<'editing' | 'saving' | 'saved'>('editing');
+
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: () => setSaveError(undefined) }),
+    [subscribe],
+  );
 
   /** A repeated failure changes nothing on the screen, so each one is also felt and heard. */
   function signalFailure() {

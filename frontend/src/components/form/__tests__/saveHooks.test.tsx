@@ -19,27 +19,48 @@ function renderAppHook(device, useValue) {
       </Provider>
     </AdaptersContext>
   );
-  return renderHook(useValue, { wrapper }).result.current;
+  return renderHook(useValue, { wrapper }).result;
+}
+
+async function renderForm(save) {
+  const { device } = await createSoloFixture();
+  const schema = z.object({ name: z.string() });
+  return renderAppHook(device, () =>
+    useSaveForm({
+      schema,
+      defaultValues: { name: '' },
+      save,
+      errorMessages: {},
+      onSaved: jest.fn(),
+    }),
+  );
 }
 
 it('saves a form once if it is submitted twice in one frame', async () => {
-  const { device } = await createSoloFixture();
   const save = jest.fn().mockResolvedValue({ ok: true });
-  const form = renderAppHook(device, () =>
-    useSaveForm({ schema: z.object({}), defaultValues: {}, save, onSaved: jest.fn() }),
-  );
+  const form = await renderForm(save);
 
   await act(async () => {
-    form.submit();
-    form.submit();
+    form.current.submit();
+    form.current.submit();
   });
 
   expect(save).toHaveBeenCalledTimes(1);
 });
 
+it('shows why a save failed until a value changes', async () => {
+  const form = await renderForm(async () => ({ ok: false, errorCode: 'invalidEntry' }));
+  await act(async () => form.current.submit());
+  expect(form.current.saveError).toBe('One of the values is not valid.');
+
+  await act(async () => form.current.setValue('name', 'casper'));
+
+  expect(form.current.saveError).toBeUndefined();
+});
+
 it('runs a command once if its action is started twice in one frame', async () => {
   const { device, stock, death } = await createSoloFixture();
-  const runAction = renderAppHook(device, useCommandAction);
+  const runAction = renderAppHook(device, useCommandAction).current;
 
   await act(() => Promise.all([runAction(logDeath, death, {}), runAction(logDeath, death, {})]));
 
