@@ -102,7 +102,16 @@ module.exports = defineConfig(
   },
   {
     files: ['domain/**', 'frontend/src/**'],
-    rules: { 'no-restricted-properties': ['error', ...MISSING_HERMES_INTL_MEMBERS] },
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_HERMES_INTL_MEMBERS],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name="aria-live"]',
+          message: 'iOS ignores it. Call useAnnouncement.',
+        },
+      ],
+    },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(

@@ -38,6 +38,8 @@ const config: ExpoConfig = {
       NSLocalNetworkUsageDescription: 'Tankside syncs with your lab’s server on this network.',
       // In solo mode the device holds the only copy of the records.
       RCTAsyncStorageExcludeFromBackup: false,
+      // For the green splash screen, which shows before the app can set the style.
+      UIStatusBarStyle: 'UIStatusBarStyleLightContent',
     },
   },
   android: {
@@ -59,6 +61,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Without the scene life cycle, an app that is built with Xcode 27 stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {

@@ -19,6 +19,14 @@ describe('release build', () => {
     release = resolveNativeConfig(undefined);
   });
 
+  it('adopts the scene life cycle that the iOS 27 SDK requires', () => {
+    const { UISceneConfigurations } = release.infoPlist.UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
   it('supports iPads', () => {
     expect(release.config.ios.supportsTablet).toBe(true);
   });
