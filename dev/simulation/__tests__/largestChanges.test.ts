@@ -56,13 +56,13 @@ async function syncChanges(saveChanges) {
   return server.state;
 }
 
-function listBatches(rows) {
+async function listBatches(rows) {
   const text = ['Tank,Strain,Birth date,Count,Notes', ...rows].join('\n');
   const [table] = readSpreadsheet(Buffer.from(text)).value;
   const settings = { columns: suggestColumns(table.headers), dateOrder: 'dayFirst' };
-  const parsedTable = parseTable(table, settings, lab.getDate());
+  const parsedTable = await parseTable(table, settings, lab.getDate());
   const mappings = { ownerIds: new Map(), protocols: new Map() };
-  return listImportBatches(planImport(lab.state, parsedTable, mappings, lab.admin.id));
+  return listImportBatches(await planImport(lab.state, parsedTable, mappings, lab.admin.id));
 }
 
 it('syncs the deletion of the largest rack, full of tanks', async () => {
@@ -90,7 +90,7 @@ it('syncs the move of more stocks to a protocol than one push holds', async () =
     { length: stockCount },
     (_, index) => `T${index},S${index},2026-01-05,5,`,
   );
-  listBatches(rows).forEach((batch) => lab.runCommand(importBatch, batch));
+  (await listBatches(rows)).forEach((batch) => lab.runCommand(importBatch, batch));
   const stockIds = lab.state.stock.getAll().map(({ id }) => id);
   const protocolId = lab.insertRecord('protocol', { title: 'AUP-2', kind: 'animalProtocol' }).id;
 
@@ -110,7 +110,7 @@ it('syncs a spreadsheet whose notes exceed the size of one push', async () => {
   );
 
   const state = await syncChanges(async (device) => {
-    for (const batch of listBatches(rows)) await device.runCommand(importBatch, batch);
+    for (const batch of await listBatches(rows)) await device.runCommand(importBatch, batch);
   });
 
   expect(state.stock.getAll().filter(({ notes }) => notes === NOTES)).toHaveLength(rowCount);
