@@ -3,6 +3,7 @@ import { logDeath } from '@tankside/domain/health';
 import { TestLab } from '@tankside/domain/testing';
 
 import { fillSearch, getButton, openSection, pressButton } from '../browser/userActions';
+import { waitForStablePage } from '../browser/waitForStablePage';
 import { expect, test } from './fixtures';
 
 const REPORTER = 'Tg(fli1:EGFP)y1';
@@ -72,7 +73,7 @@ test('genealogy', async ({ page, openLab, captureScreen }) => {
 
   await pressButton(page, 'Zoom in');
   const node = getButton(page, /^Male parent:/).last();
-  await node.hover();
+  await waitForStablePage(page);
   const { x = 0, y = 0, width = 0, height = 0 } = (await node.boundingBox()) ?? {};
   // On a phone, only the right part of the node is in view.
   const start = { x: x + width * 0.9, y: y + height / 2 };

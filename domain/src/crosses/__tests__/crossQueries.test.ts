@@ -141,3 +141,11 @@ it.each(['casp', 'fem-1', 't-0001', 'inject'])('finds a cross by "%s"', (query) 
 
   expect(createCrossSearch(lab.state, lab.state.cross.getAll())(query)).toMatchObject([{ id }]);
 });
+
+it.each(['ab', 'mal-1', 't-0002'])('finds a cross by its males, as "%s"', (query) => {
+  const { lab, female, addCross } = createCrossFixture();
+  const id = addCross();
+  lab.runCommand(setUpCross, { femaleTankId: female.tank.id, maleTankId: female.tank.id });
+
+  expect(createCrossSearch(lab.state, lab.state.cross.getAll())(query)).toMatchObject([{ id }]);
+});

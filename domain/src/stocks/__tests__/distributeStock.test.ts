@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {
   distributeStock,
+  editStock,
   listStockLocations,
   planDistribution,
   splitCountEvenly,
@@ -123,6 +124,13 @@ describe('from several tanks', () => {
     lab.runCommand(logDeath, { tankId: distribution.tankIds[0], count: 1 });
     expect(lab.getErrorCode(undoDistribution, distribution)).toBe('distributionInUse');
   });
+});
+
+it("copies the source's notes", () => {
+  createSourceFixture([10]);
+  lab.runCommand(editStock, { stockId: stock.id, notes: 'Not bleached' });
+  const { stockIds } = runDistribution(buildInput([4]));
+  expect(lab.getRow('stock', stockIds[0]).notes).toBe('Not bleached');
 });
 
 it('distributes fish that have no tank', () => {

@@ -7,7 +7,7 @@ const MAX_COLUMN_GAP = 64;
 const MIN_FULL_NODE_WIDTH = 200;
 
 const PHONE_SPACING = { minNodeWidth: 98, minColumnGap: 22, rowGap: 16, padding: 8 };
-const PORTRAIT_SPACING = { minNodeWidth: 108, minColumnGap: 28, rowGap: 40, padding: 12 };
+const PORTRAIT_SPACING = { minNodeWidth: 108, minColumnGap: 28, rowGap: 40, padding: 8 };
 const LANDSCAPE_SPACING = { minNodeWidth: 132, minColumnGap: 28, rowGap: 10, padding: 16 };
 
 export interface TreeScreen {

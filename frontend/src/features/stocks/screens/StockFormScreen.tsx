@@ -21,11 +21,10 @@ import {
   useUndoAction,
 } from '@/components/lab';
 import { MissingRecordPage } from '@/components/layout';
-import { Grid, Notice, Panel, useFeedback } from '@/components/ui';
+import { Notice, Panel, useFeedback } from '@/components/ui';
 import { useAppDispatch, useCurrentUser, useLabState, useRunCommand } from '@/hooks';
 import { useLabNavigation, type ScreenProps } from '@/navigation/routes';
 import { loadStockEvents } from '@/store';
-import { useLayout } from '@/theme';
 
 import {
   OptionalDetailsPanel,
@@ -51,7 +50,6 @@ function StockForm({ stock }: { stock: Stock }) {
   const [initialStock] = useState(stock);
   const state = useLabState();
   const isManager = canManageFacility(useCurrentUser());
-  const columnCount = useLayout().isPhone ? 1 : 2;
   const navigation = useLabNavigation();
   const dispatch = useAppDispatch();
   const runCommand = useRunCommand();
@@ -105,35 +103,33 @@ function StockForm({ stock }: { stock: Stock }) {
         <OptionalDetailsPanel />
         {(isManager || initialStock.protocolId === null) && (
           <Panel title="Animal care">
-            <Grid columnCount={columnCount}>
-              <Field control={control} name="protocolId">
+            <Field control={control} name="protocolId">
+              {(field) => (
+                <ProtocolInput
+                  {...field}
+                  label="Protocol"
+                  placeholder="None"
+                  isOptional
+                  hint={
+                    initialStock.protocolId === null
+                      ? 'Once it is set, only a manager can change it.'
+                      : 'Only to correct a mistake, here and in its distributed stocks. At a renewal, use Move to protocol.'
+                  }
+                />
+              )}
+            </Field>
+            {isManager && !source && (
+              <Field control={control} name="initialCount">
                 {(field) => (
-                  <ProtocolInput
+                  <NumberEntry
                     {...field}
-                    label="Protocol"
-                    placeholder="None"
-                    isOptional
-                    hint={
-                      initialStock.protocolId === null
-                        ? 'Once it is set, only a manager can change it.'
-                        : 'Only to correct a mistake, here and in its distributed stocks. At a renewal, use Move to protocol.'
-                    }
+                    label="Starting count"
+                    hint="Only to correct a mistake. It changes the protocol’s usage."
+                    isInteger
                   />
                 )}
               </Field>
-              {isManager && !source && (
-                <Field control={control} name="initialCount">
-                  {(field) => (
-                    <NumberEntry
-                      {...field}
-                      label="Starting count"
-                      hint="Only to correct a mistake. It changes the protocol’s usage."
-                      isInteger
-                    />
-                  )}
-                </Field>
-              )}
-            </Grid>
+            )}
           </Panel>
         )}
       </FormPage>
