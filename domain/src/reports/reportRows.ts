@@ -1,8 +1,8 @@
-import { groupBy, memoizeByText, sortByStringKey } from '../collections';
+import { groupBy, sortByStringKey } from '../collections';
 import { listLiveStocks, listOpenAssignments } from '../counts';
 import { countDaysBetween } from '../dates';
 import type { Stock, Tank, TankAssignment } from '../model';
-import { memoizeByObject, type LabState } from '../state';
+import type { LabState } from '../state';
 import { createTankOrderLookup } from './reportLocations';
 
 export type ReportType = 'tank' | 'stock' | 'strain';
@@ -57,31 +57,40 @@ function createRow(
   };
 }
 
-function createStockRows(state: LabState, today: string): ReportRow[] {
+function createTankLookup(state: LabState): (stock: Stock) => ReportTank[] {
   const getTankOrder = createTankOrderLookup(state);
   function createReportTank(assignment: TankAssignment): ReportTank {
     const tank = state.tank.getOrThrow(assignment.tankId);
     return { tank, assignment, order: getTankOrder(tank) };
   }
-  return sortByStringKey(listLiveStocks(state), (stock) => stock.code).map((stock) =>
-    createRow(
+  return (stock) => listOpenAssignments(state, stock.id).map(createReportTank);
+}
+
+function createStockRows(state: LabState, stocks: readonly Stock[], today: string): ReportRow[] {
+  const listTanks = createTankLookup(state);
+  return stocks.map((stock) => {
+    const ageDays = countDaysBetween(stock.birthDate, today);
+    return createRow(
       stock.id,
       stock,
-      countDaysBetween(stock.birthDate, today),
-      listOpenAssignments(state, stock.id).map(createReportTank),
+      ageDays,
+      listTanks(stock),
       Math.max(0, stock.unassignedCount),
-    ),
-  );
+    );
+  });
 }
 
 /** A stock's fish without a tank get a row of their own. */
-function splitByTank(stockRows: readonly ReportRow[]): ReportRow[] {
+function createTankRows(state: LabState, stocks: readonly Stock[], today: string): ReportRow[] {
+  const listTanks = createTankLookup(state);
   const rows: ReportRow[] = [];
-  stockRows.forEach(({ stock, ageDays, tanks, unassignedCount }) => {
-    tanks.forEach((reportTank) =>
+  stocks.forEach((stock) => {
+    const { id, birthDate, unassignedCount } = stock;
+    const ageDays = countDaysBetween(birthDate, today);
+    listTanks(stock).forEach((reportTank) =>
       rows.push(createRow(reportTank.tank.id, stock, ageDays, [reportTank], 0)),
     );
-    if (unassignedCount > 0) rows.push(createRow(stock.id, stock, ageDays, [], unassignedCount));
+    if (unassignedCount > 0) rows.push(createRow(id, stock, ageDays, [], unassignedCount));
   });
   return rows;
 }
@@ -105,12 +114,6 @@ function groupByStrain(stockRows: readonly ReportRow[]): ReportRow[] {
   });
 }
 
-// The unfiltered rows last until the lab changes, so a new filter or order does not build them again.
-const getStockRowLookup = memoizeByObject((state: LabState) =>
-  memoizeByText((today) => createStockRows(state, today)),
-);
-const getTankRows = memoizeByObject(splitByTank);
-
 /** Returns the rows in order of stock code. */
 export function listReportRows(
   state: LabState,
@@ -118,14 +121,18 @@ export function listReportRows(
   { minAgeDays, maxAgeDays, ownerId }: ReportFilter,
   today: string,
 ): ReportRow[] {
-  const stockRows = getStockRowLookup(state)(today);
-  const rows = (type === 'tank' ? getTankRows(stockRows) : stockRows).filter(
-    ({ ageDays, stock }) =>
+  const matchingStocks = listLiveStocks(state).filter((stock) => {
+    const ageDays = countDaysBetween(stock.birthDate, today);
+    return (
       (minAgeDays === null || ageDays >= minAgeDays) &&
       (maxAgeDays === null || ageDays <= maxAgeDays) &&
-      (ownerId === null || stock.ownerId === ownerId),
-  );
-  return type === 'strain' ? groupByStrain(rows) : rows;
+      (ownerId === null || stock.ownerId === ownerId)
+    );
+  });
+  const stocks = sortByStringKey(matchingStocks, (stock) => stock.code);
+  if (type === 'tank') return createTankRows(state, stocks, today);
+  const stockRows = createStockRows(state, stocks, today);
+  return type === 'stock' ? stockRows : groupByStrain(stockRows);
 }
 
 export interface ReportTotals {

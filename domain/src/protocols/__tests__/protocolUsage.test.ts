@@ -1,3 +1,4 @@
+import { moveToProtocol } from '../../animalCare';
 import { logDeath } from '../../health';
 import { deleteStock, distributeStock, spawnStock } from '../../stocks';
 import { addPendingImport, TestLab } from '../../testing';
@@ -37,6 +38,16 @@ describe('getProtocolUsage', () => {
     lab.runCommand(receiveImport, { transferId, arrivals: [{ ...arrival, placements }] });
 
     expect(getProtocolUsage(lab.state, protocol).usedCount).toBe(250);
+  });
+
+  it('counts the survivors that move to another protocol', () => {
+    const { lab, stock, tank } = createProtocolFixture(10);
+    const renewal = lab.insertRecord('protocol', { title: 'Renewal', kind: 'animalProtocol' });
+    lab.runCommand(logDeath, { tankId: tank.id, count: 3 });
+
+    lab.runCommand(moveToProtocol, { stockIds: [stock.id], protocolId: renewal.id });
+
+    expect(getProtocolUsage(lab.state, renewal).usedCount).toBe(7);
   });
 
   it('still counts fish that have died', () => {

@@ -1,4 +1,9 @@
-import type { ReportColumnId, ReportSort, ReportType } from '@tankside/domain/reports';
+import {
+  listReportRows,
+  type ReportColumnId,
+  type ReportSort,
+  type ReportType,
+} from '@tankside/domain/reports';
 import { useMemo, useState } from 'react';
 
 import type { FieldBinding } from '@/components/form';
@@ -37,9 +42,14 @@ export function useReport(): ReportViewProps {
   const [sort, setSort] = useState(getDefaultSort(type));
 
   const { ageRange, errors } = useMemo(() => parseAgeRange(ageText), [ageText]);
+  const filter = useMemo(() => ageRange && { ...ageRange, ownerId }, [ageRange, ownerId]);
+  const rows = useMemo(
+    () => filter && listReportRows(state, type, filter, today),
+    [state, type, filter, today],
+  );
   const report = useMemo(
-    () => ageRange && createReport(state, { type, filter: { ...ageRange, ownerId }, sort }, today),
-    [state, type, ageRange, ownerId, sort, today],
+    () => filter && rows && createReport(state, { type, filter, sort }, rows),
+    [state, type, filter, sort, rows],
   );
 
   function changeType(nextType: ReportType) {

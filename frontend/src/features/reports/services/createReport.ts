@@ -3,7 +3,6 @@ import type { ExportDocument } from '@tankside/domain/exports';
 import {
   createReportTable,
   getReportTotals,
-  listReportRows,
   sortReportRows,
   type ReportFilter,
   type ReportRow,
@@ -26,12 +25,13 @@ export interface Report {
   createDocument: (checkpoint: Checkpoint) => Promise<ExportDocument>;
 }
 
+/** `unsortedRows` are the rows of `type` that match `filter`. */
 export function createReport(
   state: LabState,
   { type, filter, sort }: { type: ReportType; filter: ReportFilter; sort: ReportSort },
-  today: string,
+  unsortedRows: readonly ReportRow[],
 ): Report {
-  const rows = sortReportRows(state, listReportRows(state, type, filter, today), sort);
+  const rows = sortReportRows(state, unsortedRows, sort);
   const { fishCount, unassignedCount, tankCount } = getReportTotals(rows);
   const typeLabel = REPORT_TYPE_LABELS[type];
   const heading = formatCount(type === 'tank' ? tankCount : rows.length, typeLabel.toLowerCase());
