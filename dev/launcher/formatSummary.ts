@@ -1,4 +1,4 @@
-export interface ServiceStatus {
+interface ServiceStatus {
   title: string;
   urls: string[];
   isRunning: boolean;

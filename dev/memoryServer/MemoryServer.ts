@@ -16,9 +16,9 @@ import { routeRequest, type MemoryRequest, type MemoryResponse } from './routes'
  * - `rateLimited`: likewise, with 429.
  * - `lostResponse`: the request takes effect, but its response never arrives.
  */
-export type Failure = 'unreachable' | 'serverError' | 'rateLimited' | 'lostResponse';
+type Failure = 'unreachable' | 'serverError' | 'rateLimited' | 'lostResponse';
 
-export interface MemoryServerOptions {
+interface MemoryServerOptions {
   /** The server's clock. The default is the system's. */
   getNow?: () => string;
   generateId?: () => string;

@@ -11,7 +11,7 @@ import {
   seedLab,
 } from '../server';
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -26,7 +26,7 @@ export const NETWORK_FAULTS = [
   'shortPage',
 ] as const;
 
-export type NetworkFault = (typeof NETWORK_FAULTS)[number];
+type NetworkFault = (typeof NETWORK_FAULTS)[number];
 
 /** The connection of one device. It holds a waiting pull itself, so that no run waits for a timer. */
 export class FaultyLink {

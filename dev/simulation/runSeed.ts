@@ -9,7 +9,7 @@ import { Simulation } from './Simulation';
 import { runStep, stepsArbitrary, type Step } from './steps';
 
 /** Creates each run on a server that holds only `INITIAL_LAB`. */
-export interface SimulationFactory {
+interface SimulationFactory {
   createSimulation(): Promise<Simulation>;
   stop?(): Promise<void>;
 }

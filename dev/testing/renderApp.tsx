@@ -18,7 +18,7 @@ const WINDOW_SIZES = {
   portraitTablet: { width: 820, height: 1180 },
 };
 
-export interface RenderAppOptions {
+interface RenderAppOptions {
   /** A solo lab is stored on the device; a server lab, on the server. Without one it is a fresh install. */
   lab?: TestLab;
   /** Who is signed in to a server lab. The default is its admin; null leaves the app signed out. */

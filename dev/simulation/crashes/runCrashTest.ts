@@ -22,12 +22,12 @@ const CONNECTION_FAULT_INTERVAL_MS = 2_000;
 const PROCESS_UPTIME_MS = 2_500;
 const MAX_SYNC_ATTEMPT_COUNT = 10;
 
-export interface CrashTestOptions {
+interface CrashTestOptions {
   deviceCount: number;
   durationSeconds: number;
 }
 
-export interface CrashTestReport {
+interface CrashTestReport {
   deathCount: number;
   requestCount: number;
   killCount: number;

@@ -7,7 +7,7 @@ import { lowerFirstLetter } from '@/utils';
 
 import { InputFrame } from './InputFrame';
 
-export interface PickerButtonProps {
+interface PickerButtonProps {
   label: string;
   hint?: string;
   error?: string;

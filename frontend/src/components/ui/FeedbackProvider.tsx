@@ -18,7 +18,7 @@ const SNACKBAR_OFFSET = 128;
 const WIDE_SNACKBAR_OFFSET = 96;
 const KEYBOARD_SNACKBAR_OFFSET = 80;
 
-export interface Feedback {
+interface Feedback {
   showSnackbar: (message: string, action?: Action) => void;
   /** Resolves to whether the user confirmed. */
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;

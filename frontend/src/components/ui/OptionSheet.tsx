@@ -16,7 +16,7 @@ export interface OptionDescription {
   subtitle?: string;
 }
 
-export interface OptionListProps<Item> {
+interface OptionListProps<Item> {
   /** Returns the options that match `query`; all of them for an empty query. */
   listOptions: (query: string) => readonly Item[];
   describeOption: (item: Item) => OptionDescription;
