@@ -1,7 +1,16 @@
+import { useEffect } from 'react';
+
 import type { PdfViewerProps } from '@/device';
 
-/** The browser's own viewer, which reports neither pages nor errors. */
-export function BrowserPdfViewer({ uri }: PdfViewerProps) {
+import { PDF_ERROR_EVENT_TYPE } from './previewControls';
+
+/** The browser's own viewer, which reports neither pages nor errors: a test raises the error. */
+export function BrowserPdfViewer({ uri, onError }: PdfViewerProps) {
+  useEffect(() => {
+    addEventListener(PDF_ERROR_EVENT_TYPE, onError);
+    return () => removeEventListener(PDF_ERROR_EVENT_TYPE, onError);
+  }, [onError]);
+
   return (
     <iframe
       title="PDF document"

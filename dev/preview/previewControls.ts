@@ -3,6 +3,9 @@
 /** A `CustomEvent` on `window` whose `detail` is the scanned code. */
 export const SCAN_EVENT_TYPE = 'preview:scan';
 
+/** An `Event` on `window` that makes the PDF viewer report an unreadable file. */
+export const PDF_ERROR_EVENT_TYPE = 'preview:pdfError';
+
 /** A `localStorage` key whose value is a `CameraPermission`. The default is `granted`. */
 export const CAMERA_PERMISSION_KEY = 'preview:cameraPermission';
 
