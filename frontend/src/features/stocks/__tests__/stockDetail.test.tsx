@@ -209,3 +209,11 @@ it('hides Distribute from a member who does not own the stock', async () => {
   await screen.findByText(/^Only its owner or a manager/);
   expect(screen.queryByRole('button', { name: 'Distribute' })).toBeNull();
 });
+
+it.each(['phone', 'landscapePhone', 'tablet'])('offers Distribute once on a %s', async (size) => {
+  await renderApp({ lab, size });
+
+  await openStock('S-1');
+
+  expect(await screen.findAllByRole('button', { name: 'Distribute' })).toHaveLength(1);
+});

@@ -16,7 +16,7 @@ import { TabFrame } from './TabFrame';
 import { useBreedingActions } from './useStockActions';
 
 export function OverviewTab({ stock }: { stock: Stock }) {
-  const { isWide } = useLayout();
+  const { isWide, isLandscapePhone } = useLayout();
   const { horizontalPadding } = usePageInsets();
   const canEdit = canEditStock(useCurrentUser(), stock);
   const actions = useBreedingActions(stock);
@@ -43,7 +43,7 @@ export function OverviewTab({ stock }: { stock: Stock }) {
           </Column>
         </Grid>
       </TabFrame>
-      {!isWide && actions.length > 0 && (
+      {!isWide && !isLandscapePhone && actions.length > 0 && (
         <Row wrap style={[styles.footer, horizontalPadding]}>
           {actions.map((action) => (
             <ActionButton

@@ -13,7 +13,7 @@ import { useTabNavigation } from './useTabNavigation';
 
 export function StockTiles({ stock }: { stock: Stock }) {
   const tabNavigation = useTabNavigation();
-  const { isPhone, isWide } = useLayout();
+  const { isPhone, isWide, isLandscapePhone } = useLayout();
   const ageDays = countDaysBetween(stock.birthDate, useToday());
   const ageUnit = ageDays === 1 ? 'day' : 'days';
   const isLive = stock.status === 'live';
@@ -23,7 +23,7 @@ export function StockTiles({ stock }: { stock: Stock }) {
   const survivalPercent = status === 'ready' ? getSurvivalPercent(ledger) : undefined;
 
   return (
-    <Grid columnCount={isWide ? 4 : 2} gap={isPhone ? 'sm' : 'md'}>
+    <Grid columnCount={isWide || isLandscapePhone ? 4 : 2} gap={isPhone ? 'sm' : 'md'}>
       <StatTile
         tone={isLive ? 'success' : 'neutral'}
         label="Live fish"

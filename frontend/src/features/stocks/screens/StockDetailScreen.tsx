@@ -26,7 +26,7 @@ function StockPage({ stock, route, navigation }: ScreenProps<'StockDetail'> & { 
   const filledTankIds = (route.params.filledTankIds ?? []).filter(
     (id) => state.tank.get(id)?.stockId,
   );
-  const { isWide } = useLayout();
+  const { isWide, isLandscapePhone } = useLayout();
   const { horizontalPadding } = usePageInsets();
   const [isHandOverOpen, setIsHandOverOpen] = useState(false);
   const breedingActions = useBreedingActions(stock);
@@ -42,7 +42,7 @@ function StockPage({ stock, route, navigation }: ScreenProps<'StockDetail'> & { 
     <Page
       title={strain?.name ?? 'Stock'}
       subtitle={joinDetails(`Stock ${stock.code}`, `born ${formatDate(stock.birthDate)}`)}
-      actions={isWide ? breedingActions : []}
+      actions={isWide || isLandscapePhone ? breedingActions : []}
       menuActions={menuActions}
       layout="bare"
     >

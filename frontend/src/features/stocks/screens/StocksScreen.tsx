@@ -28,7 +28,8 @@ export function StocksScreen({ route, navigation }: ScreenProps<'Stocks'>) {
   const [filter, setFilter] = useState<StockFilter>({ ...NO_FILTER, status, strainId, ownerId });
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const { isWide } = useLayout();
+  const { isWide, isLandscapePhone } = useLayout();
+  const hasHeaderActions = isWide || isLandscapePhone;
   const canImport = canManageFacility(useCurrentUser());
   const state = useLabState();
   const liveStockCount = useLabQuery(listLiveStocks).length;
@@ -72,11 +73,11 @@ export function StocksScreen({ route, navigation }: ScreenProps<'Stocks'>) {
     <Page
       title="Stocks"
       subtitle={liveStockCount === 0 ? 'No live stocks' : formatCount(liveStockCount, 'live stock')}
-      actions={isWide ? [addAction, spawnAction] : []}
+      actions={hasHeaderActions ? [addAction, spawnAction] : []}
       menuActions={[importAction && { ...importAction, icon: 'document-attach-outline' }]}
       layout="fixed"
       footer={
-        !isWide && (
+        !hasHeaderActions && (
           <Row wrap>
             <ActionButton {...addAction} fill variant="secondary" />
             <ActionButton {...spawnAction} fill />
