@@ -29,6 +29,8 @@ const GREEK_LETTER_NAMES: Record<string, string> = {
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
+/** Single quotation marks, which iOS types, and the prime of 3′UTR with its usual substitutes. */
+const APOSTROPHE_PATTERN = /[\u2018\u2019\u2032\u02b9\u02bc\u00b4]/g;
 const GREEK_LETTER_PATTERN = /[α-ω]/g;
 
 /** One code point and the combining marks that follow it. */
@@ -39,9 +41,17 @@ export interface TextRange {
   end: number;
 }
 
-/** Returns `text` as typed on a plain keyboard: lower case, no accents, one dash, β as "beta". */
+/** Returns `text` as typed on a plain keyboard: `foldText`, with one kind of apostrophe. */
 export function normalizeSearchText(text: string): string {
   if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
+  return foldText(text.replace(APOSTROPHE_PATTERN, "'"));
+}
+
+/**
+ * Returns `text` in lower case, without accents, with one kind of dash and β as "beta". The IDs of
+ * imported rows derive from the result, so it must not change.
+ */
+export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -13,6 +13,8 @@ describe('createSearch', () => {
     ['accents in the text', 'Tübingen', 'tubi'],
     ['accents in the query', 'Tubingen', 'tübi'],
     ['the kind of dash', 'Tg(−3.5ubb:Cre)', '-3.5'],
+    ['the kind of apostrophe in the text', 'EGFP-nanos3 3′UTR', "3'utr"],
+    ['the kind of apostrophe in the query', "EGFP-nanos3 3'UTR", '3’utr'],
     ['the spelling of a Greek letter in the text', 'β-actin', 'beta-act'],
     ['the spelling of a Greek letter in the query', 'beta-actin', 'β–act'],
     ['spaces around the query', 'nacre', ' ac '],

@@ -1,5 +1,5 @@
 import { forEachInBatches, type Checkpoint } from '../../collections';
-import { normalizeSearchText } from '../../search';
+import { foldText } from '../../search';
 import type { ImportRow } from '../parsing/parseRow';
 
 /** The rows of one stock, or the row of one empty tank. */
@@ -39,7 +39,7 @@ export async function groupRows(
 ): Promise<RowGroup[]> {
   const groupsByKey = new Map<string, RowGroup[]>();
   function addRow(row: ImportRow): void {
-    const key = normalizeSearchText(JSON.stringify(listIdentifyingValues(row)));
+    const key = foldText(JSON.stringify(listIdentifyingValues(row)));
     const groups = groupsByKey.get(key) ?? [];
     groupsByKey.set(key, groups);
     if (!hasStockCode(row)) groups.push({ identity: `${key}/${groups.length}`, rows: [row] });
