@@ -15,6 +15,7 @@ const WINDOW_SIZES = {
   phone: { width: 390, height: 844 },
   landscapePhone: { width: 844, height: 390 },
   tablet: { width: 1180, height: 820 },
+  smallTablet: { width: 1024, height: 768 },
   portraitTablet: { width: 820, height: 1180 },
 };
 

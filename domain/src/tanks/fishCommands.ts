@@ -3,9 +3,12 @@ import {
   createEvent,
   createFailure,
   createSuccess,
+  editRecord,
   getStockEventTime,
+  voidEvents,
   type CommandContext,
   type CommandResult,
+  type VoidEventsErrorCode,
 } from '../commands';
 import { doSexCountsExceedCount } from '../counts';
 import type { LabState } from '../state';
@@ -96,4 +99,17 @@ export function moveFish(
     [createChangeSet(context, { records: targets.newTankRecords, events: [event] })],
     { eventId, targetTankId },
   );
+}
+
+/** Voids the move `eventId`, and deletes the tank that it created in a free slot, if any. */
+export function undoFishMove(
+  state: LabState,
+  { eventId, newTankId }: { eventId: string; newTankId: string | null },
+  context: CommandContext,
+): CommandResult<VoidEventsErrorCode> {
+  const result = voidEvents(state, { eventType: 'countEvent', eventIds: [eventId] }, context);
+  const newTank = state.tank.getUndeleted(newTankId);
+  if (!result.ok || !newTank) return result;
+  const records = [editRecord('tank', newTank, { deleted: true })];
+  return createSuccess([...result.changeSets, createChangeSet(context, { records })]);
 }

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 
 import { useLab } from '@/hooks';
 import { useLayout } from '@/theme';
@@ -10,9 +11,13 @@ import type { RouteName } from './routes';
 import { hasPhoneTabBar, isFullWidthRoute, SECTION_ROUTE_NAMES } from './sections';
 import { Sidebar } from './Sidebar';
 
+/** In a narrower window, the sidebar leaves too little width beside a detail pane. */
+const MIN_SIDEBAR_WINDOW_WIDTH = 1_170;
+
 /** Chooses between the phone's tabs, the sidebar and the icon rail. */
 export function SectionBar({ state, navigation }: BottomTabBarProps) {
-  const { isPhone, isLandscapePhone, isWide } = useLayout();
+  const { isPhone, isLandscapePhone } = useLayout();
+  const { width } = useWindowDimensions();
   const lab = useLab();
   const selectedRouteName = SECTION_ROUTE_NAMES[state.index];
   const selectedTab = state.routes[state.index];
@@ -31,7 +36,7 @@ export function SectionBar({ state, navigation }: BottomTabBarProps) {
   if (isPhone && !hasPhoneTabBar(screenName)) return null;
   if (isLandscapePhone) return <PhoneRail {...barProps} />;
   if (isPhone) return <PhoneTabBar {...barProps} />;
-  return (
-    <Sidebar {...barProps} isRail={!isWide || isFullWidthRoute(screenName, lab.mode === 'solo')} />
-  );
+  const isRail =
+    width < MIN_SIDEBAR_WINDOW_WIDTH || isFullWidthRoute(screenName, lab.mode === 'solo');
+  return <Sidebar {...barProps} isRail={isRail} />;
 }

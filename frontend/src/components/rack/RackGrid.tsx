@@ -1,7 +1,7 @@
 import { getShelfLetter } from '@tankside/domain/facility';
 import type { SlotPosition } from '@tankside/domain/integrity';
 import type { RackSlot } from '@tankside/domain/tanks';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Animated, FlatList, StyleSheet, View } from 'react-native';
 
 import { panelStyle, Typography } from '@/components/ui';
@@ -16,9 +16,20 @@ interface RackGridProps {
   shelves: RackSlot[][];
   columnCount: number;
   getAppearance: (slot: RackSlot) => CellAppearance;
-  /** Scrolled into view when it changes. */
+  /** Scrolled into view when it changes. The default is a selected or an available cell. */
   focusedPosition?: Pick<SlotPosition, 'row' | 'col'>;
   onPressSlot: (slot: RackSlot) => void;
+}
+
+function findInitialPosition({
+  shelves,
+  getAppearance,
+}: Pick<RackGridProps, 'shelves' | 'getAppearance'>) {
+  const cells = shelves.flat().map((slot) => ({ slot, appearance: getAppearance(slot) }));
+  const cell =
+    cells.find(({ appearance }) => appearance.isSelected) ??
+    cells.find(({ appearance }) => appearance.isAvailable);
+  return cell?.slot.position;
 }
 
 /** Takes at most its parent's space. A rack that does not fit scrolls both ways under its shelf and slot headers. */
@@ -29,6 +40,7 @@ export function RackGrid({
   focusedPosition,
   onPressSlot,
 }: RackGridProps) {
+  const [initialPosition] = useState(() => findInitialPosition({ shelves, getAppearance }));
   const cellShape = useLayout().isLandscapePhone ? 'low' : 'regular';
   const {
     cellWidth,
@@ -39,7 +51,7 @@ export function RackGrid({
     onLayout,
     horizontalScrollProps,
     shelfListProps,
-  } = useRackViewport(shelves.length, columnCount, cellShape, focusedPosition);
+  } = useRackViewport(shelves.length, columnCount, cellShape, focusedPosition ?? initialPosition);
 
   // The cells get one stable callback, so that they stay memoized.
   const latestPropsRef = useRef({ shelves, onPressSlot });

@@ -71,3 +71,12 @@ it('exports a voided entry without a count', async () => {
   expect(content).toContain('Euthanized,,Lab Admin,2,\r\n');
   expect(content).toContain('Voided: 5 found dead,,Lab Admin,,\r\n');
 });
+
+it('lists every entry again when the filters are cleared', async () => {
+  await renderHealthLog();
+  await pressButton('Euthanized: 2 fish');
+
+  await pressButton('Clear filters');
+
+  expect((await listRowTitles()).sort()).toEqual(['2 deaths', '3 sick', '5 deaths']);
+});

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { FilterChip, listChoices } from '@/components/form';
 import { StockSheet, TankPickerSheet } from '@/components/lab';
-import { ChoiceChip, IconAction, Row } from '@/components/ui';
+import { ActionButton, ChoiceChip, IconAction, Row } from '@/components/ui';
 import { useLabState } from '@/hooks';
+import { useLayout } from '@/theme';
 
 import {
   describeHealthFilters,
@@ -21,13 +22,25 @@ interface HealthFilterChipsProps {
 
 export function HealthFilterChips({ filters, onChange }: HealthFilterChipsProps) {
   const { stockName, tankName } = describeHealthFilters(useLabState(), filters);
+  const { isPhone } = useLayout();
   const [openSheet, setOpenSheet] = useState<'stock' | 'tank'>();
   const closeSheet = () => setOpenSheet(undefined);
+  const clearAction = { label: 'Clear filters', onPress: () => onChange(NO_FILTERS) };
+  const clearButton = isPhone ? (
+    <IconAction {...clearAction} icon="close-circle" color="primary" />
+  ) : (
+    <ActionButton {...clearAction} variant="text" />
+  );
 
   // One scrolling line, so that a filter does not move the tile that was tapped to set it.
   return (
     <Row gap="none">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} alwaysBounceHorizontal={false}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        alwaysBounceHorizontal={false}
+        style={styles.chips}
+      >
         <Row>
           <FilterChip
             label="Kind"
@@ -50,14 +63,7 @@ export function HealthFilterChips({ filters, onChange }: HealthFilterChipsProps)
           />
         </Row>
       </ScrollView>
-      {hasHealthFilters(filters) && (
-        <IconAction
-          icon="close-circle"
-          color="primary"
-          label="Clear filters"
-          onPress={() => onChange(NO_FILTERS)}
-        />
-      )}
+      {hasHealthFilters(filters) && clearButton}
       {openSheet === 'stock' && (
         <StockSheet
           title="Stock"
@@ -81,3 +87,7 @@ export function HealthFilterChips({ filters, onChange }: HealthFilterChipsProps)
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexGrow: 0 },
+});

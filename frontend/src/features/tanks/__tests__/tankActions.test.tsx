@@ -188,6 +188,22 @@ describe('Undo', () => {
     expect(await findCell(expectedCellName)).toBeOnTheScreen();
   });
 
+  it.each(['Empty slot B1', 'Tank A3, empty'])(
+    'restores "%s" after a move there',
+    async (targetName) => {
+      await renderTankPane('A1');
+      await pressButton('Split / move');
+      await openPicker('Move to');
+      await pressButton(targetName);
+      await pressButton('Move fish');
+
+      await pressButton('Undo');
+
+      await findCell('Tank A1, AB, 10 fish');
+      expect(await findCell(targetName)).toBeOnTheScreen();
+    },
+  );
+
   it('restores the previous label', async () => {
     await renderTankPane('A1');
     await pressButton('Label');

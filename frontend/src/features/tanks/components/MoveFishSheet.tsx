@@ -1,5 +1,5 @@
 import { positiveFishCountSchema } from '@tankside/domain/model';
-import { moveFish } from '@tankside/domain/tanks';
+import { moveFish, undoFishMove } from '@tankside/domain/tanks';
 import { z } from 'zod';
 
 import {
@@ -16,13 +16,13 @@ import {
   SexCountFields,
   sexCountSchemas,
   TankTargetInput,
-  useVoidEvents,
+  useUndoAction,
 } from '@/components/lab';
 import { useFeedback } from '@/components/ui';
 import { useLabState, useRunCommand } from '@/hooks';
 import { formatFishCount } from '@/utils';
 
-import { FISH_ERROR_MESSAGES } from '../services/errorMessages';
+import { FISH_ERROR_MESSAGES, UNDO_MOVE_ERROR_MESSAGES } from '../services/errorMessages';
 import { useFishSheet, type FishSheetProps } from './useFishSheet';
 
 const schema = z.object({
@@ -45,18 +45,19 @@ export function MoveFishSheet({ location, onClose }: FishSheetProps) {
   const state = useLabState();
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
-  const { createUndoAction } = useVoidEvents();
+  const createUndoAction = useUndoAction();
 
   const form = useSaveForm({
     schema,
     defaultValues: { count: String(fishCount), target: null, femaleCount: '', maleCount: '' },
     save: (values) => runCommand(moveFish, { ...location, ...values }),
     errorMessages: FISH_ERROR_MESSAGES,
-    onSaved: ({ eventId }, { count, target }) => {
+    onSaved: ({ eventId, targetTankId }, { count, target }) => {
+      const newTankId = 'position' in target ? targetTankId : null;
       onClose();
       showSnackbar(
         `Moved ${formatFishCount(count)} to ${formatTankTarget(state, target)}`,
-        createUndoAction({ eventType: 'countEvent', eventIds: [eventId] }),
+        createUndoAction(undoFishMove, { eventId, newTankId }, UNDO_MOVE_ERROR_MESSAGES),
       );
     },
   });

@@ -1,3 +1,4 @@
+import type { VoidEventsErrorCode } from '@tankside/domain/commands';
 import type { HealthErrorCode } from '@tankside/domain/health';
 import type { FishErrorCode, TankErrorCode } from '@tankside/domain/tanks';
 
@@ -21,4 +22,9 @@ export const FISH_ERROR_MESSAGES: ErrorMessages<FishErrorCode | HealthErrorCode>
   targetIsSource: { field: 'target', message: 'The fish are already in this tank' },
   timeInFuture: { field: 'at', message: 'Cannot be in the future' },
   timeBeforeBirth: { field: 'at', message: 'Cannot be before the birth date' },
+};
+
+export const UNDO_MOVE_ERROR_MESSAGES: ErrorMessages<VoidEventsErrorCode> = {
+  eventNotVoidable: { message: 'This move is already voided, or one of its tanks was recounted.' },
+  sourceTankOccupied: { message: 'Their previous tank now holds another stock.' },
 };
