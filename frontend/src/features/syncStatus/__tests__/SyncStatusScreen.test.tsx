@@ -3,6 +3,7 @@ import {
   createTestDevice,
   renderApp,
   setOnline,
+  setWindowSize,
   signInAs,
   signOutFromSettings,
 } from '@tankside/dev/testing';
@@ -13,7 +14,7 @@ import { getLab } from '@tankside/domain/state';
 import { addStock } from '@tankside/domain/stocks';
 import { createStrain } from '@tankside/domain/strains';
 import { TestLab } from '@tankside/domain/testing';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 /** A device of `role` that is offline. `openSyncStatus` reconnects it and shows its screens. */
 async function createOfflineDevice(role: string) {
@@ -70,6 +71,17 @@ describe('a death logged offline', () => {
     expect(await screen.findByRole('button', { name: '1 death · Rack 1 · A1' })).toHaveTextContent(
       /Researcher One · Today 12:0\d/,
     );
+  });
+
+  it('opens in one sheet after a rotation to portrait', async () => {
+    await logDeathOffline();
+    await act(async () => setWindowSize('tablet'));
+    await pressButton('Offline – 1 change pending');
+    await act(async () => setWindowSize('portraitTablet'));
+
+    await pressButton('1 death · Rack 1 · A1');
+
+    expect(screen.getAllByLabelText('Close', { includeHiddenElements: true })).toHaveLength(1);
   });
 
   it('is sent by Sync now', async () => {

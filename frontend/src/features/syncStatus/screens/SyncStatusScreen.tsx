@@ -48,7 +48,7 @@ export function SyncStatusScreen() {
           />
         </>
       ) : (
-        <SplitView pane={changeView}>
+        <SplitView pane={isWide && changeView}>
           <ChangeList
             state={state}
             sections={sections}
