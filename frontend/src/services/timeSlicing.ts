@@ -13,6 +13,27 @@ export function createYieldingCheckpoint(): Checkpoint {
   };
 }
 
+class TaskCancelledError extends Error {}
+
+/** Runs `task` in time slices. The returned function cancels it at its next checkpoint. */
+export function startSlicedTask<Result>(
+  task: (checkpoint: Checkpoint) => Promise<Result>,
+  onResult: (result: Result) => void,
+): () => void {
+  let isCancelled = false;
+  const yieldingCheckpoint = createYieldingCheckpoint();
+  async function checkpoint() {
+    await yieldingCheckpoint();
+    if (isCancelled) throw new TaskCancelledError();
+  }
+  task(checkpoint).then(onResult, (error: unknown) => {
+    if (!(error instanceof TaskCancelledError)) throw error;
+  });
+  return () => {
+    isCancelled = true;
+  };
+}
+
 /** Resolves after the next frame is drawn, so that a busy state shows before a long computation. */
 export function waitForRender(): Promise<void> {
   // An animation frame callback runs before its frame is drawn.

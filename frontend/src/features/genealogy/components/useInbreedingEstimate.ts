@@ -4,7 +4,7 @@ import { estimateInbreeding, type InbreedingEstimate } from '@tankside/domain/ge
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useLabState } from '@/hooks';
-import { createYieldingCheckpoint } from '@/services/timeSlicing';
+import { startSlicedTask } from '@/services/timeSlicing';
 
 /**
  * Computes the estimate in time slices; it is undefined until then. It starts again when the screen
@@ -25,21 +25,10 @@ export function useInbreedingEstimate(
 
   useEffect(() => {
     if (!isFocused) return undefined;
-    let isCurrent = true;
-    const yieldToEventLoop = createYieldingCheckpoint();
-    async function checkpoint() {
-      await yieldToEventLoop();
-      if (!isCurrent) throw new Error(`The estimate for ${parentsKey} was aborted`);
-    }
-    computeEstimate(checkpoint).then(
+    return startSlicedTask(
+      (checkpoint) => computeEstimate(checkpoint),
       (estimate) => setResult({ parentsKey, estimate }),
-      (error: unknown) => {
-        if (isCurrent) throw error;
-      },
     );
-    return () => {
-      isCurrent = false;
-    };
   }, [isFocused, parentsKey]);
 
   return result?.parentsKey === parentsKey ? result.estimate : undefined;
