@@ -61,7 +61,7 @@ export type UpdateCrossErrorCode =
   | 'viableCountExceedsEggs'
   | 'clutchAlreadyRaised';
 
-const NO_CLUTCH = { fertilizationDate: null, eggCount: null, viableEmbryoCount: null };
+export const NO_CLUTCH = { fertilizationDate: null, eggCount: null, viableEmbryoCount: null };
 
 /** Records the outcome or the parents' return, or corrects a cross. Only `eggs` keeps a clutch. */
 export function updateCross(

@@ -1,10 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useMemo, useSyncExternalStore, type ContextType } from 'react';
-import { useStore } from 'react-redux';
 
 import type { AppStore, RootState } from '@/store';
 
-const useAppStore = useStore.withTypes<AppStore>();
+import { useAppStore } from './storeHooks';
 
 /**
  * Like `useAppSelector`, but a screen that is not focused keeps the state that it last saw, and

@@ -16,6 +16,5 @@ export * from './pickChangedValues';
 export * from './requestErrors';
 export * from './saveErrors';
 export * from './useCommandAction';
-export * from './useDeleteRecord';
 export * from './useDiscardGuard';
 export * from './useSaveForm';

@@ -1,7 +1,7 @@
 import type { Command } from '@tankside/domain/commands';
 import { useRef } from 'react';
 
-import { useFeedback, type Confirmation } from '@/components/ui';
+import { useFeedback, type Action, type Confirmation } from '@/components/ui';
 import { useAdapters } from '@/device';
 import { useRunCommand } from '@/hooks';
 
@@ -12,7 +12,8 @@ interface CommandActionOptions<ErrorCode extends string, Value> {
   confirmation?: Confirmation;
   errorMessages: NoInfer<ErrorMessages<ErrorCode>>;
   successMessage?: string;
-  onUndo?: (value: Value) => void;
+  /** Called after the save. Returns the action beside `successMessage`. */
+  createUndo?: (value: Value) => Action | undefined;
 }
 
 /**
@@ -28,7 +29,12 @@ export function useCommandAction() {
   return async function runAction<Input, ErrorCode extends string, Value>(
     command: Command<Input, ErrorCode, Value>,
     input: NoInfer<Input>,
-    { confirmation, errorMessages, successMessage, onUndo }: CommandActionOptions<ErrorCode, Value>,
+    {
+      confirmation,
+      errorMessages,
+      successMessage,
+      createUndo,
+    }: CommandActionOptions<ErrorCode, Value>,
   ): Promise<boolean> {
     if (confirmation && !(await requestConfirmation(confirmation))) return false;
     if (isRunningRef.current) return false;
@@ -40,10 +46,7 @@ export function useCommandAction() {
     if (!result.ok) {
       showSnackbar(getErrorMessage(result.errorCode, errorMessages).message);
     } else if (successMessage !== undefined) {
-      showSnackbar(
-        successMessage,
-        onUndo && { label: 'Undo', onPress: () => onUndo(result.value) },
-      );
+      showSnackbar(successMessage, createUndo?.(result.value));
     }
     return result.ok;
   };

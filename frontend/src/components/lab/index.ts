@@ -16,6 +16,7 @@ export * from './labText';
 export * from './pickReplacedValues';
 export * from './recordText';
 export * from './stockText';
+export * from './useDeleteRecord';
 export * from './useRecordForm';
 export * from './useUndoAction';
 export * from './useVoidEvents';

@@ -18,8 +18,8 @@ export function useVoidEvents() {
   const createUndoAction = useUndoAction();
   return {
     /** Returns the Undo action for the snackbar that confirms the events. */
-    createUndoAction: (input: VoidEventsInput) =>
-      createUndoAction(voidEvents, input, ERROR_MESSAGES),
+    createUndoAction: (input: VoidEventsInput, onUndone?: () => void) =>
+      createUndoAction(voidEvents, input, ERROR_MESSAGES, onUndone),
 
     /** Asks first. `description` names the entry. */
     confirmAndVoid: (input: VoidEventsInput, description: string) =>

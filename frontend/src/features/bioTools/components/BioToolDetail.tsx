@@ -1,8 +1,7 @@
 import { listLinkedStrains } from '@tankside/domain/bioTools';
 import type { BioTool } from '@tankside/domain/model';
 
-import { useDeleteRecord } from '@/components/form';
-import { BIO_TOOL_KIND_LABELS } from '@/components/lab';
+import { BIO_TOOL_KIND_LABELS, useDeleteRecord } from '@/components/lab';
 import { RecordDetail } from '@/components/layout';
 import {
   Column,

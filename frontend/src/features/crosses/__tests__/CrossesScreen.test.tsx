@@ -1,5 +1,6 @@
-import { renderApp } from '@tankside/dev/testing';
+import { renderApp, syncRemoteCommand } from '@tankside/dev/testing';
 import { chooseRadio, fillField, openSection, pressButton } from '@tankside/dev/userActions';
+import { updateCross } from '@tankside/domain/crosses';
 import { deleteStock } from '@tankside/domain/stocks';
 import { createCrossFixture } from '@tankside/domain/testing';
 import { fireEventAsync, screen } from '@testing-library/react-native';
@@ -48,6 +49,53 @@ it('undoes "No eggs"', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByText('Waiting')).toBeOnTheScreen();
+});
+
+it('restores the egg count when a change to "No eggs" is undone', async () => {
+  await renderCross({ outcome: 'eggs', eggCount: 180 });
+  await pressButton('180 eggs');
+  await pressButton('Edit');
+  await chooseRadio('No eggs');
+  await pressButton('Save');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('180')).toBeOnTheScreen();
+});
+
+describe('Undo of a cross that another device edits', () => {
+  let syncRemoteEdit;
+
+  beforeEach(async () => {
+    const { lab, addCross } = createCrossFixture();
+    const crossId = addCross();
+    const app = await renderApp({ lab, user: lab.manager });
+    syncRemoteEdit = (changes) =>
+      syncRemoteCommand(app, updateCross, { crossId, ...changes }, lab.admin);
+    await openSection('Crosses');
+  });
+
+  it('keeps the notes that synced while the sheet was open', async () => {
+    await pressButton(/^Eggs:/);
+    await syncRemoteEdit({ notes: 'Divider pulled' });
+    await pressButton('Save');
+
+    await pressButton('Undo');
+
+    await pressButton('Waiting');
+    expect(await screen.findByText('Divider pulled')).toBeOnTheScreen();
+  });
+
+  it('refuses to erase the eggs that were recorded after the save', async () => {
+    await pressButton(/^No eggs:/);
+    await syncRemoteEdit({ outcome: 'eggs', eggCount: 90 });
+    await screen.findByText('90 eggs');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText(/^Not undone/)).toBeOnTheScreen();
+    expect(screen.getByText('90 eggs')).toBeOnTheScreen();
+  });
 });
 
 it('ignores the second tap of a double tap on "No eggs", which lands on the next button', async () => {

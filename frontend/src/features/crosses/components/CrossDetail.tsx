@@ -3,7 +3,8 @@ import type { Cross } from '@tankside/domain/model';
 import { canDeleteStock, canEditCreatedRecord } from '@tankside/domain/permissions';
 import { useState } from 'react';
 
-import { useCommandAction, useDeleteRecord } from '@/components/form';
+import { useCommandAction } from '@/components/form';
+import { useDeleteRecord } from '@/components/lab';
 import { RecordDetail } from '@/components/layout';
 import { NotesSection, Notice, Pill } from '@/components/ui';
 import { InbreedingNotice } from '@/features/genealogy';

@@ -1,4 +1,4 @@
-import { getDefaultFertilizationDate, updateCross } from '@tankside/domain/crosses';
+import { getDefaultFertilizationDate, NO_CLUTCH, updateCross } from '@tankside/domain/crosses';
 import {
   calendarDateSchema,
   crossSchema,
@@ -25,7 +25,7 @@ import {
   TextEntry,
   useSaveForm,
 } from '@/components/form';
-import { CROSS_OUTCOME_LABELS, useUndoAction } from '@/components/lab';
+import { CROSS_OUTCOME_LABELS, pickReplacedValues, useUndoAction } from '@/components/lab';
 import { Grid, useFeedback } from '@/components/ui';
 import { useLabState, useRunCommand, useToday } from '@/hooks';
 
@@ -34,7 +34,7 @@ import { CROSS_ERROR_MESSAGES } from '../services/errorMessages';
 
 const OUTCOME_CHOICES = listChoices(CROSS_OUTCOME_LABELS);
 
-const schema = z.object({
+const fieldsSchema = z.object({
   outcome: crossSchema.shape.outcome.unwrap(),
   eggCount: createOptionalNumberTextSchema(positiveFishCountSchema),
   viableEmbryoCount: createOptionalNumberTextSchema(fishCountSchema),
@@ -43,6 +43,11 @@ const schema = z.object({
   areParentsReturned: z.boolean(),
   notes: notesSchema,
 });
+
+/** The clutch fields are hidden unless the outcome is `eggs`, so their values are dropped. */
+const schema = fieldsSchema.transform((values) =>
+  values.outcome === 'eggs' ? values : { ...values, ...NO_CLUTCH },
+);
 
 interface CrossSheetProps {
   cross: Cross;
@@ -81,9 +86,9 @@ export function CrossSheet({ cross, initialOutcome, onClose }: CrossSheetProps) 
     save: (values) =>
       runCommand(updateCross, { crossId, ...pickChangedValues(initialValues, values) }),
     errorMessages: CROSS_ERROR_MESSAGES,
-    onSaved: () => {
+    onSaved: (_value, values) => {
       onClose();
-      const undoInput = { crossId, ...initialValues };
+      const undoInput = { crossId, ...pickReplacedValues(initialValues, values) };
       showSnackbar('Cross saved', createUndoAction(updateCross, undoInput, CROSS_ERROR_MESSAGES));
     },
   });
@@ -93,7 +98,7 @@ export function CrossSheet({ cross, initialOutcome, onClose }: CrossSheetProps) 
   /** A count that is about to be hidden must not block Save with an error that nobody can see. */
   function clearInvalidCounts() {
     for (const name of ['eggCount', 'viableEmbryoCount'] as const)
-      if (!schema.shape[name].safeParse(form.getValues(name)).success)
+      if (!fieldsSchema.shape[name].safeParse(form.getValues(name)).success)
         form.setValue(name, '', { shouldValidate: true });
   }
 

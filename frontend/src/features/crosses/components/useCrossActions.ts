@@ -32,8 +32,8 @@ export function useCrossActions(
     const options = {
       errorMessages: CROSS_ERROR_MESSAGES,
       successMessage: joinDetails(label, crossName),
-      onUndo: createUndoAction(updateCross, { crossId, ...undoChanges }, CROSS_ERROR_MESSAGES)
-        .onPress,
+      createUndo: () =>
+        createUndoAction(updateCross, { crossId, ...undoChanges }, CROSS_ERROR_MESSAGES),
     };
     function onPress() {
       tapGuard.startInterval();

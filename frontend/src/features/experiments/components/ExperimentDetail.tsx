@@ -1,8 +1,7 @@
 import type { Experiment } from '@tankside/domain/model';
 import { canEditCreatedRecord } from '@tankside/domain/permissions';
 
-import { useDeleteRecord } from '@/components/form';
-import { StockRow } from '@/components/lab';
+import { StockRow, useDeleteRecord } from '@/components/lab';
 import { RecordDetail } from '@/components/layout';
 import {
   Column,

@@ -34,8 +34,8 @@ export function EditLayoutScreen({ navigation }: ScreenProps<'EditLayout'>) {
       {
         errorMessages,
         successMessage: `${name} moved`,
-        onUndo: ({ previousCell }) =>
-          createUndoAction(moveRack, { rackId, target: previousCell }, errorMessages).onPress(),
+        createUndo: ({ previousCell }) =>
+          createUndoAction(moveRack, { rackId, target: previousCell }, errorMessages),
       },
     );
   }

@@ -49,10 +49,10 @@ export function useDailyRound() {
       {
         errorMessages: { rackNotFound: { message: 'This rack was deleted.' } },
         successMessage: `${rack.name} ${label.toLowerCase()}`,
-        onUndo: ({ eventId }) => {
-          createUndoAction({ eventType: 'roundEvent', eventIds: [eventId] }).onPress();
-          openRack(rack.id);
-        },
+        createUndo: ({ eventId }) =>
+          createUndoAction({ eventType: 'roundEvent', eventIds: [eventId] }, () =>
+            openRack(rack.id),
+          ),
       },
     );
     if (isSaved) openNextRack();

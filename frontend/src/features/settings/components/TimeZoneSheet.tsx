@@ -16,12 +16,8 @@ export function TimeZoneSheet({ onClose }: { onClose: () => void }) {
 
   function saveTimeZone(timeZone: string) {
     const successMessage = `Time zone set to ${formatTimeZone(timeZone)}`;
-    const undoAction = createUndoAction(setLabTimeZone, { timeZone: lab.timeZone }, {});
-    void runAction(
-      setLabTimeZone,
-      { timeZone },
-      { errorMessages: {}, successMessage, onUndo: undoAction.onPress },
-    );
+    const createUndo = () => createUndoAction(setLabTimeZone, { timeZone: lab.timeZone }, {});
+    void runAction(setLabTimeZone, { timeZone }, { errorMessages: {}, successMessage, createUndo });
   }
 
   return (

@@ -55,11 +55,8 @@ function useStockDeletion(stock: Stock): () => Promise<void> {
       },
       errorMessages,
       successMessage: 'Stock deleted',
-      onUndo: createUndoAction(
-        setRecordDeleted,
-        { type: 'stock', id: stock.id, isDeleted: false },
-        {},
-      ).onPress,
+      createUndo: () =>
+        createUndoAction(setRecordDeleted, { type: 'stock', id: stock.id, isDeleted: false }, {}),
     });
     if (isDeleted) navigation.goBack();
   };

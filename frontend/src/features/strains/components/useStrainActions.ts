@@ -43,11 +43,12 @@ export function useStrainActions(strain: Strain, onDeleted?: () => void): Strain
         },
         errorMessages,
         successMessage: 'Strain deleted',
-        onUndo: createUndoAction(
-          setRecordDeleted,
-          { type: 'strain', id: strainId, isDeleted: false },
-          {},
-        ).onPress,
+        createUndo: () =>
+          createUndoAction(
+            setRecordDeleted,
+            { type: 'strain', id: strainId, isDeleted: false },
+            {},
+          ),
       },
     );
     if (isDeleted) onDeleted?.();

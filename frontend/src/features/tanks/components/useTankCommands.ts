@@ -14,11 +14,8 @@ export function useTankCommands(tank: Tank, canEdit: boolean) {
   const tankName = formatTankName(tank);
 
   function changeQuarantine(isQuarantined: boolean) {
-    const undoAction = createUndoAction(
-      setQuarantine,
-      { tankId, isQuarantined: !isQuarantined },
-      errorMessages,
-    );
+    const createUndo = () =>
+      createUndoAction(setQuarantine, { tankId, isQuarantined: !isQuarantined }, errorMessages);
     void runAction(
       setQuarantine,
       { tankId, isQuarantined },
@@ -34,7 +31,7 @@ export function useTankCommands(tank: Tank, canEdit: boolean) {
         successMessage: isQuarantined
           ? `${tankName} is in quarantine`
           : `${tankName} is out of quarantine`,
-        onUndo: canEdit ? undoAction.onPress : undefined,
+        createUndo: canEdit ? createUndo : undefined,
       },
     );
   }
@@ -54,8 +51,8 @@ export function useTankCommands(tank: Tank, canEdit: boolean) {
         confirmation: tank.stockId === null ? confirmation : undefined,
         errorMessages,
         successMessage: `${tankName} retired`,
-        onUndo: createUndoAction(restoreTank, { tankId, previousState: tank.state }, errorMessages)
-          .onPress,
+        createUndo: () =>
+          createUndoAction(restoreTank, { tankId, previousState: tank.state }, errorMessages),
       },
     );
   }

@@ -1,10 +1,13 @@
 import { setRecordDeleted, type UnreferencedRecord } from '@tankside/domain/commands';
 
-import { useCommandAction } from './useCommandAction';
+import { useCommandAction } from '@/components/form';
+
+import { useUndoAction } from './useUndoAction';
 
 /** Returns a function that asks, deletes a record and offers Undo. It resolves to whether it deleted. */
 export function useDeleteRecord() {
   const runAction = useCommandAction();
+  const createUndoAction = useUndoAction();
   return function confirmAndDelete(
     record: UnreferencedRecord,
     name: string,
@@ -22,12 +25,7 @@ export function useDeleteRecord() {
         },
         errorMessages: {},
         successMessage: `“${name}” deleted`,
-        onUndo: () =>
-          void runAction(
-            setRecordDeleted,
-            { ...record, isDeleted: false },
-            { errorMessages: {}, successMessage: 'Undone' },
-          ),
+        createUndo: () => createUndoAction(setRecordDeleted, { ...record, isDeleted: false }, {}),
       },
     );
   };
