@@ -1,6 +1,6 @@
-import { sortByNumberKey, sortByStringKey } from '../collections';
 import { getISODay, parseISO } from 'date-fns';
 
+import { sortByNumberKey, sortByStringKey } from '../collections';
 import { compareStockEvents } from '../counts';
 import {
   addCalendarDays,
@@ -50,7 +50,7 @@ export function listHealthEvents(
   stockId: string | null = null,
   tankId: string | null = null,
 ): HealthEvent[] {
-  return listCandidateGroups(state, stockId, tankId)
+  return listCandidateGroups(state, timeRange, stockId, tankId)
     .flatMap(sortNewestFirst)
     .filter(
       (event) => (tankId === null || event.tankId === tankId) && isInTimeRange(event.at, timeRange),
@@ -60,12 +60,17 @@ export function listHealthEvents(
 /** The groups do not overlap in time, and the newest is first. */
 function listCandidateGroups(
   { healthEvent }: HealthEventTable,
+  { start, end }: TimeRange,
   stockId: string | null,
   tankId: string | null,
 ) {
   if (stockId !== null) return [healthEvent.findBy(byStockId, stockId)];
   if (tankId !== null) return [healthEvent.findBy(byTankId, tankId)];
-  return sortByStringKey(healthEvent.listGroups(byUtcDate), ([event]) => event?.at ?? '', true);
+  const firstDate = byUtcDate({ at: start });
+  const groups = healthEvent
+    .listGroups(byUtcDate)
+    .filter(([event]) => event && byUtcDate(event) >= firstDate && byUtcDate(event) < end);
+  return sortByStringKey(groups, ([event]) => event?.at ?? '', true);
 }
 
 /** Voided events count for nothing, here and in the other sums. */

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Touchable, Typography, useElementSize, type LegendItem } from '@/components/ui';
 import { colors, radii, sizes } from '@/theme';
@@ -41,10 +41,11 @@ export function StackedBarChart<Bar extends StackedBar>({
   onPressBar,
 }: StackedBarChartProps<Bar>) {
   const { width, onLayout } = useElementSize();
+  const { fontScale } = useWindowDimensions();
   const barPitch = (width || sizes.readableWidth) / bars.length;
   const maxTotal = Math.max(1, ...bars.map(getTotal));
   const maxLabelLength = Math.max(1, ...bars.map((bar) => bar.label.length));
-  const labelInterval = Math.ceil((maxLabelLength * LABEL_CHARACTER_WIDTH) / barPitch);
+  const labelInterval = Math.ceil((maxLabelLength * LABEL_CHARACTER_WIDTH * fontScale) / barPitch);
   const labelOffset = Math.floor(labelInterval / 2);
   const tallestBar = bars.find((bar) => getTotal(bar) === maxTotal);
 
@@ -58,7 +59,7 @@ export function StackedBarChart<Bar extends StackedBar>({
       barIndex % labelInterval === labelOffset && barIndex + labelOffset < bars.length;
     const content = (
       <>
-        {(barPitch >= MIN_TOTAL_WIDTH || bar === tallestBar) && (
+        {(barPitch >= MIN_TOTAL_WIDTH * fontScale || bar === tallestBar) && (
           <Typography variant="tag" color="muted" align="center" style={styles.text}>
             {formatNumber(getTotal(bar))}
           </Typography>

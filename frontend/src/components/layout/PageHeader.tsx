@@ -63,7 +63,14 @@ export function PageHeader({
             />
           )}
           <Column gap="none" fill>
-            <Typography variant="title" color="onPrimary" role="heading" numberOfLines={1}>
+            <Typography
+              variant="title"
+              color="onPrimary"
+              role="heading"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.75}
+            >
               {title}
             </Typography>
             {subtitle ? (

@@ -62,7 +62,8 @@ export function RecordListPage<Item extends { id: string }>({
   onOpen,
   emptyView,
 }: RecordListPageProps<Item>) {
-  const { isPhone, isWide } = useLayout();
+  const { isPhone, isLandscapePhone, isWide } = useLayout();
+  const hasFooter = isPhone && !isLandscapePhone;
   const [query, setQuery] = useState('');
   const [selectedId, setSelectedId] = useState<string>();
   if (emptyView)
@@ -102,9 +103,9 @@ export function RecordListPage<Item extends { id: string }>({
       title={title}
       subtitle={subtitle}
       layout="fixed"
-      actions={isPhone ? [] : addActions}
+      actions={hasFooter ? [] : addActions}
       footer={
-        isPhone &&
+        hasFooter &&
         addActions.length > 0 && (
           <Row wrap>
             {addActions.map((action) => (

@@ -143,7 +143,8 @@ function TankText({
 const styles = StyleSheet.create({
   cell: {
     justifyContent: 'space-between',
-    paddingVertical: 6,
+    paddingTop: 6,
+    paddingBottom: 5,
     paddingLeft: 6,
     paddingRight: spacing.xs,
     borderRadius: radii.input,

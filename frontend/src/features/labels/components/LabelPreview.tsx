@@ -23,7 +23,7 @@ export function LabelPreview({ labels, design }: LabelPreviewProps) {
   if (!label) return null;
 
   const pager = labels.length > 1 && (
-    <Row gap="none" style={styles.pager}>
+    <Row gap="none">
       <IconAction
         label="Previous label"
         icon="chevron-back"
@@ -73,7 +73,5 @@ export function RollPreview({ labels, design }: LabelPreviewProps) {
 }
 
 const styles = StyleSheet.create({
-  // The touch targets extend into the panel's padding.
-  pager: { margin: -10 },
   backing: { padding: spacing.lg, borderRadius: radii.input, backgroundColor: colors.track },
 });

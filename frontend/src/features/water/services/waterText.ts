@@ -15,7 +15,13 @@ import {
 
 import { formatMeasurement, WATER_PARAM_UNITS } from '@/components/lab';
 import type { PillProps } from '@/components/ui';
-import { formatNumber, formatRelativeDate, formatTime, type LabCalendar } from '@/utils';
+import {
+  formatNumber,
+  formatRelativeDate,
+  formatTime,
+  lowerFirstLetter,
+  type LabCalendar,
+} from '@/utils';
 
 export const STALE_WATER_MESSAGE = `No water reading in the last ${MAX_READING_AGE_DAYS} days.`;
 
@@ -47,7 +53,7 @@ export function getReadingSourceName(state: LabState, reading: WaterReading): st
 /** Returns `today at 08:40` or `5 Jan at 08:40`, for the middle of a sentence. */
 export function formatReadingTime({ at }: WaterReading, { today, timeZone }: LabCalendar): string {
   const dateText = formatRelativeDate(getCalendarDate(at, timeZone), today);
-  return `${dateText.charAt(0).toLowerCase()}${dateText.slice(1)} at ${formatTime(at, timeZone)}`;
+  return `${lowerFirstLetter(dateText)} at ${formatTime(at, timeZone)}`;
 }
 
 /** Describes an out-of-range reading: `pH 8.2 on Rack C`, and how it misses the range. */
