@@ -1,4 +1,5 @@
 import { MAX_PUSH_BODY_BYTES, MAX_PUSH_CHANGE_SET_COUNT } from '@tankside/domain/api';
+import { memoizeByObject } from '@tankside/domain/state';
 import { MAX_CHANGE_SET_ENTRY_COUNT, type ChangeSet } from '@tankside/domain/sync';
 
 import type { LoggedChange } from '../storage/journal';
@@ -8,10 +9,14 @@ const TARGET_BATCH_BYTES = 1_000_000;
 /** An upper bound of what surrounds a change set in a push body: the keys and the cursor. */
 const ENVELOPE_BYTES = 256;
 
-/** Returns an upper bound of the size of a push body that holds only `changeSet`. */
-function getPushByteCount(changeSet: ChangeSet): number {
-  return new TextEncoder().encode(JSON.stringify(changeSet)).length + ENVELOPE_BYTES;
-}
+/**
+ * Returns an upper bound of the size of a push body that holds only `changeSet`. The save and every
+ * attempt to push need it.
+ */
+const getPushByteCount = memoizeByObject(
+  (changeSet: ChangeSet) =>
+    new TextEncoder().encode(JSON.stringify(changeSet)).length + ENVELOPE_BYTES,
+);
 
 export function isChangeSetTooLarge(changeSet: ChangeSet): boolean {
   const entryCount = changeSet.records.length + changeSet.events.length;

@@ -46,10 +46,10 @@ export async function pushChangeSets(
   signal: AbortSignal,
 ): Promise<PushResult[]> {
   const { results, cursor } = await sendPush(context, account, changeSets, signal);
+  const statusByChangeSetId: Record<string, ChangeStatus> = {};
+  for (const result of results) statusByChangeSetId[result.id] = getChangeStatus(result);
   const createItem = () => ({
-    statusByChangeSetId: Object.fromEntries(
-      results.map((result) => [result.id, getChangeStatus(result)]),
-    ),
+    statusByChangeSetId,
     position: cursor === undefined ? undefined : { cursor },
   });
   const { replica } = context;
