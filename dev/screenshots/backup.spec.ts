@@ -3,12 +3,20 @@ import { relabelTank, resizeTank } from '@tankside/domain/tanks';
 import { TestLab } from '@tankside/domain/testing';
 
 import { fillNewStock, startSoloRack } from '../browser/soloActions';
-import { chooseFile, fillField, openSection, pressButton } from '../browser/userActions';
+import { chooseFile, fillField, getButton, openSection, pressButton } from '../browser/userActions';
+import { failStorageWrites } from './failStorageWrites';
 import { test } from './fixtures';
 
 async function openBackupScreen(page: Page): Promise<void> {
   await openSection(page, 'Settings');
   await pressButton(page, /^Backup and export/);
+}
+
+/** Resolves to the path of the saved file. */
+async function saveBackup(page: Page): Promise<string> {
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Save backup');
+  return (await download).path();
 }
 
 function openStorageDatabase(page: Page) {
@@ -63,10 +71,7 @@ test('solo backup and restore', async ({ page, openApp, pickDate, captureScreen 
   await openBackupScreen(page);
   await captureScreen('backup-solo');
 
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Save backup');
-  const backupPath = await (await download).path();
-  await chooseFile(page, 'Choose backup file', backupPath);
+  await chooseFile(page, 'Choose backup file', await saveBackup(page));
   await page.getByRole('dialog').waitFor();
   await captureScreen('backup-restore');
   await pressButton(page, 'Replace records');
@@ -94,6 +99,24 @@ test('solo backup and restore', async ({ page, openApp, pickDate, captureScreen 
   await page.reload();
   await page.getByText('Could not open your records').waitFor();
   await captureScreen('backup-storage-error');
+});
+
+test('full device', async ({ page, openApp, captureScreen }) => {
+  await page.clock.install();
+  await openApp();
+  await startSoloRack(page, 3, 5);
+  await getButton(page, 'Empty slot B2').waitFor();
+  await openApp();
+  await openBackupScreen(page);
+  await failStorageWrites(page);
+  await page.clock.fastForward('01:00');
+  await page.getByText('could not be backed up').scrollIntoViewIfNeeded();
+  await captureScreen('backup-automatic-failed');
+
+  await chooseFile(page, 'Choose backup file', await saveBackup(page));
+  await pressButton(page, 'Replace records');
+  await page.getByText('Nothing was changed.').waitFor();
+  await captureScreen('backup-restore-failed');
 });
 
 test('table export and change history', async ({ page, openLab, captureScreen }) => {

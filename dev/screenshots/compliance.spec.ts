@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
+import { logDeath } from '@tankside/domain/health';
 import { saveProtocol } from '@tankside/domain/protocols';
 import { addPendingExport, TestLab } from '@tankside/domain/testing';
 
@@ -10,6 +11,7 @@ import {
   openSection,
   pressButton,
 } from '../browser/userActions';
+import { PDF_ERROR_EVENT_TYPE } from '../preview/previewControls';
 import { test } from './fixtures';
 import { returnToList } from './returnToList';
 
@@ -83,6 +85,17 @@ test('many protocols, as a member', async ({ page, context, openLab, captureScre
   await captureScreen('animal-care-expired');
   await page.getByRole('link', { name: /^Total, All deaths/ }).scrollIntoViewIfNeeded();
   await captureScreen('animal-care-many');
+  await page.getByRole('link', { name: /^Total, All deaths/ }).click();
+  await page.getByText('None in this period').waitFor();
+  await captureScreen('animal-care-events-empty');
+  await pressButton(page, 'Back');
+  await page
+    .getByRole('link', { name: /fish used/ })
+    .last()
+    .click();
+  await page.getByText('No fish used yet').waitFor();
+  await captureScreen('animal-care-stocks-empty');
+  await pressButton(page, 'Back');
 
   await page.getByRole('link', { name: title }).first().click();
   await captureScreen('protocol-expired');
@@ -137,6 +150,11 @@ test('writing protocols', async ({ page, context, openLab, captureScreen }) => {
   await captureScreen('protocol-templates');
   await pressButton(page, /Daily health check/);
   await captureScreen('protocol-form');
+  await pressButton(page, /Start from a template/);
+  await pressButton(page, /Daily health check/);
+  await page.getByText('Replace the text?').waitFor();
+  await captureScreen('protocol-template-replace');
+  await pressButton(page, 'Cancel');
   await page.getByRole('radio', { name: 'Animal protocol' }).click();
   await choosePdf(page, Buffer.from('Plain text'));
   await page.getByRole('radio', { name: 'Preview' }).click();
@@ -153,6 +171,23 @@ test('writing protocols', async ({ page, context, openLab, captureScreen }) => {
   // The browser's PDF viewer does not report when it has drawn the page.
   await page.waitForTimeout(4_000);
   await captureScreen('protocol-pdf-waiting');
+
+  const upload = new Promise<Route>((resolve) => void context.route('**/files/*', resolve));
+  await context.setOffline(false);
+  await page.getByText('Uploading this PDF').waitFor();
+  await captureScreen('protocol-pdf-uploading');
+  await (await upload).abort();
+  await context.route('**/files/*', (route) => route.abort());
+  await page.getByText('The upload did not finish.').waitFor();
+  await captureScreen('protocol-pdf-upload-failed');
+
+  await page.evaluate((type) => dispatchEvent(new Event(type)), PDF_ERROR_EVENT_TYPE);
+  await page.getByText('This PDF cannot be shown').waitFor();
+  await captureScreen('protocol-pdf-unreadable');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete document');
+  await page.getByText('Delete this document?').waitFor();
+  await captureScreen('protocol-delete');
 });
 
 test('protocol warnings', async ({ page, openLab, captureScreen }) => {
@@ -207,4 +242,21 @@ test('transfers', async ({ page, openLab, captureScreen }) => {
   await captureScreen('transfer-receive');
   await pressButton(page, 'Complete import');
   await captureScreen('transfer-received');
+});
+
+test('export of more fish than are left', async ({ page, openLab, captureScreen }) => {
+  const lab = new TestLab({ now: new Date().toISOString() });
+  const { stock, tank } = lab.addStockedTank({ count: 10 });
+  addPendingExport(lab, stock.id, 10);
+  lab.runCommand(logDeath, { tankId: tank.id, count: 2 });
+  await openLab('manager', lab);
+  await openSection(page, 'Animal care');
+  await page.getByText('Add an approved protocol').waitFor();
+  await captureScreen('animal-care-no-protocols');
+  await openSection(page, 'Transfers');
+  await pressButton(page, /Stock Centre.*Pending/);
+  await pressButton(page, 'Mark as shipped');
+  await pressButton(page, 'Complete export');
+  await page.getByText('This stock now has only 8 fish.').waitFor();
+  await captureScreen('transfer-ship-shortfall');
 });

@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 import { editMember } from '@tankside/domain/members';
 import { TestLab } from '@tankside/domain/testing';
 
-import { chooseFile, fillField, openSection, pressButton } from '../browser/userActions';
+import { chooseFile, fillField, getButton, openSection, pressButton } from '../browser/userActions';
 import { connectApiClient } from '../serverTesting';
+import { failStorageWrites } from './failStorageWrites';
 import { test } from './fixtures';
 
 const HEADER = 'Tank ID,Line,DOB,No. fish,Status,Owner,Protocol,Tank size,Diet';
@@ -92,6 +93,34 @@ test('import and placement', async ({ page, openLab, captureScreen }) => {
   await captureScreen('place-tanks-scanner');
   await pressButton(page, 'Use tank');
   await captureScreen('place-tanks-tap');
+  if (await getButton(page, 'Pick a tank').isVisible()) {
+    await pressButton(page, 'Pick a tank');
+    await captureScreen('place-tanks-list');
+  }
+});
+
+test('placing every tank', async ({ page, openLab, captureScreen }) => {
+  await openLab('manager', createLab());
+  await openImport(page);
+  await chooseCsv(page, createLines(6));
+  await openReview(page);
+  await pressButton(page, 'Import 6 rows');
+  await pressButton(page, /Place 5 tanks/);
+  await page.getByRole('radio', { name: 'Fill in order' }).waitFor();
+  await pressButton(page, 'Place 5 tanks');
+  await page.getByText('No tanks left to place').waitFor();
+  await captureScreen('place-tanks-finished');
+});
+
+test('import on a full device', async ({ page, openLab, captureScreen }) => {
+  await openLab('manager', createLab());
+  await openImport(page);
+  await chooseCsv(page, createLines(6));
+  await openReview(page);
+  await failStorageWrites(page);
+  await pressButton(page, 'Import 6 rows');
+  await page.getByText('Import stopped').waitFor();
+  await captureScreen('import-failed');
 });
 
 test('repeated import without a rack', async ({ page, openLab, captureScreen }) => {
