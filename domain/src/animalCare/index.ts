@@ -1,6 +1,6 @@
 export * from './computeProtocolStats';
 export type { DividedPeriod } from './eventSums';
 export * from './moveToProtocol';
-export { listProtocolEvents } from './periodEvents';
+export { listProtocolEvents, type ProtocolEvents } from './periodEvents';
 export { sumPeriodEvents, type EventAmount } from './periodTotals';
 export * from './resolveStatsRange';

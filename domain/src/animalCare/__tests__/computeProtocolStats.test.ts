@@ -95,10 +95,25 @@ it('lists only the events of the protocol, newest first', () => {
   lab.runCommand(logDeath, { tankId, count: 2 });
   lab.runCommand(logDeath, { tankId: lab.addStockedTank().tank.id, count: 3 });
 
-  expect(listProtocolEvents(lab.state, { ...JANUARY, protocolId })).toMatchObject([
+  expect(listProtocolEvents(lab.state, { ...JANUARY, protocolId }).deaths).toMatchObject([
     { count: 2 },
     { count: 1 },
   ]);
+});
+
+it('lists a death that was logged on the same day after an earlier listing', () => {
+  lab.runCommand(logDeath, { tankId, count: 1 });
+  listProtocolEvents(lab.state, JANUARY);
+
+  lab.runCommand(logDeath, { tankId, count: 2 });
+
+  expect(listProtocolEvents(lab.state, JANUARY).deaths).toMatchObject([{ count: 2 }, { count: 1 }]);
+});
+
+it('lists recounts without the other count events', () => {
+  lab.runCommand(recountFish, { tankId, count: 7 });
+
+  expect(listProtocolEvents(lab.state, JANUARY).recounts).toMatchObject([{ kind: 'recount' }]);
 });
 
 describe('with cached sums of 40 deaths', () => {

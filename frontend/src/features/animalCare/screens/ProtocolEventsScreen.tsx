@@ -1,6 +1,6 @@
 import { listProtocolEvents, sumPeriodEvents } from '@tankside/domain/animalCare';
 import { getTimeRange } from '@tankside/domain/dates';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { formatStockName, StockEventRow } from '@/components/lab';
 import { Page } from '@/components/layout';
@@ -15,7 +15,7 @@ import {
   Row,
   Typography,
 } from '@/components/ui';
-import { useEventRange, useLab, useLabQuery, useLabState } from '@/hooks';
+import { useEventRange, useLab, useLabState } from '@/hooks';
 import type { LabRoutes, ScreenProps } from '@/navigation/routes';
 import { formatCount, joinDetails } from '@/utils';
 
@@ -23,7 +23,7 @@ import {
   FIGURE_EVENT_TYPES,
   FIGURE_LABELS,
   formatFigure,
-  isEventInFigure,
+  listFigureEvents,
   NO_PROTOCOL_TITLE,
   PERIOD_FIGURES,
 } from '../services/periodFigures';
@@ -47,9 +47,16 @@ export function ProtocolEventsScreen({ route: { params } }: ScreenProps<'Protoco
 function EventList({ params }: { params: LabRoutes['ProtocolEvents'] }) {
   const state = useLabState();
   const [figure, setFigure] = useState(params.figure);
-  const periodEvents = useLabQuery(listProtocolEvents, params);
-  const totals = sumPeriodEvents(periodEvents);
-  const events = periodEvents.filter((event) => isEventInFigure(event, figure));
+  const { lab, stock, healthEvent, countEvent } = state;
+  const periodEvents = useMemo(
+    () => listProtocolEvents({ lab, stock, healthEvent, countEvent }, params),
+    [lab, stock, healthEvent, countEvent, params],
+  );
+  const totals = useMemo(
+    () => sumPeriodEvents(periodEvents.deaths.concat(periodEvents.recounts)),
+    [periodEvents],
+  );
+  const events = useMemo(() => listFigureEvents(periodEvents, figure), [periodEvents, figure]);
 
   return (
     <>
@@ -79,12 +86,12 @@ function EventList({ params }: { params: LabRoutes['ProtocolEvents'] }) {
             data={events}
             separator="line"
             keyExtractor={(event) => event.id}
-            renderItem={({ item: event }) => {
-              const stock = state.stock.get(event.stockId);
-              return (
-                <StockEventRow event={event} context={stock && formatStockName(state, stock)} />
-              );
-            }}
+            renderItem={({ item: event }) => (
+              <StockEventRow
+                event={event}
+                context={formatStockName(state, stock.getOrThrow(event.stockId))}
+              />
+            )}
           />
         </Panel>
       )}

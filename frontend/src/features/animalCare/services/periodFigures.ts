@@ -1,3 +1,4 @@
+import type { ProtocolEvents } from '@tankside/domain/animalCare';
 import type { PeriodTotals, ProtocolStats } from '@tankside/domain/api';
 import { DEATH_CAUSES, type Protocol, type StockEvent } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
@@ -30,9 +31,12 @@ export function formatFigure(totals: PeriodTotals, figure: PeriodFigure): string
   return figure === 'recounts' ? formatSignedNumber(value) : formatNumber(value);
 }
 
-export function isEventInFigure(event: StockEvent, figure: PeriodFigure): boolean {
-  if (figure === 'recounts') return event.kind === 'recount';
-  return event.kind === 'death' && (figure === 'deaths' || event.cause === figure);
+export function listFigureEvents(
+  events: ProtocolEvents,
+  figure: PeriodFigure,
+): readonly StockEvent[] {
+  if (figure === 'deaths' || figure === 'recounts') return events[figure];
+  return events.deaths.filter((event) => event.kind === 'death' && event.cause === figure);
 }
 
 export interface ProtocolTotals {
