@@ -14,7 +14,7 @@ import {
   type LabState,
 } from '@tankside/domain/state';
 import { findStocks } from '@tankside/domain/stocks';
-import { listStrains, listStrainStocks, searchStrains } from '@tankside/domain/strains';
+import { listStrains, searchStrains } from '@tankside/domain/strains';
 
 import type { LabReplica } from './LabReplica';
 
@@ -34,7 +34,6 @@ const WARM_UP_QUERIES: ((state: LabState) => unknown)[] = [
   (state) => state.stock.findBy(stocksByParentId, ANY_KEY),
   (state) => state.stock.findBy(stocksBySourceStockId, ANY_KEY),
   (state) => state.stock.findBy(stocksByStrainId, ANY_KEY),
-  (state) => listStrainStocks(state, ANY_KEY, 'live'),
   (state) => findStocks(state, 'archived', ''),
   (state) => listStockCrosses(state, ANY_KEY),
   (state) => listHealthEvents(state, EMPTY_TIME_RANGE),
