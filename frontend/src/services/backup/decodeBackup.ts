@@ -105,6 +105,7 @@ function listMembers(bytes: Uint8Array): UnzipFileInfo[] {
   return members;
 }
 
+/** fflate's streaming `Unzip` would not block, but it ends a member at any bytes that equal a signature. */
 function extractMember(bytes: Uint8Array, path: string): Uint8Array {
   const content = unzipSync(bytes, { filter: (member) => member.name === path })[path];
   if (!content) throw new Error(`The ZIP file has no member ${path}`);

@@ -12,11 +12,11 @@ const FILE_REF = '5b9e3f40-7a11-4d2c-8e67-0a9b8c7d6e5f';
 const PDF_PATH = `documents/${FILE_REF}.pdf`;
 const PDF_TEXT = '%PDF-1.7 Fin clipping';
 
-async function createBackupFixture({ hasPdf = true } = {}) {
+async function createBackupFixture({ hasPdf = true, pdfText = PDF_TEXT } = {}) {
   const { lab } = createHistoryFixture();
   lab.insertRecord('protocol', { title: 'Fin clip β 🐟', kind: 'SOP', fileRef: FILE_REF });
   const source = await createTestDevice({ soloLab: lab });
-  if (hasPdf) await source.adapters.fileStorage.writeFile(PDF_PATH, strToU8(PDF_TEXT));
+  if (hasPdf) await source.adapters.fileStorage.writeFile(PDF_PATH, strToU8(pdfText));
   const { value: bytes } = await source.dispatch(createBackupFile());
   return { source, bytes, device: await createTestDevice() };
 }
@@ -62,6 +62,15 @@ it('restores the PDF of a protocol', async () => {
   await restoreFile(device, bytes);
 
   expect(strFromU8(device.adapters.fileStorage.files.get(PDF_PATH))).toBe(PDF_TEXT);
+});
+
+it('restores a PDF that contains a ZIP signature', async () => {
+  const pdfText = `${PDF_TEXT} PK\x07\x08 ${PDF_TEXT}`;
+  const { bytes, device } = await createBackupFixture({ pdfText });
+
+  await restoreFile(device, bytes);
+
+  expect(strFromU8(device.adapters.fileStorage.files.get(PDF_PATH))).toBe(pdfText);
 });
 
 it('counts a PDF that is neither in the backup nor on the device', async () => {
