@@ -4,8 +4,9 @@ import { TestLab } from '@tankside/domain/testing';
 
 import { fillNewStock, startSoloRack } from '../browser/soloActions';
 import { chooseFile, fillField, getButton, openSection, pressButton } from '../browser/userActions';
-import { failStorageWrites } from './failStorageWrites';
+import { demoteManager } from './demoteManager';
 import { test } from './fixtures';
+import { deleteStorageChunks, failStorageWrites, lockStorage } from './storageFaults';
 
 async function openBackupScreen(page: Page): Promise<void> {
   await openSection(page, 'Settings');
@@ -17,41 +18,6 @@ async function saveBackup(page: Page): Promise<string> {
   const download = page.waitForEvent('download');
   await pressButton(page, 'Save backup');
   return (await download).path();
-}
-
-function openStorageDatabase(page: Page) {
-  return page.evaluateHandle(() => {
-    const request = indexedDB.open('tankside-storage');
-    return new Promise<IDBDatabase>(
-      (resolve) => (request.onsuccess = () => resolve(request.result)),
-    );
-  });
-}
-
-/** Deletes the stored chunks that the lab's manifest names. */
-async function deleteStorageChunks(page: Page): Promise<void> {
-  const database = await openStorageDatabase(page);
-  await database.evaluate((connection) => {
-    const store = connection.transaction('items', 'readwrite').objectStore('items');
-    const request = store.getAllKeys();
-    request.onsuccess = () =>
-      request.result
-        .filter((key) => String(key).includes(':chunk:'))
-        .forEach((key) => store.delete(key));
-    return new Promise<void>((resolve) => (store.transaction.oncomplete = () => resolve()));
-  });
-}
-
-/** Keeps a write transaction open until the page reloads, so that every read waits. */
-async function lockStorage(page: Page): Promise<void> {
-  const database = await openStorageDatabase(page);
-  await database.evaluate((connection) => {
-    const store = connection.transaction('items', 'readwrite').objectStore('items');
-    function sendRequest() {
-      store.count().onsuccess = sendRequest;
-    }
-    sendRequest();
-  });
 }
 
 test('solo backup and restore', async ({ page, openApp, pickDate, captureScreen }) => {
@@ -99,6 +65,49 @@ test('solo backup and restore', async ({ page, openApp, pickDate, captureScreen 
   await page.reload();
   await page.getByText('Could not open your records').waitFor();
   await captureScreen('backup-storage-error');
+  await pressButton(page, 'Restore');
+  await page.getByText('records that could not be opened').waitFor();
+  await captureScreen('backup-storage-error-restore');
+});
+
+test('lost PDF of a solo lab', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await startSoloRack(page, 3, 5);
+  await getButton(page, 'Empty slot B2').waitFor();
+  await openApp();
+  await openSection(page, 'Protocols & SOPs');
+  await pressButton(page, 'New document');
+  await fillField(page, 'Title', 'Feeding');
+  await chooseFile(page, 'Choose PDF', {
+    name: 'feeding.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.7'),
+  });
+  await getButton(page, 'Remove PDF').waitFor();
+  await pressButton(page, 'Save');
+  await page.getByTitle('PDF document').last().waitFor();
+  await page.evaluate(() => void indexedDB.deleteDatabase('tankside-files'));
+
+  await openApp();
+  await openSection(page, 'Protocols & SOPs');
+  await pressButton(page, /^Feeding/);
+  await page.getByText('This PDF is not on this device').waitFor();
+  await captureScreen('protocol-pdf-lost');
+
+  await openApp();
+  await openBackupScreen(page);
+  await chooseFile(page, 'Choose backup file', await saveBackup(page));
+  await page.getByText('The backup lacks 1 PDF file.').waitFor();
+  await captureScreen('backup-restore-lost-pdf');
+});
+
+test('backup screen of a member', async ({ page, openLab, captureScreen }) => {
+  const lab = new TestLab({ now: new Date().toISOString() });
+  const server = await openLab('manager', lab);
+  await openBackupScreen(page);
+  await demoteManager(lab, server.url);
+  await page.getByText('Only a manager or an admin').waitFor();
+  await captureScreen('backup-member');
 });
 
 test('full device', async ({ page, openApp, captureScreen }) => {

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
-import { editMember } from '@tankside/domain/members';
 import { TestLab } from '@tankside/domain/testing';
 
 import { chooseFile, fillField, getButton, openSection, pressButton } from '../browser/userActions';
-import { connectApiClient } from '../serverTesting';
-import { failStorageWrites } from './failStorageWrites';
+import { demoteManager } from './demoteManager';
 import { test } from './fixtures';
+import { failStorageWrites, lockStorage } from './storageFaults';
 
 const HEADER = 'Tank ID,Line,DOB,No. fish,Status,Owner,Protocol,Tank size,Diet';
 const STRAIN_NAMES = ['AB', 'casper', 'Tg(fli1:EGFP)y1', 'nacre', 'Tg(mpx:GFP)i114'];
@@ -62,6 +61,12 @@ async function openReview(page: Page): Promise<void> {
   await page.getByText('This import adds').waitFor();
 }
 
+async function reviewSixRows(page: Page): Promise<void> {
+  await openImport(page);
+  await chooseCsv(page, createLines(6));
+  await openReview(page);
+}
+
 test('import and placement', async ({ page, openLab, captureScreen }) => {
   await openLab('manager', createLab());
   await openImport(page);
@@ -101,9 +106,7 @@ test('import and placement', async ({ page, openLab, captureScreen }) => {
 
 test('placing every tank', async ({ page, openLab, captureScreen }) => {
   await openLab('manager', createLab());
-  await openImport(page);
-  await chooseCsv(page, createLines(6));
-  await openReview(page);
+  await reviewSixRows(page);
   await pressButton(page, 'Import 6 rows');
   await pressButton(page, /Place 5 tanks/);
   await page.getByRole('radio', { name: 'Fill in order' }).waitFor();
@@ -114,9 +117,7 @@ test('placing every tank', async ({ page, openLab, captureScreen }) => {
 
 test('import on a full device', async ({ page, openLab, captureScreen }) => {
   await openLab('manager', createLab());
-  await openImport(page);
-  await chooseCsv(page, createLines(6));
-  await openReview(page);
+  await reviewSixRows(page);
   await failStorageWrites(page);
   await pressButton(page, 'Import 6 rows');
   await page.getByText('Import stopped').waitFor();
@@ -125,9 +126,7 @@ test('import on a full device', async ({ page, openLab, captureScreen }) => {
 
 test('repeated import without a rack', async ({ page, openLab, captureScreen }) => {
   await openLab('manager', new TestLab({ now: new Date().toISOString() }));
-  await openImport(page);
-  await chooseCsv(page, createLines(6));
-  await openReview(page);
+  await reviewSixRows(page);
   await pressButton(page, 'Import 6 rows');
   await pressButton(page, /Place \d+ tanks/);
   await captureScreen('place-tanks-no-rack');
@@ -143,15 +142,20 @@ test('repeated import without a rack', async ({ page, openLab, captureScreen }) 
   await captureScreen('import-columns-missing');
 });
 
+test('running import', async ({ page, openLab, captureScreen }) => {
+  await openLab('manager', createLab());
+  await reviewSixRows(page);
+  await lockStorage(page);
+  await pressButton(page, 'Import 6 rows');
+  await page.getByText('Importing…').waitFor();
+  await captureScreen('import-running');
+});
+
 test('refusal of a member', async ({ page, openLab, captureScreen }) => {
   const lab = createLab();
   const server = await openLab('manager', lab);
   await openImport(page);
-
-  lab.runCommand(editMember, { userId: lab.manager.id, role: 'member' }, lab.admin);
-  const client = await connectApiClient(server.url, lab.admin.email);
-  await client.pushChangeSets(lab.log.slice(-1).map(({ changeSet }) => changeSet));
-
+  await demoteManager(lab, server.url);
   await page.getByText('Only managers can import').waitFor();
   await captureScreen('import-member');
 });
