@@ -5,6 +5,7 @@ import { useMarkdown, type MarkedStyles } from 'react-native-marked';
 import { ErrorBoundary, useFeedback } from '@/components/ui';
 import { colors, radii, spacing, textStyles, tones } from '@/theme';
 
+import { replaceNumberOperators } from '../services/replaceNumberOperators';
 import { DocumentRenderer } from './DocumentRenderer';
 
 const bodyStyle = { ...textStyles.body, lineHeight: 24, color: colors.text };
@@ -51,11 +52,6 @@ const markdownStyles: MarkedStyles = {
   codeText: bodyStyle,
   hr: { borderBottomColor: colors.border, marginVertical: spacing.md },
 };
-
-/** Markdown would take the marks in `5*3*2` and `5~10~15` for formatting, and show `532`. */
-function replaceNumberOperators(markdown: string): string {
-  return markdown.replace(/(\d)\*(?=\d)/g, '$1×').replace(/(\d)~(?=\d)/g, '$1–');
-}
 
 /** The boundary keeps text that the parser cannot handle from closing the form around its preview. */
 export function MarkdownView({ markdown }: { markdown: string }) {
