@@ -11,13 +11,13 @@ import { ReviewListSheet, type ListName } from './ReviewListSheet';
 export function ReviewNotices(props: Pick<ImportReview, 'plan' | 'summary'>) {
   const { plan, summary } = props;
   const { isWide } = useLayout();
-  const [openList, setOpenList] = useState<ListName>();
+  const [openListName, setOpenListName] = useState<ListName>();
   const { errorCount } = summary;
   const warningCount = plan.problems.length - errorCount;
   // A landscape tablet has the problems beside the review.
   const problemsAction = isWide
     ? undefined
-    : { label: 'Show problems', onPress: () => setOpenList('problems') };
+    : { label: 'Show problems', onPress: () => setOpenListName('problems') };
 
   return (
     <>
@@ -42,10 +42,14 @@ export function ReviewNotices(props: Pick<ImportReview, 'plan' | 'summary'>) {
           tone="info"
           title={`${formatCount(plan.existingRows.length, 'row is', 'rows are')} already in the lab.`}
           message="Nothing is created twice."
-          action={{ label: 'Show rows', onPress: () => setOpenList('existingRows') }}
+          action={{ label: 'Show rows', onPress: () => setOpenListName('existingRows') }}
         />
       )}
-      <ReviewListSheet {...props} listName={openList} onClose={() => setOpenList(undefined)} />
+      <ReviewListSheet
+        {...props}
+        listName={openListName}
+        onClose={() => setOpenListName(undefined)}
+      />
     </>
   );
 }
