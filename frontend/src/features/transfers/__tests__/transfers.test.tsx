@@ -8,8 +8,8 @@ import {
 } from '@tankside/dev/userActions';
 import { logDeath } from '@tankside/domain/health';
 import { addPendingExport, addPendingImport, TestLab } from '@tankside/domain/testing';
-import { editTransfer } from '@tankside/domain/transfers';
-import { screen, waitFor } from '@testing-library/react-native';
+import { createTransfer, editTransfer } from '@tankside/domain/transfers';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 let lab, tank, stock;
 
@@ -80,6 +80,34 @@ it('refuses to ship fish that have died since', async () => {
   expect(
     await screen.findByText(/A stock has fewer fish than this export lists/),
   ).toBeOnTheScreen();
+});
+
+it('ships the surviving fish after an edit of the export', async () => {
+  addPendingExport(lab, stock.id, 30);
+  lab.runCommand(logDeath, { tankId: tank.id, count: 2 });
+  await openTransfers({ size: 'tablet' });
+  await pressButton('Mark as shipped');
+
+  await pressButton('Edit export');
+  await fillField('Number of fish', '28');
+  await pressButton('Save export');
+  await pressButton('Mark as shipped');
+  await pressButton('Complete export');
+
+  expect(await screen.findByText('28 fish shipped')).toBeOnTheScreen();
+});
+
+it('counts no stock for an import line of which no fish arrived', async () => {
+  const line = { strainId: stock.strainId, count: 5, birthDate: lab.getDate(-90) };
+  const details = { institution: 'Stock Centre', permitNo: 'P-1', date: lab.getDate() };
+  lab.runCommand(createTransfer, { ...details, direction: 'import', lines: [line, line] });
+  await openTransfers({ size: 'tablet' });
+  await pressButton('Mark as received');
+
+  await fireEvent.press((await screen.findAllByText('None arrived'))[0]);
+  await pressButton('Complete import');
+
+  expect(await screen.findByText('1 stock')).toBeOnTheScreen();
 });
 
 it('shows how many of the expected fish arrived', async () => {

@@ -16,6 +16,8 @@ export function TransferView({ transfer }: { transfer: Transfer }) {
   const state = useLabState();
   const { lines, fishCount } = getTransferDetail(state, transfer);
   const { icon, tone } = DIRECTIONS[transfer.direction];
+  // An import line of which no fish arrived creates no stock.
+  const stockCount = transfer.stockIds.length - lines.filter(({ count }) => count === 0).length;
 
   return (
     <ScrollView>
@@ -27,7 +29,7 @@ export function TransferView({ transfer }: { transfer: Transfer }) {
             <Column gap="none" fill>
               <Typography variant="figure">{formatFishCount(fishCount)}</Typography>
               <Typography variant="detail" color="muted">
-                {formatCount(transfer.stockIds.length, 'stock')}
+                {formatCount(stockCount, 'stock')}
               </Typography>
             </Column>
             <Pill {...STATE_PILLS[transfer.state]} />

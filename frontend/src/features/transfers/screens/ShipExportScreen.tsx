@@ -83,6 +83,10 @@ function ShipForm({ transfer }: { transfer: Transfer }) {
     },
   });
 
+  // It replaces this screen, whose fields are those of the lines before the edit.
+  const openExportForm = () =>
+    navigation.replace('TransferForm', { direction: 'export', transferId: transfer.id });
+
   return (
     <FormPage
       form={form}
@@ -95,7 +99,7 @@ function ShipForm({ transfer }: { transfer: Transfer }) {
         message="Check how many fish leave each tank. Completing cannot be undone."
       />
       {transfer.lines.map((line) => (
-        <ShipmentPanel key={line.stockId} line={line}>
+        <ShipmentPanel key={line.stockId} line={line} onEdit={openExportForm}>
           {removals.map(
             (removal, index) =>
               removal.stockId === line.stockId && (
@@ -118,7 +122,13 @@ function ShipForm({ transfer }: { transfer: Transfer }) {
   );
 }
 
-function ShipmentPanel({ line, children }: { line: TransferLine; children: ReactNode }) {
+interface ShipmentPanelProps {
+  line: TransferLine;
+  onEdit: () => void;
+  children: ReactNode;
+}
+
+function ShipmentPanel({ line, onEdit, children }: ShipmentPanelProps) {
   const state = useLabState();
   const stock = state.stock.get(line.stockId);
   const availableCount = countExportableFish(state, line.stockId);
@@ -132,6 +142,7 @@ function ShipmentPanel({ line, children }: { line: TransferLine; children: React
         <Notice
           tone="error"
           message={`This stock now has only ${formatFishCount(availableCount)}.`}
+          action={{ label: 'Edit export', onPress: onEdit }}
         />
       )}
       {availableCount === line.count && (
