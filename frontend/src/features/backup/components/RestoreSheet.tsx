@@ -67,9 +67,6 @@ export function RestoreSheet({ preview, onClose }: RestoreSheetProps) {
         </>
       }
     >
-      <TotalsComparison
-        labs={isReplacing ? [{ title: 'Now', state: currentState }, backupColumn] : [backupColumn]}
-      />
       {isReplacing && (
         <Notice
           tone="warning"
@@ -95,6 +92,9 @@ export function RestoreSheet({ preview, onClose }: RestoreSheetProps) {
           message="Attach each one to its document again after the restore."
         />
       )}
+      <TotalsComparison
+        labs={isReplacing ? [{ title: 'Now', state: currentState }, backupColumn] : [backupColumn]}
+      />
     </Sheet>
   );
 }

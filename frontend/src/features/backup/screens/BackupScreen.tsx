@@ -15,18 +15,19 @@ export function BackupScreen() {
   const { serverUrl } = useAppSelector(selectSession);
   const { isWide } = useLayout();
   const isSolo = lab.mode === 'solo';
+  const columnCount = isSolo && isWide ? 2 : 1;
 
   return (
-    <Page title="Backup and export" subtitle={lab.name} isNarrow={!isSolo}>
+    <Page title="Backup and export" subtitle={lab.name} isNarrow={columnCount === 1}>
       {isSolo ? (
-        <Grid columnCount={isWide ? 2 : 1}>
+        <Grid columnCount={columnCount}>
           <BackupFilePanel />
           <RestorePanel />
           <AutomaticBackupPanel />
           <TableExportPanel />
         </Grid>
       ) : (
-        <Grid columnCount={1}>
+        <Grid columnCount={columnCount}>
           <TableExportPanel />
           <TaskPanel
             icon="server-outline"

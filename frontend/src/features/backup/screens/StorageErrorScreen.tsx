@@ -29,6 +29,6 @@ export function StorageErrorScreen() {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
+  screen: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.dialog },
   content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
 });
