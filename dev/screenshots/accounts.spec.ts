@@ -7,6 +7,7 @@ import { startSoloRack } from '../browser/soloActions';
 import { fillField, fillSearch, getButton, openSection, pressButton } from '../browser/userActions';
 import { ApiClient } from '../serverTesting';
 import { test } from './fixtures';
+import { failRequests, stallRequests } from './requestFaults';
 
 function createEmptyLab(): TestLab {
   return new TestLab({ now: new Date().toISOString(), name: 'Fin Regeneration Lab' });
@@ -58,6 +59,59 @@ test('signing in and uploading a rack', async ({ page, openApp, startServer, cap
   await captureScreen('account-upload-done');
 });
 
+test('waiting for the launch', async ({ page, openApp, captureScreen }) => {
+  await page.addInitScript(() => {
+    IDBFactory.prototype.open = () => ({}) as IDBOpenDBRequest;
+  });
+  await openApp();
+  await page.getByLabel('Opening Tankside').waitFor();
+  await captureScreen('launch');
+});
+
+test('waiting for the first download', async ({ page, openApp, startServer, captureScreen }) => {
+  const lab = createEmptyLab();
+  const [server] = await Promise.all([startServer(lab), openApp()]);
+  await stallRequests(page, '**/sync/pull*');
+  await page.getByRole('radio', { name: 'Connect to lab server' }).click();
+  await pressButton(page, 'Connect');
+  await captureScreen('account-sign-in-field-errors');
+  await submitSignIn(page, server.url, lab.member.email);
+  await page.getByText('Downloading your lab').waitFor();
+  await captureScreen('account-first-sync');
+});
+
+test('waiting for the upload of a rack', async ({ page, openApp, startServer, captureScreen }) => {
+  const lab = createEmptyLab();
+  const [server] = await Promise.all([startServer(lab), openApp()]);
+  await startSoloRack(page, 3, 5);
+  await openSection(page, 'Settings');
+  await pressButton(page, /^Connect to lab server/);
+  await stallRequests(page, '**/sync/push');
+  // The first push claims the empty lab, and precedes the upload.
+  await page.route('**/sync/push', (route) => route.continue(), { times: 1 });
+  await submitSignIn(page, server.url, lab.manager.email);
+  await page.getByText('Uploading your rack').waitFor();
+  await captureScreen('account-uploading');
+});
+
+test('waiting for the invitations', async ({ page, openLab, captureScreen }) => {
+  await openLab('admin', createEmptyLab());
+  await openSection(page, 'Settings');
+  await pressButton(page, /^Members and roles/);
+  await page.getByText('Nobody is waiting to join').waitFor();
+  await captureScreen('members-no-invitations');
+  await pressButton(page, 'Back');
+  await failRequests(page, '**/invitations');
+  await pressButton(page, /^Members and roles/);
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen('members-invitations-error');
+  await pressButton(page, 'Back');
+  await stallRequests(page, '**/invitations');
+  await pressButton(page, /^Members and roles/);
+  await page.getByText('Loading invitations…').waitFor();
+  await captureScreen('members-invitations-loading');
+});
+
 test('settings and members', async ({ page, openApp, startServer, captureScreen }) => {
   const lab = createEmptyLab();
   lab.runCommand(editMember, { userId: lab.otherMember.id, active: false });
@@ -88,9 +142,14 @@ test('settings and members', async ({ page, openApp, startServer, captureScreen 
   await captureScreen('members');
   await pressButton(page, /^new.student/);
   await captureScreen('members-invitation-menu');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Revoke invitation');
+  await captureScreen('members-revoke');
+  await pressButton(page, 'Cancel');
   await pressButton(page, /You · /);
   await captureScreen('members-last-admin');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Researcher Two/);
+  await captureScreen('members-deactivated');
   await pressButton(page, 'Close');
   await page.context().setOffline(true);
   await page.getByText('Invitations need the lab server').waitFor();
@@ -150,6 +209,8 @@ test('sync status', async ({
   }
   await pressButton(page, 'Offline – 3 changes pending');
   await captureScreen('sync-offline');
+  await pressButton(page, /^1 death/);
+  await captureScreen('sync-pending');
 });
 
 test('changes of a demoted, then deactivated, author', async ({
@@ -185,4 +246,6 @@ test('changes of a demoted, then deactivated, author', async ({
   await submitSignIn(page, server.url, lab.admin.email);
   await pressButton(page, '1 change not accepted by the server');
   await captureScreen('sync-rejected');
+  await pressButton(page, 'Resubmit as mine');
+  await captureScreen('sync-resubmit');
 });

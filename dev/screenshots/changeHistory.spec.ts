@@ -4,6 +4,7 @@ import { TestLab } from '@tankside/domain/testing';
 
 import { openSection, pressButton } from '../browser/userActions';
 import { test } from './fixtures';
+import { failRequests, stallRequests } from './requestFaults';
 
 const HISTORY_URL_PATTERN = /\/history/;
 
@@ -26,8 +27,7 @@ test('the change history of a stock', async ({ page, openLab, captureScreen }) =
   await captureScreen('change-history-stock');
 
   await pressButton(page, 'Back');
-  const failure = { status: 500, json: { code: 'internalError', message: 'Internal error' } };
-  await page.route(HISTORY_URL_PATTERN, (route) => route.fulfill(failure));
+  await failRequests(page, HISTORY_URL_PATTERN);
   await openChangeHistory(page, 'Could not load the change history');
   await captureScreen('change-history-error');
 
@@ -36,4 +36,18 @@ test('the change history of a stock', async ({ page, openLab, captureScreen }) =
   await pressButton(page, 'Back');
   await openChangeHistory(page, 'No changes recorded');
   await captureScreen('change-history-empty');
+});
+
+test('waiting for the change history', async ({ page, context, openLab, captureScreen }) => {
+  const lab = new TestLab({ now: new Date().toISOString() });
+  lab.addStrain('casper');
+  await openLab('member', lab);
+  await openSection(page, 'Strains');
+  await pressButton(page, /casper/);
+  await stallRequests(page, HISTORY_URL_PATTERN);
+  await openChangeHistory(page, 'Loading the changes…');
+  await captureScreen('change-history-loading');
+  await context.setOffline(true);
+  await page.getByText('Change history needs the server').waitFor();
+  await captureScreen('change-history-offline');
 });

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { getTankRest } from '@tankside/domain/crosses';
 import { deleteStock } from '@tankside/domain/stocks';
 import { createCrossFixture, TestLab } from '@tankside/domain/testing';
@@ -5,6 +6,11 @@ import { createCrossFixture, TestLab } from '@tankside/domain/testing';
 import { fillField, fillSearch, openSection, pressButton } from '../browser/userActions';
 import { test } from './fixtures';
 import { returnToList } from './returnToList';
+
+async function openDeleteDialog(page: Page): Promise<void> {
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete');
+}
 
 test('crosses', async ({ page, openLab, captureScreen }) => {
   await openLab();
@@ -19,8 +25,7 @@ test('crosses', async ({ page, openLab, captureScreen }) => {
   await pressButton(page, 'Save');
   await pressButton(page, /Yesterday.*180 eggs/);
   await captureScreen('cross-detail');
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Delete');
+  await openDeleteDialog(page);
   await captureScreen('cross-delete');
 });
 
@@ -34,6 +39,11 @@ test('a new cross', async ({ page, demoLab, openLab, scanLabel, captureScreen })
   await openSection(page, 'Crosses');
   await pressButton(page, 'New cross');
   await captureScreen('cross-new');
+  await pressButton(page, /^Female/);
+  await captureScreen('cross-tank-picker');
+  await pressButton(page, 'Close');
+  await scanLabel('UNKNOWN-1');
+  await captureScreen('cross-new-unknown-label');
   await scanLabel(findLabel(true));
   await captureScreen('cross-new-incross');
   await fillField(page, 'Tank ID', findLabel(false));
@@ -67,6 +77,9 @@ test('experiments and tools', async ({ page, openLab, captureScreen }) => {
   await pressButton(page, 'Edit');
   await captureScreen('experiment-form');
   await pressButton(page, 'Back');
+  await openDeleteDialog(page);
+  await captureScreen('experiment-delete');
+  await pressButton(page, 'Cancel');
   await returnToList(page);
   await openSection(page, 'Biological tools');
   await captureScreen('bio-tools');
@@ -76,6 +89,9 @@ test('experiments and tools', async ({ page, openLab, captureScreen }) => {
   await pressButton(page, 'Edit');
   await captureScreen('bio-tool-form');
   await pressButton(page, 'Back');
+  await openDeleteDialog(page);
+  await captureScreen('bio-tool-delete');
+  await pressButton(page, 'Cancel');
   await returnToList(page);
   await fillSearch(page, 'luciferase');
   await captureScreen('bio-tools-no-matches');

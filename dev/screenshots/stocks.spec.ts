@@ -61,6 +61,8 @@ test('stock detail and distribution', async ({ page, demoLab, openLab, captureSc
   await pressButton(page, /Distributed 6 fish/);
   await captureScreen('stock-event');
   await pressButton(page, 'Close');
+  await page.getByRole('link', { name: /^Deaths:/ }).click();
+  await captureScreen('stock-history-deaths');
   await openTab(page, 'Overview');
   await pressButton(page, 'Distribute');
   await pressButton(page, 'Distribute fish');
@@ -169,4 +171,43 @@ test('unassigned and archived stocks', async ({ page, openLab, captureScreen }) 
   await captureScreen('stock-archived');
   await openTab(page, 'Tanks');
   await captureScreen('stock-archived-tanks');
+});
+
+test('editing and deleting a strain', async ({ page, openLab, captureScreen }) => {
+  const lab = new TestLab({ now: new Date().toISOString() });
+  lab.addStrain(LONG_STRAIN_NAME);
+  await openLab('manager', lab);
+  await openSection(page, 'Strains');
+  await pressButton(page, /neurog1/);
+  await captureScreen('strain-no-stocks');
+  await pressButton(page, 'Edit');
+  await captureScreen('strain-form');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete strain');
+  await captureScreen('strain-delete');
+});
+
+test('waiting for the history of a stock', async ({ page, demoLab, openLab, captureScreen }) => {
+  const stock = prepareDistributedSource(demoLab);
+  await openLab();
+  await openSection(page, 'Stocks');
+  await pressButton(page, /^Life stage/);
+  await captureScreen('stocks-filter');
+  await page.reload();
+  await openSection(page, 'Stocks');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.get = () => {
+      throw new DOMException('The read failed', 'UnknownError');
+    };
+  });
+  await openStock(page, stock);
+  await openTab(page, 'History');
+  await page.getByText('Could not load the history').waitFor();
+  await captureScreen('stock-history-error');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.get = () => ({}) as IDBRequest;
+  });
+  await pressButton(page, 'Try again');
+  await captureScreen('stock-history-loading');
 });
