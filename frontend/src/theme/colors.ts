@@ -56,10 +56,13 @@ export const tones = {
 
 export type ToneName = keyof typeof tones;
 
-/** For pills and discs. The green is translucent, so that it also shows on a selected row. */
+/** For pills and discs. These surfaces also show on the page and on a selected row. */
 export const badgeTones: Record<ToneName, Tone> = {
   ...tones,
   success: { ...tones.success, surface: 'rgba(17, 225, 130, 0.08)' },
+  neutral: { ...tones.neutral, surface: 'rgba(100, 140, 180, 0.1)' },
+  info: { ...tones.info, surface: 'rgba(14, 165, 233, 0.08)' },
+  error: { ...tones.error, surface: '#fee8e8' },
 };
 
 /** Tells categories apart on a rack or in a chart. */

@@ -30,6 +30,7 @@ export function CountStepper({
   isCompact,
 }: CountStepperProps) {
   const height = isCompact ? sizes.control : STEPPER_HEIGHT;
+  const buttonStyle = [styles.button, isCompact && { width: sizes.control }];
 
   function changeCount(step: number) {
     const count = Math.round(parseNumberText(value) ?? 0) + step;
@@ -44,7 +45,7 @@ export function CountStepper({
         <Touchable
           aria-label={`Decrease ${lowerFirstLetter(label)}`}
           onPress={() => changeCount(-1)}
-          style={styles.button}
+          style={buttonStyle}
         >
           <Icon name="remove" size={24} color={colors.primary} />
         </Touchable>
@@ -64,7 +65,7 @@ export function CountStepper({
         <Touchable
           aria-label={`Increase ${lowerFirstLetter(label)}`}
           onPress={() => changeCount(1)}
-          style={styles.button}
+          style={buttonStyle}
         >
           <Icon name="add" size={24} color={colors.primary} />
         </Touchable>

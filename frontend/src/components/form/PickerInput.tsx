@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, IconAction, Row, Touchable, Typography, type IconName } from '@/components/ui';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, radii, sizes, spacing, useLayout } from '@/theme';
 import { lowerFirstLetter } from '@/utils';
 
 import { InputFrame } from './InputFrame';
@@ -31,6 +31,7 @@ export function PickerButton({
   onPress,
 }: PickerButtonProps & { onPress: () => void }) {
   const clearValue = valueText === undefined ? undefined : onClear;
+  const { isLargeTextPhone } = useLayout();
   return (
     <InputFrame label={label} hint={hint} error={error}>
       <Row gap="none" style={[styles.box, error !== undefined && styles.invalidBox]}>
@@ -38,7 +39,7 @@ export function PickerButton({
           aria-label={`${label}: ${valueText ?? placeholder}`}
           accessibilityHint={error ?? hint}
           onPress={onPress}
-          style={styles.button}
+          style={[styles.button, isLargeTextPhone && styles.largeTextButton]}
         >
           <Typography
             variant="input"
@@ -93,4 +94,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.control - 2,
     paddingHorizontal: spacing.md,
   },
+  // Two lines of large text exceed `minHeight`.
+  largeTextButton: { paddingVertical: spacing.xs },
 });

@@ -5,6 +5,7 @@ import {
   DividedRows,
   IconAction,
   ListRow,
+  type IconName,
   type OptionDescription,
 } from '@/components/ui';
 import { joinDetails } from '@/utils';
@@ -13,6 +14,7 @@ import type { InputProps } from './Field';
 import { InputFrame } from './InputFrame';
 
 interface RecordListInputProps extends InputProps<string[]> {
+  icon: IconName;
   addLabel: string;
   /** Returns undefined for a record that was deleted. */
   describeRecord: (id: string) => Omit<OptionDescription, 'key'> | undefined;
@@ -27,6 +29,7 @@ interface RecordListInputProps extends InputProps<string[]> {
 export function RecordListInput({
   value,
   onChange,
+  icon,
   addLabel,
   describeRecord,
   renderPicker,
@@ -44,7 +47,9 @@ export function RecordListInput({
         onPress={() => onChange(value.filter((otherId) => otherId !== id))}
       />
     );
-    return <ListRow key={id} title={title} subtitle={subtitle} trailing={removeButton} />;
+    return (
+      <ListRow key={id} icon={icon} title={title} subtitle={subtitle} trailing={removeButton} />
+    );
   }
 
   return (

@@ -14,6 +14,7 @@ import { formatTankLocation } from './labText';
 
 const MAX_LISTED_LOCATION_COUNT = 2;
 const MAX_STRAIN_NAME_LENGTH = 22;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Returns `AB · 260608-K7M`. A long strain name is shortened, so that one line has room for the code. */
 export function formatStockName(state: LabState, stock: Stock): string {
@@ -34,7 +35,7 @@ export function formatStockAge(stock: Stock, today: string): string {
   return formatCount(countDaysBetween(stock.birthDate, today), 'day');
 }
 
-/** Returns `Rack A · B4, B5 and 2 more`; '' for an archived stock. */
+/** Returns `Rack A · B4, B5 and 2 more`; '' for an archived stock. A location wraps as a whole. */
 export function formatStockLocations(state: LabState, stock: Stock): string {
   const locations = listStockLocations(state, stock);
   const text = locations
@@ -45,6 +46,7 @@ export function formatStockLocations(state: LabState, stock: Stock): string {
       const isRackRepeated = tank && isTankPositioned(tank) && tank.rackId === previousRackId;
       return isRackRepeated ? formatPosition(tank) : formatTankLocation(state, tankId);
     })
+    .map((location) => location.replaceAll(' ', NO_BREAK_SPACE))
     .join(', ');
   const omittedCount = locations.length - MAX_LISTED_LOCATION_COUNT;
   return omittedCount > 0 ? `${text} and ${omittedCount} more` : text;

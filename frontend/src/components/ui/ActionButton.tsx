@@ -62,6 +62,7 @@ export function ActionButton({
       accessibilityLabel={accessibilityLabel}
       style={[
         styles.button,
+        (variant === 'primary' || variant === 'danger') && styles.filledBorder,
         variant === 'dangerSecondary' && styles.dangerBorder,
         fill && styles.fill,
       ]}
@@ -80,6 +81,8 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
   },
+  // Gives a filled button the height of an outlined one.
+  filledBorder: { borderWidth: 1, borderColor: 'transparent' },
   dangerBorder: { borderColor: tones.error.border },
   fill: { flexGrow: 1 },
   content: { minHeight: sizes.control - 2 },

@@ -63,7 +63,7 @@ export function ListRow({
             query={query}
             variant="detail"
             color="muted"
-            numberOfLines={2}
+            numberOfLines={3}
           />
         ) : null}
         {footer}

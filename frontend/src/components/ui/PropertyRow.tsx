@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   label: { fontSize: 14, maxWidth: '60%', marginRight: spacing.md },
-  value: { fontSize: 14, flex: 1 },
+  value: { fontSize: 14, flex: 1, minWidth: 0 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, radii, sizes, spacing, useLayout } from '@/theme';
 
 import { Column, Row } from './Flex';
 import { Touchable } from './Touchable';
@@ -27,10 +27,18 @@ export function SegmentPicker<Value>({
   onChange,
   minHeight = sizes.touchTarget,
 }: SegmentPickerProps<Value>) {
+  const { isLargeTextPhone } = useLayout();
   // Without the outer view, Yoga widens the track to fill a parent `Row`.
   return (
     <View style={styles.frame}>
-      <Row role="radiogroup" aria-label={label} gap="none" align="stretch" style={styles.track}>
+      <Row
+        role="radiogroup"
+        aria-label={label}
+        gap="none"
+        align="stretch"
+        wrap={isLargeTextPhone}
+        style={styles.track}
+      >
         {choices.map((choice) => {
           const isSelected = choice.value === value;
           return (
@@ -43,7 +51,11 @@ export function SegmentPicker<Value>({
             >
               <Column
                 justify="center"
-                style={[styles.segment, isSelected && styles.selectedSegment]}
+                style={[
+                  styles.segment,
+                  isLargeTextPhone && styles.narrowSegment,
+                  isSelected && styles.selectedSegment,
+                ]}
               >
                 <Typography
                   variant="strong"
@@ -77,6 +89,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   segment: { flexGrow: 1, borderRadius: radii.input, paddingHorizontal: spacing.md },
+  narrowSegment: { paddingHorizontal: spacing.sm },
   selectedSegment: { backgroundColor: colors.primary },
   label: { fontSize: 14 },
 });

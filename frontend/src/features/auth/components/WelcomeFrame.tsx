@@ -65,7 +65,11 @@ export function WelcomeFrame({ title, onBack, children }: WelcomeFrameProps) {
         contentContainerStyle={[styles.scrollContent, { paddingBottom: bottom }]}
       >
         {!isWide && <BrandPanel />}
-        <Column justify={isPhone ? 'flex-start' : 'center'} style={styles.form}>
+        <Column
+          gap={isPhone ? 'md' : 'lg'}
+          justify={isPhone ? 'flex-start' : 'center'}
+          style={styles.form}
+        >
           <Row gap="xs" style={onBack && styles.titleWithBack}>
             {onBack && <IconAction label="Back" icon="arrow-back" onPress={onBack} />}
             <Typography variant={isPhone ? 'title' : 'figure'} role="heading">

@@ -81,6 +81,7 @@ export function BioToolFormScreen({ route, navigation }: ScreenProps<'BioToolFor
             <RecordListInput
               {...field}
               label="Linked strains"
+              icon="git-branch-outline"
               addLabel="Link a strain"
               describeRecord={describeRecord}
               renderPicker={(sheetProps) => <StrainSheet {...sheetProps} />}

@@ -28,6 +28,7 @@ import {
 import { CROSS_OUTCOME_LABELS, pickReplacedValues, useUndoAction } from '@/components/lab';
 import { Grid, useFeedback } from '@/components/ui';
 import { useLabState, useRunCommand, useToday } from '@/hooks';
+import { useLayout } from '@/theme';
 
 import { formatCrossName, formatParentTanks } from '../services/crossText';
 import { CROSS_ERROR_MESSAGES } from '../services/errorMessages';
@@ -59,6 +60,7 @@ interface CrossSheetProps {
 export function CrossSheet({ cross, initialOutcome, onClose }: CrossSheetProps) {
   const state = useLabState();
   const today = useToday();
+  const { isLargeTextPhone } = useLayout();
   const runCommand = useRunCommand();
   const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
@@ -136,7 +138,7 @@ export function CrossSheet({ cross, initialOutcome, onClose }: CrossSheetProps) 
           </Field>
         </Grid>
       )}
-      <Grid columnCount={hasEggs ? 2 : 1}>
+      <Grid columnCount={hasEggs && !isLargeTextPhone ? 2 : 1}>
         <Field control={control} name="setupDate">
           {(field) => <DateInput {...field} label="Set-up date" maxDate={today} />}
         </Field>

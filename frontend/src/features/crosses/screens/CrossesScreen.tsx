@@ -56,7 +56,7 @@ export function CrossesScreen({ route, navigation }: ScreenProps<'Crosses'>) {
         subtitle={stock ? formatStockName(state, stock) : dueText}
         addAction={addAction}
         searchLabel="Search crosses"
-        searchPlaceholder="Strain, stock code or tank label"
+        searchPlaceholder="Strain, stock or tank label"
         filters={
           hasMembers && (
             <SegmentPicker

@@ -17,10 +17,9 @@ import {
   TextEntry,
 } from '@/components/form';
 import { describeStock, ProtocolInput, StockSheet, useRecordForm } from '@/components/lab';
-import { Grid, Panel } from '@/components/ui';
+import { Panel } from '@/components/ui';
 import { useLabState, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
-import { useLayout } from '@/theme';
 
 const schema = z.object({
   title: nameSchema,
@@ -34,7 +33,6 @@ export function ExperimentFormScreen({ route, navigation }: ScreenProps<'Experim
   const { experimentId, stockId, protocolId } = route.params ?? {};
   const state = useLabState();
   const today = useToday();
-  const { isPhone } = useLayout();
   const experiment = state.experiment.get(experimentId);
 
   const form = useRecordForm({
@@ -64,19 +62,18 @@ export function ExperimentFormScreen({ route, navigation }: ScreenProps<'Experim
         <Field control={control} name="title">
           {(field) => <TextEntry {...field} label="Title" />}
         </Field>
-        <Grid columnCount={isPhone ? 1 : 2} gap="lg">
-          <Field control={control} name="protocolId">
-            {(field) => <ProtocolInput {...field} label="Protocol" />}
-          </Field>
-          <Field control={control} name="start">
-            {(field) => <DateInput {...field} label="Start date" />}
-          </Field>
-        </Grid>
+        <Field control={control} name="protocolId">
+          {(field) => <ProtocolInput {...field} label="Protocol" />}
+        </Field>
+        <Field control={control} name="start">
+          {(field) => <DateInput {...field} label="Start date" />}
+        </Field>
         <Field control={control} name="stockIds">
           {(field) => (
             <RecordListInput
               {...field}
               label="Stocks"
+              icon="fish-outline"
               addLabel="Link a stock"
               describeRecord={describeRecord}
               renderPicker={(sheetProps) => <StockSheet {...sheetProps} includesArchived />}

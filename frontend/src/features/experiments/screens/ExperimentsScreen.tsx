@@ -23,7 +23,7 @@ export function ExperimentsScreen({ navigation }: ScreenProps<'Experiments'>) {
       subtitle={formatCount(experimentCount, 'experiment')}
       addAction={addAction}
       searchLabel="Search experiments"
-      searchPlaceholder="Title, protocol, strain or stock code"
+      searchPlaceholder="Title, protocol, strain or stock"
       listItems={searchExperiments}
       renderRow={(experiment, rowProps) => <ExperimentRow experiment={experiment} {...rowProps} />}
       renderPane={(experiment) => <ExperimentDetail experiment={experiment} />}

@@ -1,4 +1,4 @@
-import { getTreeMetrics } from '../services/treeMetrics';
+import { getTreeMetrics, getTreeRowHeight } from '../services/treeMetrics';
 
 const TABLET = { isPhone: false, isWide: true, fontScale: 1 };
 
@@ -12,4 +12,12 @@ it.each([4, 5, 6, 7])('fits %i columns in the viewport of a landscape tablet', (
 
 it('keeps nodes readable when the columns cannot fit', () => {
   expect(getTreeMetrics(TABLET, 1158, 11)).toMatchObject({ nodeWidth: 132, isCompact: true });
+});
+
+it.each([
+  [2, 98],
+  [5, 88],
+  [9, 72],
+])('gives each of %i rows a height of %i in a viewport of 440', (rowCount, expectedHeight) => {
+  expect(getTreeRowHeight(TABLET, 440, rowCount)).toBe(expectedHeight);
 });

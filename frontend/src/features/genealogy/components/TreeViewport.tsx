@@ -8,7 +8,7 @@ import { IconAction, Panel, panelStyle, Row, useElementSize } from '@/components
 import { colors, spacing, useLayout } from '@/theme';
 
 import { formatGeneration } from '../services/genealogyText';
-import { getTreeMetrics, getTreeRowHeight } from '../services/treeMetrics';
+import { countTreeRows, getTreeMetrics, getTreeRowHeight } from '../services/treeMetrics';
 import { centerTransform } from '../services/viewTransform';
 import { TreeColumn } from './TreeColumn';
 import { TreeText } from './TreeText';
@@ -25,7 +25,8 @@ export function TreeViewport({ graph, accessory }: TreeViewportProps) {
   const layout = useLayout();
   const screen = { ...layout, fontScale: useWindowDimensions().fontScale };
   const viewport = useElementSize();
-  const { columns, height, rootY } = layOutGenealogy(graph, getTreeRowHeight(screen));
+  const rowHeight = getTreeRowHeight(screen, viewport.height, countTreeRows(graph));
+  const { columns, height, rootY } = layOutGenealogy(graph, rowHeight);
   const metrics = getTreeMetrics(screen, viewport.width, columns.length);
   const { nodeWidth, columnGap, padding } = metrics;
   const columnWidth = nodeWidth + columnGap;

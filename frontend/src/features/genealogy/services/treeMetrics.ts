@@ -1,14 +1,18 @@
+import { layOutGenealogy, type GenealogyGraph } from '@tankside/domain/genealogy';
+
 import { maxFontScales } from '@/theme';
 
 const NODE_HEIGHT = 62;
 const MAX_NODE_WIDTH = 224;
 const MAX_COLUMN_GAP = 64;
+const MIN_ROW_GAP = 10;
+const MAX_ROW_GAP = 36;
 /** The width that a node needs for its icon, and for its code and count on one line. */
 const MIN_FULL_NODE_WIDTH = 200;
 
-const PHONE_SPACING = { minNodeWidth: 98, minColumnGap: 22, rowGap: 16, padding: 8 };
-const PORTRAIT_SPACING = { minNodeWidth: 108, minColumnGap: 28, rowGap: 40, padding: 8 };
-const LANDSCAPE_SPACING = { minNodeWidth: 132, minColumnGap: 28, rowGap: 10, padding: 16 };
+const PHONE_SPACING = { minNodeWidth: 98, minColumnGap: 22, padding: 8 };
+const PORTRAIT_SPACING = { minNodeWidth: 108, minColumnGap: 24, padding: 12 };
+const LANDSCAPE_SPACING = { minNodeWidth: 132, minColumnGap: 28, padding: 16 };
 
 export interface TreeScreen {
   isPhone: boolean;
@@ -38,8 +42,20 @@ function getNodeScale({ fontScale }: TreeScreen): number {
   return clamp(fontScale, 1, maxFontScales.compact);
 }
 
-export function getTreeRowHeight(screen: TreeScreen): number {
-  return NODE_HEIGHT * getNodeScale(screen) + getSpacing(screen).rowGap;
+/** Shares `viewportHeight` among the rows. */
+export function getTreeRowHeight(
+  screen: TreeScreen,
+  viewportHeight: number,
+  rowCount: number,
+): number {
+  const nodeHeight = NODE_HEIGHT * getNodeScale(screen);
+  const fittingHeight = Math.floor(viewportHeight / rowCount);
+  return clamp(fittingHeight, nodeHeight + MIN_ROW_GAP, nodeHeight + MAX_ROW_GAP);
+}
+
+/** Returns the height of the tree in rows. It is fractional where branches are offset. */
+export function countTreeRows(graph: GenealogyGraph): number {
+  return layOutGenealogy(graph, NODE_HEIGHT).height / NODE_HEIGHT;
 }
 
 /** Shares `viewportWidth` among the columns, so that the tree fits without smaller text. */

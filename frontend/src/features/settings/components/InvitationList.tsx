@@ -3,7 +3,7 @@ import { getCalendarDate } from '@tankside/domain/dates';
 
 import { REQUEST_ERROR_MESSAGES } from '@/components/form';
 import { ROLE_LABELS } from '@/components/lab';
-import { DividedRows, ListRow, LoadingView, Notice, Typography } from '@/components/ui';
+import { DividedRows, EmptyView, ListRow, LoadingView, Notice } from '@/components/ui';
 import { useAppSelector, useLab } from '@/hooks';
 import { formatDate, joinDetails } from '@/utils';
 
@@ -37,9 +37,11 @@ export function InvitationList({
   const { invitations } = result.value;
   if (invitations.length === 0) {
     return (
-      <Typography color="muted">
-        Nobody is waiting to join. People you invite are listed here until they do.
-      </Typography>
+      <EmptyView
+        icon="mail-outline"
+        title="Nobody is waiting to join"
+        message="People you invite are listed here until they do."
+      />
     );
   }
   return (

@@ -25,14 +25,16 @@ export function ProfilePanel() {
         <Row gap="md">
           <InitialsDisc name={user.displayName} />
           <Column gap="none" fill>
-            <Typography variant="heading" numberOfLines={2}>
-              {user.displayName}
-            </Typography>
+            <Row justify="space-between">
+              <Typography variant="heading" numberOfLines={2}>
+                {user.displayName}
+              </Typography>
+              {hasServer && <RolePill user={user} />}
+            </Row>
             <Typography variant="detail" color="muted" numberOfLines={2}>
               {hasServer ? user.email : 'Single rack, stored only on this device'}
             </Typography>
           </Column>
-          {hasServer && <RolePill user={user} />}
         </Row>
         {hasServer && <SignOutButton />}
       </Panel>

@@ -46,7 +46,7 @@ function MembersPage() {
     onPress: () => setInviteValues({ email: '', role: 'member' }),
   } as const;
   const invitationPanel = (
-    <Panel title="Open invitations" style={isWide && styles.borderless}>
+    <Panel title="Open invitations" style={isWide && styles.panePanel}>
       <InvitationList query={invitationQuery} onOpen={setOpenInvitation} />
     </Panel>
   );
@@ -61,7 +61,9 @@ function MembersPage() {
       actions={[!isPhone && inviteAction]}
       footer={isPhone && <ActionButton {...inviteAction} />}
     >
-      <SplitView pane={<ScrollView>{invitationPanel}</ScrollView>}>
+      <SplitView
+        pane={<ScrollView contentContainerStyle={styles.paneContent}>{invitationPanel}</ScrollView>}
+      >
         <MemberList footer={isWide ? null : invitationPanel} onOpen={setOpenMemberId} />
       </SplitView>
       {openMember && <MemberSheet member={openMember} onClose={() => setOpenMemberId(undefined)} />}
@@ -87,5 +89,6 @@ function MembersPage() {
 }
 
 const styles = StyleSheet.create({
-  borderless: { borderWidth: 0 },
+  paneContent: { flexGrow: 1 },
+  panePanel: { flexGrow: 1, borderWidth: 0 },
 });

@@ -52,6 +52,14 @@ it("names a rack once for a stock's tanks on it", async () => {
   expect(await screen.findByText('S-1 · Rack 1 · A1, A2')).toBeOnTheScreen();
 });
 
+it('keeps a rack and its position on one line', async () => {
+  await renderStockList();
+
+  const location = await screen.findByText('Rack 1 · A1');
+
+  expect(location.props.children).not.toContain(' ');
+});
+
 it("names the room of a rack that shares its name with another room's", async () => {
   const lab = new TestLab();
   lab.addStockedTank({ code: 'S-1' });

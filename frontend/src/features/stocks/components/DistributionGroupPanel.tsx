@@ -1,5 +1,6 @@
 import type { TankTarget } from '@tankside/domain/tanks';
 import { useFormContext } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { CodeEntry, CountStepper, Field } from '@/components/form';
 import { formatTankTarget, MemberInput } from '@/components/lab';
@@ -8,6 +9,9 @@ import { useLab, useLabQuery } from '@/hooks';
 import { useLayout } from '@/theme';
 
 import type { DistributionValues } from '../services/distributionForm';
+
+/** In a narrower window, a third of the panel cannot show a three-digit count in its stepper. */
+const MIN_THREE_COLUMN_WIDTH = 740;
 
 interface DistributionGroupPanelProps {
   /** The group's index in the form of the enclosing `FormProvider`. */
@@ -21,8 +25,9 @@ export function DistributionGroupPanel({ index, target, onRemove }: Distribution
   const { control } = useFormContext<DistributionValues>();
   const title = useLabQuery(formatTankTarget, target);
   const hasMembers = useLab().mode === 'server';
-  const { isPhone, isWide } = useLayout();
-  const tabletColumnCount = hasMembers && isWide ? 3 : 2;
+  const { isPhone } = useLayout();
+  const { width } = useWindowDimensions();
+  const tabletColumnCount = hasMembers && width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
 
   return (
     <Panel

@@ -31,7 +31,7 @@ export function HistoryTab({ stock }: { stock: Stock }) {
   const { status, retry } = useStockEvents(stock.id);
   return (
     <TabFrame stock={stock} layout="fixed">
-      {status === 'loading' && <LoadingView />}
+      {status === 'loading' && <LoadingView label="Loading the history…" />}
       {status === 'error' && <FailureView title="Could not load the history" onRetry={retry} />}
       {status === 'ready' && <Ledger stock={stock} />}
     </TabFrame>

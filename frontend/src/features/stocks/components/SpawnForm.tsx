@@ -42,7 +42,7 @@ export function SpawnForm({ initialParents, cross }: SpawnFormProps) {
   const state = useLabState();
   const user = useCurrentUser();
   const today = useToday();
-  const { isPhone } = useLayout();
+  const { isPhone, isLargeTextPhone } = useLayout();
   const navigation = useLabNavigation();
   const runCommand = useRunCommand();
   const createUndoAction = useUndoAction();
@@ -117,7 +117,7 @@ export function SpawnForm({ initialParents, cross }: SpawnFormProps) {
       >
         <SpawnParentsPanel isReadOnly={cross !== undefined} />
         <Panel title="The clutch">
-          <Grid columnCount={2}>
+          <Grid columnCount={isLargeTextPhone ? 1 : 2}>
             <Field control={control} name="birthDate">
               {(field) => <DateInput {...field} label="Spawn date" maxDate={today} />}
             </Field>

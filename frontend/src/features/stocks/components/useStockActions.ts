@@ -5,7 +5,7 @@ import { canDeleteStock, canEditStock, canManageFacility } from '@tankside/domai
 import { deleteStock } from '@tankside/domain/stocks';
 
 import { useCommandAction } from '@/components/form';
-import { formatStockName, useUndoAction } from '@/components/lab';
+import { useUndoAction } from '@/components/lab';
 import { useFeedback, type Action, type MenuAction } from '@/components/ui';
 import { useCurrentUser, useLab, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
@@ -49,7 +49,7 @@ function useStockDeletion(stock: Stock): () => Promise<void> {
     const isDeleted = await runAction(deleteStock, input, {
       confirmation: {
         title: 'Delete this stock?',
-        message: `${formatStockName(state, stock)} leaves the records, and ${effect}.`,
+        message: `Stock ${stock.code} leaves the records, and ${effect}.`,
         confirmLabel: 'Delete stock',
         isDestructive: true,
       },

@@ -26,7 +26,7 @@ function StockPage({ stock, route, navigation }: ScreenProps<'StockDetail'> & { 
   const filledTankIds = (route.params.filledTankIds ?? []).filter(
     (id) => state.tank.get(id)?.stockId,
   );
-  const { isWide, isLandscapePhone } = useLayout();
+  const { isWide, isLandscapePhone, isLargeTextPhone } = useLayout();
   const { horizontalPadding } = usePageInsets();
   const [isHandOverOpen, setIsHandOverOpen] = useState(false);
   const breedingActions = useBreedingActions(stock);
@@ -41,7 +41,10 @@ function StockPage({ stock, route, navigation }: ScreenProps<'StockDetail'> & { 
   return (
     <Page
       title={strain?.name ?? 'Stock'}
-      subtitle={joinDetails(`Stock ${stock.code}`, `born ${formatDate(stock.birthDate)}`)}
+      subtitle={joinDetails(
+        `Stock ${stock.code}`,
+        !isLargeTextPhone && `born ${formatDate(stock.birthDate)}`,
+      )}
       actions={isWide || isLandscapePhone ? breedingActions : []}
       menuActions={menuActions}
       layout="bare"

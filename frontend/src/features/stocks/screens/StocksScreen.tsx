@@ -87,14 +87,14 @@ export function StocksScreen({ route, navigation }: ScreenProps<'Stocks'>) {
     >
       <SearchBox
         label="Search stocks"
-        placeholder="Strain, code, genotype or tank label"
+        placeholder="Strain, code, genotype or label"
         value={query}
         onChange={setQuery}
       />
       <StockFilterBar filter={filter} onChange={setFilter} />
       {stocks.length === 0 ? (
         <NoMatchesView
-          message={isFiltered ? 'No stock matches with these filters.' : undefined}
+          message={isFiltered ? 'No stock matches these filters.' : undefined}
           action={isFiltered && { label: 'Clear filters', onPress: () => setFilter(NO_FILTER) }}
         />
       ) : (
