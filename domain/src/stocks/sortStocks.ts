@@ -18,7 +18,7 @@ function compareCodes(first: Stock, second: Stock): number {
 
 /** Returns `stocks` with the live ones first, then youngest first. */
 export function sortStocks(stocks: readonly Stock[]): Stock[] {
-  return sortStocksByAge(stocks).sort((first, second) =>
-    compareStrings(second.status, first.status),
+  return sortStocksByAge(stocks).sort(
+    (first, second) => Number(second.status === 'live') - Number(first.status === 'live'),
   );
 }

@@ -11,6 +11,8 @@ export interface Layout {
   isPhone: boolean;
   /** Too short to stack controls above and below a rack. */
   isLandscapePhone: boolean;
+  /** Too narrow for two fields or a table row side by side. */
+  isPortraitPhone: boolean;
   /** A portrait phone with enlarged system text, where half the width is too narrow for a date. */
   isLargeTextPhone: boolean;
   /** A landscape tablet, where a list or a rack sits beside its detail pane. */
@@ -21,10 +23,12 @@ export interface Layout {
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const isPhone = Math.min(width, height) < MIN_TABLET_SIDE;
+  const isPortraitPhone = isPhone && width <= height;
   return {
     isPhone,
     isLandscapePhone: isPhone && width > height,
-    isLargeTextPhone: width < MIN_TABLET_SIDE && fontScale >= MIN_LARGE_FONT_SCALE,
+    isPortraitPhone,
+    isLargeTextPhone: isPortraitPhone && fontScale >= MIN_LARGE_FONT_SCALE,
     isWide: !isPhone && width >= MIN_WIDE_WIDTH,
     pagePadding: isPhone ? spacing.lg : spacing.xl,
   };

@@ -41,7 +41,7 @@ export function useFeedback(): Feedback {
 }
 
 export function FeedbackProvider({ children }: { children: ReactNode }) {
-  const { isWide } = useLayout();
+  const { isWide, isLandscapePhone } = useLayout();
   const keyboardHeight = useKeyboardHeight();
   const [snackbar, setSnackbar] = useState<SnackbarState | null>(null);
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
@@ -64,7 +64,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     request?.resolve(isConfirmed);
   }
 
-  const windowOffset = isWide ? WIDE_SNACKBAR_OFFSET : SNACKBAR_OFFSET;
+  const windowOffset = isWide || isLandscapePhone ? WIDE_SNACKBAR_OFFSET : SNACKBAR_OFFSET;
   const snackbarOffset = Math.max(windowOffset, keyboardHeight + KEYBOARD_SNACKBAR_OFFSET);
 
   return (

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { spacing, type ToneName } from '@/theme';
+import { spacing, useLayout, type ToneName } from '@/theme';
 
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { useAnnouncement } from './announcements';
@@ -21,13 +21,14 @@ interface EmptyViewProps {
 }
 
 export function EmptyView({ icon, tone, title, message, action, secondaryAction }: EmptyViewProps) {
+  const { isLandscapePhone } = useLayout();
   return (
     <ScrollView
       contentContainerStyle={styles.container}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
     >
-      <IconDisc icon={icon} tone={tone} size={88} />
+      <IconDisc icon={icon} tone={tone} size={isLandscapePhone ? 48 : 88} />
       <Typography variant="heading" role="heading" align="center">
         {title}
       </Typography>

@@ -16,12 +16,17 @@ import { colors, spacing, useLayout } from '@/theme';
 import { RackIllustration } from './RackIllustration';
 
 function BrandPanel() {
-  const { isPhone, isWide } = useLayout();
+  const { isPhone, isLandscapePhone, isWide } = useLayout();
   return (
     <Column
       gap={isPhone ? 'md' : 'xxl'}
       justify="space-between"
-      style={[styles.brand, isPhone && styles.phoneBrand, isWide && styles.wideBrand]}
+      style={[
+        styles.brand,
+        isPhone && styles.phoneBrand,
+        isLandscapePhone && styles.lowBrand,
+        isWide && styles.wideBrand,
+      ]}
     >
       <Row gap="md">
         <Logo size={isPhone ? 44 : 52} backgroundColor={colors.card} fishColor={colors.primary} />
@@ -87,6 +92,12 @@ const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.primary },
   brand: { padding: 56, backgroundColor: colors.primary },
   phoneBrand: { padding: spacing.xl },
+  lowBrand: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+  },
   wideBrand: { width: '44%' },
   scrollView: { flex: 1, backgroundColor: colors.page },
   scrollContent: { flexGrow: 1 },

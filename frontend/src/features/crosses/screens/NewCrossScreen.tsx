@@ -40,7 +40,7 @@ export function NewCrossScreen({ route, navigation }: ScreenProps<'NewCross'>) {
   const state = useLabState();
   const today = useToday();
   const isFocused = useIsFocused();
-  const { isPhone, isWide } = useLayout();
+  const { isPortraitPhone, isLandscapePhone, isWide } = useLayout();
   const runCommand = useRunCommand();
   const createUndoAction = useUndoAction();
   const { showSnackbar } = useFeedback();
@@ -108,7 +108,7 @@ export function NewCrossScreen({ route, navigation }: ScreenProps<'NewCross'>) {
         },
       ]}
     >
-      <Grid columnCount={isPhone ? 1 : 2} gap={isPhone ? 'sm' : 'md'}>
+      <Grid columnCount={isPortraitPhone ? 1 : 2} gap={isPortraitPhone ? 'sm' : 'md'}>
         {SEXES.map((sex) => (
           <Field key={sex} control={control} name={`${sex}TankId`}>
             {(field) => (
@@ -128,7 +128,12 @@ export function NewCrossScreen({ route, navigation }: ScreenProps<'NewCross'>) {
       )}
       {scanError !== undefined && <Notice tone="error" message={scanError} />}
       {scanSex && (
-        <Column fill style={{ minHeight: MIN_SCANNER_HEIGHTS[isWide ? 'wide' : 'stacked'] }}>
+        <Column
+          fill
+          style={{
+            minHeight: MIN_SCANNER_HEIGHTS[isWide || isLandscapePhone ? 'wide' : 'stacked'],
+          }}
+        >
           <LabelScanner
             isActive={isFocused && !pickerSex}
             submitLabel="Use tank"

@@ -6,8 +6,9 @@ import { formatCount, formatDate, joinDetails } from '@/utils';
 
 export function ExperimentRow({
   experiment,
+  hasProtocolTitle = true,
   ...rowProps
-}: { experiment: Experiment } & Partial<ListRowProps>) {
+}: { experiment: Experiment; hasProtocolTitle?: boolean } & Partial<ListRowProps>) {
   const protocol = useLabState().protocol.get(experiment.protocolId);
   const isPlanned = experiment.start > useToday();
   return (
@@ -18,7 +19,7 @@ export function ExperimentRow({
       subtitle={joinDetails(
         formatDate(experiment.start),
         formatCount(experiment.stockIds.length, 'stock'),
-        protocol?.title,
+        hasProtocolTitle && protocol?.title,
       )}
       trailing={isPlanned && <Pill label="Planned" tone="info" />}
     />

@@ -23,6 +23,7 @@ export function ExperimentsPanel({
         <ExperimentRow
           key={experiment.id}
           experiment={experiment}
+          hasProtocolTitle={stockId !== undefined}
           onPress={() => navigation.navigate('ExperimentDetail', { experimentId: experiment.id })}
         />
       )}
