@@ -24,11 +24,11 @@ export function formatDateRange({ from, to }: DateRange): string {
 /** Changes the `period` that `usePeriod` returns, and shows its dates. */
 export function PeriodPicker({ period }: { period: Period }) {
   const { selection, setSelection, dateRange } = period;
-  const { isPhone } = useLayout();
+  const { isPortraitPhone } = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Row justify={isPhone ? 'center' : 'space-between'} wrap>
-      <Column style={isPhone && { width: '100%' }}>
+    <Row justify={isPortraitPhone ? 'center' : 'space-between'} wrap>
+      <Column style={isPortraitPhone && { width: '100%' }}>
         <SegmentPicker<PeriodPreset | 'custom'>
           label="Period"
           choices={PERIOD_CHOICES}

@@ -4,6 +4,7 @@ import { logDeath } from '@tankside/domain/health';
 import { recountFish } from '@tankside/domain/tanks';
 import { TestLab } from '@tankside/domain/testing';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 /** 100 fish used: 5 euthanized last June, and 2 found dead today. */
 function createLabFixture({ mode = 'server', validUntil = null } = {}) {
@@ -45,6 +46,16 @@ it('asks the server again after a pull', async () => {
 
   expect(await screen.findByText('10 deaths this period')).toBeOnTheScreen();
   expect(countStatsRequests(server)).toBeGreaterThan(requestCount);
+});
+
+it('labels each cause of death on a phone with large text', async () => {
+  await openAnimalCare(createLabFixture().lab);
+
+  await act(async () =>
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1.3 } }),
+  );
+
+  expect(await screen.findByText('5 euthanized')).toBeOnTheScreen();
 });
 
 it('counts the older deaths of a solo lab', async () => {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, DividedRows, PagedRows, Panel, Row, Touchable, Typography } from '@/components/ui';
+import { FigureLink } from '@/features/protocols';
 import { useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { sizes, spacing, useLayout } from '@/theme';
@@ -20,11 +21,11 @@ import {
 
 /** In proportion to the headers, which fill a phone's width. */
 const COLUMN_WEIGHTS: Record<PeriodFigure, number> = {
-  foundDead: 4,
-  euthanized: 6,
-  missing: 5,
-  deaths: 4,
-  recounts: 5,
+  foundDead: 8,
+  euthanized: 12,
+  missing: 9,
+  deaths: 9,
+  recounts: 10,
 };
 
 /** Deaths per protocol and cause, most first, beside the net recount difference. */
@@ -32,21 +33,13 @@ export function DeathTable({ stats }: { stats: ProtocolStats }) {
   const rows = listPeriodRows(useLabState(), stats).sort(
     (first, second) => second.totals.deathCount - first.totals.deathCount,
   );
-  const { isPhone, isWide } = useLayout();
+  const { isLargeTextPhone } = useLayout();
   if (rows.length === 0) return null;
 
   return (
     <Panel title="Deaths by cause" gap="xs">
       <DividedRows>
-        <TableRow>
-          {PERIOD_FIGURES.map((figure) => (
-            <View key={figure} style={[styles.cell, { flex: COLUMN_WEIGHTS[figure] }]}>
-              <Typography variant={isPhone ? 'small' : 'label'} color="muted" align="right">
-                {isWide ? FIGURE_LABELS[figure] : FIGURE_LABELS[figure].replace(' ', '\n')}
-              </Typography>
-            </View>
-          ))}
-        </TableRow>
+        {!isLargeTextPhone && <HeaderRow />}
         <Column gap="none">
           <PagedRows
             items={rows}
@@ -61,21 +54,58 @@ export function DeathTable({ stats }: { stats: ProtocolStats }) {
   );
 }
 
+function HeaderRow() {
+  const { isPortraitPhone, isWide } = useLayout();
+  return (
+    <TableRow>
+      {PERIOD_FIGURES.map((figure) => (
+        <View key={figure} style={[styles.cell, { flex: COLUMN_WEIGHTS[figure] }]}>
+          <Typography variant={isPortraitPhone ? 'small' : 'label'} color="muted" align="right">
+            {isWide ? FIGURE_LABELS[figure] : FIGURE_LABELS[figure].replace(' ', '\n')}
+          </Typography>
+        </View>
+      ))}
+    </TableRow>
+  );
+}
+
+/** With large text, five columns do not fit on a phone, so each figure has its own label. */
 function FigureRow({ row, range: { from, to } }: { row: PeriodRow; range: DateRange }) {
   const navigation = useLabNavigation();
+  const { isLargeTextPhone } = useLayout();
   const { protocolId, title, totals } = row;
+  const heading = (
+    <Typography variant={protocolId === undefined ? 'strong' : 'body'}>{title}</Typography>
+  );
+  const getLinkProps = (figure: PeriodFigure) => ({
+    'aria-label': `${title}, ${FIGURE_LABELS[figure]}: ${formatFigure(totals, figure)}`,
+    onPress: () => navigation.navigate('ProtocolEvents', { protocolId, from, to, figure }),
+  });
+
+  if (isLargeTextPhone) {
+    return (
+      <Column gap="sm" style={styles.labelledRow}>
+        {heading}
+        <Row wrap>
+          {PERIOD_FIGURES.map((figure) => (
+            <FigureLink
+              key={figure}
+              value={formatFigure(totals, figure)}
+              label={FIGURE_LABELS[figure].toLowerCase()}
+              {...getLinkProps(figure)}
+            />
+          ))}
+        </Row>
+      </Column>
+    );
+  }
   return (
-    <TableRow
-      heading={
-        <Typography variant={protocolId === undefined ? 'strong' : 'body'}>{title}</Typography>
-      }
-    >
+    <TableRow heading={heading}>
       {PERIOD_FIGURES.map((figure) => (
         <Touchable
           key={figure}
           role="link"
-          aria-label={`${title}, ${FIGURE_LABELS[figure]}: ${formatFigure(totals, figure)}`}
-          onPress={() => navigation.navigate('ProtocolEvents', { protocolId, from, to, figure })}
+          {...getLinkProps(figure)}
           style={[styles.cell, { flex: COLUMN_WEIGHTS[figure] }]}
         >
           <Typography
@@ -90,13 +120,13 @@ function FigureRow({ row, range: { from, to } }: { row: PeriodRow; range: DateRa
   );
 }
 
-/** On a phone, the heading is above the cells. */
+/** On a portrait phone, the heading is above the cells. */
 function TableRow({ heading, children }: { heading?: ReactNode; children: ReactNode }) {
-  const { isPhone } = useLayout();
+  const { isPortraitPhone } = useLayout();
   return (
-    <Row gap="none" wrap={isPhone}>
-      <View style={isPhone ? styles.phoneHeading : styles.heading}>{heading}</View>
-      <Row gap="none" style={isPhone ? styles.phoneCells : styles.cells}>
+    <Row gap="none" wrap={isPortraitPhone}>
+      <View style={isPortraitPhone ? styles.phoneHeading : styles.heading}>{heading}</View>
+      <Row gap="none" style={isPortraitPhone ? styles.phoneCells : styles.cells}>
         {children}
       </Row>
     </Row>
@@ -108,5 +138,6 @@ const styles = StyleSheet.create({
   cells: { flex: 3 },
   phoneHeading: { width: '100%', paddingTop: spacing.sm },
   phoneCells: { width: '100%' },
+  labelledRow: { paddingVertical: spacing.md },
   cell: { minHeight: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center' },
 });

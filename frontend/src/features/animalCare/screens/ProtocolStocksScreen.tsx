@@ -33,7 +33,7 @@ export function ProtocolStocksScreen({ route, navigation }: ScreenProps<'Protoco
 
   return (
     <Page
-      title={protocol ? 'Stocks on the protocol' : 'Without a protocol'}
+      title={protocol ? 'Protocol stocks' : 'Without a protocol'}
       subtitle={protocol?.title ?? 'Edit each stock to give it a protocol'}
       layout="fixed"
       isNarrow

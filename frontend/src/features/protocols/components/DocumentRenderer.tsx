@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { PixelRatio, ScrollView, StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { Renderer } from 'react-native-marked';
 
 import { panelStyle, Typography } from '@/components/ui';
@@ -46,12 +46,13 @@ export class DocumentRenderer extends Renderer {
 
   /** The library's table takes its widths from the window, which is wider than a detail pane. */
   override table(header: ReactNode[][], rows: ReactNode[][][]): ReactNode {
+    const minWidth = header.length * MIN_COLUMN_WIDTH * PixelRatio.getFontScale();
     return (
       <ScrollView
         key={this.getKey()}
         horizontal
         style={[panelStyle, styles.table]}
-        contentContainerStyle={[styles.rows, { minWidth: header.length * MIN_COLUMN_WIDTH }]}
+        contentContainerStyle={[styles.rows, { minWidth }]}
       >
         {[header, ...rows].map((cells, rowIndex) => (
           <View key={rowIndex} style={rowIndex === 0 ? styles.headerRow : styles.row}>

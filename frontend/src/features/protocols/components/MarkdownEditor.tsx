@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { InputError, listChoices, type InputProps } from '@/components/form';
 import {
@@ -22,6 +22,9 @@ import {
 } from '../services/markdownFormats';
 import { MarkdownView } from './MarkdownView';
 
+/** Of the window's height. A fixed height keeps the toolbar in view while a long text scrolls. */
+const TEXT_BOX_HEIGHT_RATIO = 1 / 3;
+
 const MODES = listChoices({ write: 'Write', preview: 'Preview' });
 
 const GLYPH_BUTTONS = [
@@ -42,6 +45,7 @@ const ICON_BUTTONS = [
 ] as const;
 
 export function MarkdownEditor({ label, value, onChange, error }: InputProps<string>) {
+  const { height: windowHeight } = useWindowDimensions();
   const [mode, setMode] = useState<'write' | 'preview'>('write');
   const selectionRef = useRef<TextSelection>(null);
   // Set only by the toolbar: a selection that is always controlled makes the cursor jump on Android.
@@ -80,7 +84,7 @@ export function MarkdownEditor({ label, value, onChange, error }: InputProps<str
               selectionRef.current = nativeEvent.selection;
               setRequestedSelection(undefined);
             }}
-            style={styles.textBox}
+            style={{ height: windowHeight * TEXT_BOX_HEIGHT_RATIO }}
           />
         </>
       )}
@@ -122,6 +126,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // A fixed height keeps the toolbar in view while a long text scrolls.
-  textBox: { height: 280 },
 });

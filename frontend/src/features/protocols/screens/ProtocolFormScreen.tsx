@@ -72,7 +72,7 @@ export function ProtocolFormScreen({ route, navigation }: ScreenProps<'ProtocolF
   const [protocol] = useState(useLabState().protocol.get(protocolId));
   const dispatch = useAppDispatch();
   const { showSnackbar, requestConfirmation } = useFeedback();
-  const { isPhone } = useLayout();
+  const { isPortraitPhone } = useLayout();
 
   const form = useSaveForm({
     schema,
@@ -131,7 +131,7 @@ export function ProtocolFormScreen({ route, navigation }: ScreenProps<'ProtocolF
           )}
         </Field>
         {(kind === 'animalProtocol' || form.formState.errors.approvedFishLimit) && (
-          <Grid columnCount={isPhone ? 1 : 2}>
+          <Grid columnCount={isPortraitPhone ? 1 : 2}>
             <Field control={control} name="approvedFishLimit">
               {(field) => (
                 <NumberEntry

@@ -1,7 +1,8 @@
 import type { ReportRow, ReportType } from '@tankside/domain/reports';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FilterChip, listChoices } from '@/components/form';
+import { ExportButtons } from '@/components/export';
+import { FilterChip, listChoices, SegmentInput } from '@/components/form';
 import { listMemberChoices } from '@/components/lab';
 import { usePageInsets } from '@/components/layout';
 import {
@@ -14,7 +15,7 @@ import {
   Typography,
 } from '@/components/ui';
 import { useLabQuery, useLabState } from '@/hooks';
-import { spacing } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 
 import { describeRow, formatCell } from '../services/reportText';
 import { REPORT_TYPE_LABELS } from '../services/reportViews';
@@ -41,12 +42,21 @@ export function PhoneReport({ controls, report }: ReportViewProps) {
   );
 }
 
+/** In landscape it also has the export buttons, since a footer would leave no room for rows. */
 function ListHeader({ controls, report }: ReportViewProps) {
   const memberChoices = useLabQuery(listMemberChoices);
+  const { isLandscapePhone } = useLayout();
+  const typeProps = { label: 'Report', choices: listChoices(REPORT_TYPE_LABELS), ...controls.type };
+  const hasRows = report && report.rows.length > 0;
   return (
     <Column style={styles.header}>
-      <SegmentPicker label="Report" choices={listChoices(REPORT_TYPE_LABELS)} {...controls.type} />
-      <AgeInputs controls={controls} />
+      {!isLandscapePhone && <SegmentPicker {...typeProps} />}
+      <Row gap="lg" align="flex-start">
+        {isLandscapePhone && <SegmentInput {...typeProps} />}
+        <Column fill>
+          <AgeInputs controls={controls} />
+        </Column>
+      </Row>
       <Row wrap>
         <FilterChip
           label="Owner"
@@ -55,8 +65,13 @@ function ListHeader({ controls, report }: ReportViewProps) {
           {...controls.owner}
         />
         <SortChip controls={controls} />
+        {isLandscapePhone && hasRows && (
+          <View style={styles.exportButtons}>
+            <ExportButtons createDocument={report.createDocument} />
+          </View>
+        )}
       </Row>
-      {report && report.rows.length > 0 && (
+      {hasRows && (
         <Row>
           <ReportSummary report={report} />
         </Row>
@@ -96,5 +111,6 @@ function RowCard({ type, row }: { type: ReportType; row: ReportRow }) {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
+  exportButtons: { marginLeft: 'auto' },
   card: { ...panelStyle, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
+    paddingVertical: spacing.xs,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
   },

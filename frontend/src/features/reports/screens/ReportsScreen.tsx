@@ -7,7 +7,7 @@ import { TabletReport } from '../components/TabletReport';
 import { useReport } from '../components/useReport';
 
 export function ReportsScreen() {
-  const { isPhone } = useLayout();
+  const { isPhone, isPortraitPhone } = useLayout();
   const { controls, report } = useReport();
   const ReportView = isPhone ? PhoneReport : TabletReport;
   return (
@@ -16,7 +16,7 @@ export function ReportsScreen() {
       subtitle="Tanks, stocks and strains"
       layout={isPhone ? 'bare' : 'fixed'}
       footer={
-        isPhone &&
+        isPortraitPhone &&
         report &&
         report.rows.length > 0 && <ExportButtons fill createDocument={report.createDocument} />
       }

@@ -20,7 +20,7 @@ export function ColumnsStep({ draft, onChange, onBack, onContinue }: ColumnsStep
   const { fileName, tables, table, columns } = draft;
   const { birthDate, deathDate } = columns;
   const today = useToday();
-  const { isPhone, isWide } = useLayout();
+  const { isPortraitPhone, isWide } = useLayout();
   useScreenDiscardGuard({ isDirty: true, hasSaved: () => false });
 
   const { orders, example } = useMemo(
@@ -29,7 +29,7 @@ export function ColumnsStep({ draft, onChange, onBack, onContinue }: ColumnsStep
   );
   const dateOrder = orders.length === 1 ? orders[0] : draft.dateOrder;
   const missingColumnsMessage = describeMissingColumns(columns);
-  const tabletColumnCount = isWide ? 3 : 2;
+  const maxColumnCount = isWide ? 3 : 2;
 
   function confirmColumns() {
     onChange({ ...draft, dateOrder: dateOrder ?? null });
@@ -74,7 +74,7 @@ export function ColumnsStep({ draft, onChange, onBack, onContinue }: ColumnsStep
           {`${Object.keys(columns).length} of ${table.headers.length} columns will be imported.`}
         </Typography>
       </Column>
-      <Grid columnCount={isPhone ? 1 : tabletColumnCount}>
+      <Grid columnCount={isPortraitPhone ? 1 : maxColumnCount}>
         {table.headers.map((_, columnIndex) => (
           <ColumnCard
             key={columnIndex}

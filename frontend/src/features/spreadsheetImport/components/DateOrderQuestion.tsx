@@ -20,7 +20,7 @@ export function DateOrderQuestion({
   value,
   onChange,
 }: DateOrderQuestionProps) {
-  const { isPhone } = useLayout();
+  const { isPortraitPhone } = useLayout();
   return (
     <Panel
       title={`Which date is ${exampleText}?`}
@@ -29,7 +29,7 @@ export function DateOrderQuestion({
       }
     >
       <View role="radiogroup" aria-label="Date order">
-        <Grid columnCount={isPhone ? 1 : orders.length} gap="sm">
+        <Grid columnCount={isPortraitPhone ? 1 : orders.length} gap="sm">
           {orders.map((order) => {
             const date = parseDate(exampleText, order);
             return (

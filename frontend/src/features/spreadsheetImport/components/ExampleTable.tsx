@@ -8,23 +8,24 @@ const ROWS = [
   ['T-101', 'AB', '14 Mar 26', '18', 'A1', 'Adult'],
   ['T-102', 'casper', '2 Oct 26', '32', 'A2', 'Juvenile'],
 ];
+const COLUMN_WEIGHTS = [3, 3, 4, 2, 3, 3];
 const PHONE_COLUMN_COUNT = 4;
 
 /** An illustration of a file that can be imported. */
 export function ExampleTable() {
-  const { isPhone } = useLayout();
+  const { isPortraitPhone } = useLayout();
   return (
     <Panel aria-hidden padding="none" gap="none">
       <DividedRows>
         {[HEADERS, ...ROWS].map((cells) => (
           <Row key={cells[0]} gap="xs" style={[styles.row, cells === HEADERS && styles.header]}>
-            {cells.slice(0, isPhone ? PHONE_COLUMN_COUNT : undefined).map((cell) => (
+            {cells.slice(0, isPortraitPhone ? PHONE_COLUMN_COUNT : undefined).map((cell, index) => (
               <Typography
                 key={cell}
                 variant={cells === HEADERS ? 'tag' : 'small'}
                 color={cells === HEADERS ? 'primary' : 'secondary'}
                 numberOfLines={1}
-                style={styles.cell}
+                style={{ flex: COLUMN_WEIGHTS[index] }}
               >
                 {cell}
               </Typography>
@@ -39,5 +40,4 @@ export function ExampleTable() {
 const styles = StyleSheet.create({
   row: { paddingLeft: spacing.md, paddingVertical: spacing.sm },
   header: { backgroundColor: colors.tint },
-  cell: { flex: 1 },
 });

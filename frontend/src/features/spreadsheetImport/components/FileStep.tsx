@@ -38,7 +38,7 @@ export function FileStep({ onRead }: { onRead: (draft: ImportDraft) => void }) {
 
   if (pendingFileName !== undefined) {
     return (
-      <ImportPage stepName="File" layout="fixed" isNarrow action={action}>
+      <ImportPage stepName="File" isNarrow action={action}>
         <LoadingView label={`Reading ${pendingFileName}…`} />
       </ImportPage>
     );

@@ -8,7 +8,7 @@ import {
   useAnnouncement,
   type IconName,
 } from '@/components/ui';
-import type { ToneName } from '@/theme';
+import { useLayout, type ToneName } from '@/theme';
 
 interface HeroPanelProps {
   icon: IconName;
@@ -20,11 +20,12 @@ interface HeroPanelProps {
 
 /** Opens a step with an icon, a title and one sentence. */
 export function HeroPanel({ icon, tone, title, message, children }: HeroPanelProps) {
+  const { isLandscapePhone } = useLayout();
   useAnnouncement(title);
   return (
     <Panel gap="lg">
       <Column align="center" gap="sm">
-        <IconDisc icon={icon} tone={tone} size={64} />
+        {!isLandscapePhone && <IconDisc icon={icon} tone={tone} size={64} />}
         <Typography variant="title" role="heading" align="center">
           {title}
         </Typography>

@@ -1,5 +1,6 @@
 import { Page, type PageProps } from '@/components/layout';
 import { ActionButton, Row, type ActionButtonProps } from '@/components/ui';
+import { useLayout } from '@/theme';
 import { formatCount, joinDetails } from '@/utils';
 
 import type { ImportDraft } from '../services/importDraft';
@@ -21,12 +22,14 @@ interface ImportPageProps extends Pick<PageProps, 'layout' | 'isNarrow' | 'child
 export function ImportPage({
   stepName,
   isFinished,
+  isNarrow,
   draft,
   action,
   onBack,
   children,
   ...pageProps
 }: ImportPageProps) {
+  const { isWide } = useLayout();
   return (
     <Page
       {...pageProps}
@@ -36,6 +39,7 @@ export function ImportPage({
           ? joinDetails(draft.fileName, formatCount(draft.table.rows.length, 'row'))
           : 'Strains, stocks and tanks'
       }
+      isNarrow={isNarrow || !isWide}
       hasScanButton={false}
       footer={
         <Row>

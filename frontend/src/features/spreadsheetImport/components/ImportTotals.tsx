@@ -10,8 +10,8 @@ import { LIST_TITLES, ReviewListSheet, type ListName } from './ReviewListSheet';
 /** What the import adds. Each total opens the rows behind it. */
 export function ImportTotals(props: Pick<ImportReview, 'plan' | 'summary'>) {
   const { plan, summary } = props;
-  const { isPhone } = useLayout();
-  const [openList, setOpenList] = useState<ListName>();
+  const { isPortraitPhone } = useLayout();
+  const [openListName, setOpenListName] = useState<ListName>();
   const totals = [
     { listName: 'tanks', count: summary.tanks.length, tone: 'success' },
     { listName: 'liveRows', count: summary.liveFishCount, tone: 'success' },
@@ -21,18 +21,22 @@ export function ImportTotals(props: Pick<ImportReview, 'plan' | 'summary'>) {
 
   return (
     <>
-      <Grid columnCount={isPhone ? 2 : totals.length} gap="sm">
+      <Grid columnCount={isPortraitPhone ? 2 : totals.length} gap="sm">
         {totals.map(({ listName, count, tone }) => (
           <StatTile
             key={listName}
             label={LIST_TITLES[listName]}
             value={formatNumber(count)}
             tone={tone}
-            onPress={() => setOpenList(listName)}
+            onPress={() => setOpenListName(listName)}
           />
         ))}
       </Grid>
-      <ReviewListSheet {...props} listName={openList} onClose={() => setOpenList(undefined)} />
+      <ReviewListSheet
+        {...props}
+        listName={openListName}
+        onClose={() => setOpenListName(undefined)}
+      />
     </>
   );
 }

@@ -48,7 +48,7 @@ export function PlacementPage({ tanks, defaultRack }: { tanks: Tank[]; defaultRa
   const user = useCurrentUser();
   const navigation = useLabNavigation();
   const placeTanks = usePlaceTanks();
-  const { isWide } = useLayout();
+  const { isWide, isLandscapePhone } = useLayout();
   const [mode, setMode] = useState<Mode>('fill');
   const [rackId, setRackId] = useState<string>();
   const [startPosition, setStartPosition] = useState<SlotPosition>();
@@ -88,6 +88,9 @@ export function PlacementPage({ tanks, defaultRack }: { tanks: Tank[]; defaultRa
     if (isSaved && selection?.isScanned) setOpenSheetName('scanner');
   }
 
+  const instruction = (
+    <Notice tone="info" message={getInstruction(mode, selectedTank, placements.length)} />
+  );
   const tankList = (
     <UnplacedTankList tanks={tanks} selectedTank={selectedTank} onPick={selectTank} />
   );
@@ -140,9 +143,10 @@ export function PlacementPage({ tanks, defaultRack }: { tanks: Tank[]; defaultRa
       >
         <Row justify="space-between" wrap>
           <SegmentPicker label="How to place" choices={MODES} value={mode} onChange={setMode} />
+          {isLandscapePhone && <Column fill>{instruction}</Column>}
           <RackChip rack={rack} onChange={setRackId} />
         </Row>
-        <Notice tone="info" message={getInstruction(mode, selectedTank, placements.length)} />
+        {!isLandscapePhone && instruction}
         <PlacementGrid
           rack={rack}
           placements={placements}

@@ -15,7 +15,7 @@ interface StepperProps {
 
 /** Shows how far a flow has come. A phone names only the current step. */
 export function Stepper({ stepNames, currentName, isFinished }: StepperProps) {
-  const { isPhone } = useLayout();
+  const { isPortraitPhone } = useLayout();
   const currentIndex = stepNames.indexOf(currentName);
   return (
     <Row
@@ -41,7 +41,7 @@ export function Stepper({ stepNames, currentName, isFinished }: StepperProps) {
                 </Typography>
               )}
             </View>
-            {(!isPhone || index === currentIndex) && (
+            {(!isPortraitPhone || index === currentIndex) && (
               <Typography
                 variant={index === currentIndex ? 'strong' : 'body'}
                 color={isReached ? 'text' : 'muted'}

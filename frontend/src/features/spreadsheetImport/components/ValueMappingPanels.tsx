@@ -28,11 +28,11 @@ interface MappingPanelProps {
 }
 
 function MappingPanel({ values, renderInput, ...panelProps }: MappingPanelProps) {
-  const { isPhone } = useLayout();
+  const { isPortraitPhone } = useLayout();
   return (
     <ListPanel
       {...panelProps}
-      columnCount={isPhone ? 1 : 2}
+      columnCount={isPortraitPhone ? 1 : 2}
       items={values}
       renderItem={({ spelling, rowCount }) =>
         renderInput(spelling, `${spelling} (${formatCount(rowCount, 'row')})`)

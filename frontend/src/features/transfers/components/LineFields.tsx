@@ -16,10 +16,10 @@ interface LineFieldsProps {
 }
 
 export function ImportLineFields({ control, index }: LineFieldsProps) {
-  const { isPhone } = useLayout();
+  const { isPortraitPhone } = useLayout();
   const hasMembers = useLab().mode === 'server';
   return (
-    <Grid columnCount={isPhone ? 1 : 2}>
+    <Grid columnCount={isPortraitPhone ? 1 : 2}>
       <Field control={control} name={`lines.${index}.strainId`}>
         {(field) => <StrainInput {...field} label="Strain" />}
       </Field>
@@ -50,14 +50,14 @@ export function ImportLineFields({ control, index }: LineFieldsProps) {
 
 export function ExportLineFields({ control, index }: LineFieldsProps) {
   const state = useLabState();
-  const { isPhone } = useLayout();
+  const { isPortraitPhone } = useLayout();
   const stockIds = useWatch({ control, name: 'lines' }).map((line) => line.stockId);
   const stockId = stockIds[index];
   const hint = stockId
     ? `${formatFishCount(countExportableFish(state, stockId))} in this stock`
     : undefined;
   return (
-    <Grid columnCount={isPhone ? 1 : 2}>
+    <Grid columnCount={isPortraitPhone ? 1 : 2}>
       <Field control={control} name={`lines.${index}.stockId`}>
         {(field) => (
           <StockInput

@@ -31,7 +31,7 @@ export function TransferFormScreen({ route, navigation }: ScreenProps<'TransferF
   const today = useToday();
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
-  const { isPhone } = useLayout();
+  const { isPortraitPhone } = useLayout();
   const [transfer] = useState(() => state.transfer.get(transferId));
   const { label, institutionLabel, dateLabel } = DIRECTIONS[direction];
   const LineFields = direction === 'import' ? ImportLineFields : ExportLineFields;
@@ -60,14 +60,14 @@ export function TransferFormScreen({ route, navigation }: ScreenProps<'TransferF
     <FormPage
       form={form}
       title={`${transfer ? 'Edit' : 'New'} ${label.toLowerCase()}`}
-      subtitle={transfer?.institution ?? 'Counts change only when you complete it'}
+      subtitle={transfer?.institution ?? 'Counts change on completion'}
       submitLabel={`Save ${label.toLowerCase()}`}
     >
       <Panel title="Shipment">
         <Field control={control} name="institution">
           {(field) => <TextEntry {...field} label={institutionLabel} autoCapitalize="words" />}
         </Field>
-        <Grid columnCount={isPhone ? 1 : 2}>
+        <Grid columnCount={isPortraitPhone ? 1 : 2}>
           <Field control={control} name="date">
             {(field) => <DateInput {...field} label={dateLabel} />}
           </Field>

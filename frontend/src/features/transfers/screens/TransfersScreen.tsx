@@ -6,9 +6,10 @@ import { useWindowDimensions } from 'react-native';
 
 import { listChoices } from '@/components/form';
 import { DetailPane, RecordListPage, type RecordRowProps } from '@/components/layout';
-import { EmptyView, ListRow, Pill, SegmentPicker } from '@/components/ui';
+import { EmptyView, ListRow, Pill, Row, SegmentPicker } from '@/components/ui';
 import { useCurrentUser, useLabQuery, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
+import { spacing, useLayout } from '@/theme';
 import {
   formatCount,
   formatFishCount,
@@ -85,6 +86,8 @@ function TransferRow({ detail, ...rowProps }: { detail: TransferDetail } & Recor
   const today = useToday();
   const { transfer, fishCount } = detail;
   const { label, icon, tone } = DIRECTIONS[transfer.direction];
+  const { isLargeTextPhone } = useLayout();
+  const statePill = <Pill {...STATE_PILLS[transfer.state]} />;
   return (
     <ListRow
       {...rowProps}
@@ -96,7 +99,8 @@ function TransferRow({ detail, ...rowProps }: { detail: TransferDetail } & Recor
         formatFishCount(fishCount),
         formatRelativeDate(transfer.date, today),
       )}
-      trailing={<Pill {...STATE_PILLS[transfer.state]} />}
+      trailing={!isLargeTextPhone && statePill}
+      footer={isLargeTextPhone && <Row style={{ marginTop: spacing.xs }}>{statePill}</Row>}
       hasChevron={false}
     />
   );
