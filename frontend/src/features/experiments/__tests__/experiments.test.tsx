@@ -76,3 +76,13 @@ it('tells a solo user without a protocol where to add one', async () => {
 
   expect(await screen.findByText(/^Add an animal protocol under/)).toBeOnTheScreen();
 });
+
+it("does not repeat a protocol's title in its own list of experiments", async () => {
+  await renderApp({ lab: createExperimentFixture({ mode: 'solo' }).lab });
+  await openSection('Protocols & SOPs');
+
+  await pressButton(/AUP-7/);
+
+  const row = await screen.findByRole('button', { name: 'Fin regrowth' });
+  expect(row).not.toHaveTextContent(/AUP-7/);
+});
