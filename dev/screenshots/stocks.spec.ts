@@ -8,6 +8,7 @@ import { TestLab } from '@tankside/domain/testing';
 
 import { fillField, fillSearch, openSection, pressButton } from '../browser/userActions';
 import { test } from './fixtures';
+import { failStorageReads, lockStorage } from './storageFaults';
 
 const LONG_STRAIN_NAME = 'Tg(-8.4neurog1:loxP-nlsCerulean-loxP-H2B-mScarlet,cryaa:Venus)zf3001Tg';
 
@@ -196,18 +197,17 @@ test('waiting for the history of a stock', async ({ page, demoLab, openLab, capt
   await captureScreen('stocks-filter');
   await page.reload();
   await openSection(page, 'Stocks');
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.get = () => {
-      throw new DOMException('The read failed', 'UnknownError');
-    };
-  });
+  await failStorageReads(page);
   await openStock(page, stock);
   await openTab(page, 'History');
   await page.getByText('Could not load the history').waitFor();
   await captureScreen('stock-history-error');
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.get = () => ({}) as IDBRequest;
-  });
-  await pressButton(page, 'Try again');
+
+  await page.reload();
+  await openSection(page, 'Stocks');
+  await lockStorage(page);
+  await openStock(page, stock);
+  await openTab(page, 'History');
+  await page.getByText('Loading the history…').waitFor();
   await captureScreen('stock-history-loading');
 });

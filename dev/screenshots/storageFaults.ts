@@ -9,6 +9,15 @@ export async function failStorageWrites(page: Page): Promise<void> {
   });
 }
 
+/** Makes every read of a record or a file fail, until the page reloads. */
+export async function failStorageReads(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.get = () => {
+      throw new DOMException('The read failed', 'UnknownError');
+    };
+  });
+}
+
 function openStorageDatabase(page: Page) {
   return page.evaluateHandle(() => {
     const request = indexedDB.open('tankside-storage');
