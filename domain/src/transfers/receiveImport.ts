@@ -17,7 +17,7 @@ import {
   type TankTarget,
   type TankTargetErrorCode,
 } from '../tanks';
-import { createClosingEvent, createDateCorrection } from './transferCommands';
+import { createClosingEvent } from './transferCommands';
 
 /** The fish of one import line that arrived alive. */
 export interface Arrival {
@@ -100,7 +100,6 @@ export function receiveImport(
     [
       createChangeSet(context, { records: newTankRecords }),
       createChangeSet(context, { records: stocks, events }),
-      createDateCorrection(state, transfer, context),
       ...(isQuarantined ? quarantineStoredTanks(state, tankIds, context) : []),
     ],
     { tankIds },

@@ -11,12 +11,7 @@ import type { Transfer } from '../model';
 import type { LabState } from '../state';
 import { listStockLocations, sumFishCounts } from '../stocks';
 import { findLocatedFish } from '../tanks';
-import {
-  createClosingEvent,
-  createDateCorrection,
-  findLineError,
-  type TransferLineErrorCode,
-} from './transferCommands';
+import { createClosingEvent, findLineError, type TransferLineErrorCode } from './transferCommands';
 
 /** The fish that an export takes from one tank, or from a stock's fish without a tank. */
 export interface Removal {
@@ -73,10 +68,7 @@ export function shipExport(
       }),
     );
   }
-  return createSuccess([
-    createChangeSet(context, { events }),
-    createDateCorrection(state, transfer, context),
-  ]);
+  return createSuccess([createChangeSet(context, { events })]);
 }
 
 function doRemovalsMatchLines(removals: readonly Removal[], { lines }: Transfer): boolean {

@@ -5,14 +5,13 @@ import {
   createRecord,
   createSuccess,
   editRecord,
-  getToday,
   type CommandContext,
   type CommandResult,
 } from '../commands';
 import { transferLineSchema, type Transfer, type TransferEvent, type TransferLine } from '../model';
 import type { LabState } from '../state';
 import { sumFishCounts } from '../stocks';
-import type { ChangeSet, UnparsedEntry } from '../sync';
+import type { UnparsedEntry } from '../sync';
 import { countExportableFish } from './transferQueries';
 
 /** An export line needs `stockId`. An import line needs `strainId`, and keeps `stockId` when edited. */
@@ -101,17 +100,6 @@ export function createClosingEvent(
   { generateId, now }: CommandContext,
 ): UnparsedEntry {
   return createEvent('transferEvent', { id: generateId(), at: now, transferId, kind });
-}
-
-/** Dates a transfer that is completed ahead of its plan on today. Otherwise it changes nothing. */
-export function createDateCorrection(
-  state: LabState,
-  transfer: Transfer,
-  context: CommandContext,
-): ChangeSet {
-  const today = getToday(state, context);
-  const records = transfer.date > today ? [editRecord('transfer', transfer, { date: today })] : [];
-  return createChangeSet(context, { records });
 }
 
 export function findLineError(

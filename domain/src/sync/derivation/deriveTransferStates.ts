@@ -1,3 +1,5 @@
+import { getCalendarDate } from '../../dates';
+import { getLab } from '../../state';
 import { RejectionError } from '../rejections';
 import type { Transaction } from '../Transaction';
 
@@ -11,8 +13,11 @@ export function deriveTransferStates(transaction: Transaction): void {
         `transfer ${event.transferId} is already ${transfer?.state}`,
       );
     }
+    const closingDate = getCalendarDate(event.at, getLab(transaction.state).timeZone);
+    const isCompletedEarly = event.kind === 'complete' && closingDate < transfer.date;
     transaction.put('transfer', {
       ...transfer,
+      date: isCompletedEarly ? closingDate : transfer.date,
       state: event.kind === 'complete' ? 'completed' : 'cancelled',
       closedAt: event.at,
       closedBy: event.userId,

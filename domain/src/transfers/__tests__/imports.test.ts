@@ -50,6 +50,16 @@ describe('receiveImport', () => {
     expect(lab.getRow('transfer', transferId).date).toBe(lab.getDate());
   });
 
+  it('keeps the date of an import that another device cancelled first', () => {
+    lab.runCommand(editTransfer, { transferId, date: lab.getDate(4) });
+    const { changeSets } = lab.prepareCommand(receiveImport, createInput());
+    lab.runCommand(cancelTransfer, { transferId });
+
+    changeSets.forEach((changeSet) => lab.applyChangeSet(changeSet));
+
+    expect(lab.getRow('transfer', transferId).date).toBe(lab.getDate(4));
+  });
+
   it('receives embryos that were born today', () => {
     birthDate = lab.getDate();
 
