@@ -26,14 +26,15 @@ export class LabStore {
     labId: string,
     operation: (writer: CommitWriter) => Promise<Result>,
   ): Promise<{ result: Result; head: Cursor }> {
-    const [result, nextVersion] = await this.database.runTransaction(async (transaction) => {
+    const commit = await this.database.runTransaction(async (transaction) => {
       const head = await selectHead(transaction, labId, { shouldLock: true });
       const version = await loadVersion(transaction, labId, head, this.cache.get(labId));
       const writer = new CommitWriter(transaction, labId, version);
-      return [await operation(writer), await writer.finishCommit()] as const;
+      const result = await operation(writer);
+      return { result, version: await writer.finishCommit() };
     });
-    this.cacheVersion(labId, nextVersion);
-    return { result, head: nextVersion.head };
+    this.cacheVersion(labId, commit.version);
+    return { result: commit.result, head: commit.version.head };
   }
 
   /** Runs `operation` on the lab's current version, in a snapshot of the database at that version. */

@@ -10,8 +10,8 @@ import {
 } from '../../counts';
 import { countEventSchema, type Stock, type StockEvent, type TankAssignment } from '../../model';
 import { byStockId } from '../../state';
-import { deriveTankState } from '../rules/facilityRules';
 import { listChangedFields } from '../listChangedFields';
+import { deriveTankState } from '../rules/facilityRules';
 import type { Transaction } from '../Transaction';
 
 interface StockFold {

@@ -1,7 +1,7 @@
 import { isProtocolInUse } from '../../integrity';
 import type { Protocol, Transfer, TransferEvent } from '../../model';
-import { RejectionError } from '../rejections';
 import { listChangedFields } from '../listChangedFields';
+import { RejectionError } from '../rejections';
 import { permitManagers, type EntryRule, type Reference } from './EntryRule';
 
 export const protocolRule: EntryRule<Protocol> = {

@@ -1,8 +1,8 @@
 import { isInsideRack, isRoomInUse, listRackTanks } from '../../integrity';
 import type { Rack, Room, RoundEvent, Tank } from '../../model';
 import { canEditTank } from '../../permissions';
-import { assertEntryValid, RejectionError } from '../rejections';
 import { listChangedFields } from '../listChangedFields';
+import { assertEntryValid, RejectionError } from '../rejections';
 import { permitEveryMember, permitManagers, type EntryRule } from './EntryRule';
 
 export const roomRule: EntryRule<Room> = {

@@ -1,9 +1,9 @@
 import type { EntryType, RowByType } from '../../model';
 import { protocolRule, transferEventRule, transferRule } from './complianceRules';
+import { permitEveryMember, type EntryRule } from './EntryRule';
 import { rackRule, roomRule, roundEventRule, tankRule } from './facilityRules';
 import { labRule, userRule } from './labRules';
 import { bioToolRule, crossRule, experimentRule } from './researchRules';
-import { permitEveryMember, type EntryRule } from './EntryRule';
 import { countEventRule, healthEventRule } from './stockEventRules';
 import { stockRule, strainRule } from './stockRules';
 import { voidEventRule } from './voidEventRule';

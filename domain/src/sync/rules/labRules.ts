@@ -2,8 +2,8 @@ import { hasActiveAdmin } from '../../integrity';
 import { RECORD_TYPES, type Lab, type User } from '../../model';
 import { canManageFacility, canManageMembers } from '../../permissions';
 import type { LabState } from '../../state';
-import { RejectionError } from '../rejections';
 import { listChangedFields } from '../listChangedFields';
+import { RejectionError } from '../rejections';
 import { type EntryRule } from './EntryRule';
 
 /** Whether the lab has nothing but its members, so that a solo rack can be uploaded to it. */
