@@ -3,6 +3,9 @@
 /** A `CustomEvent` on `window` whose `detail` is the scanned code. */
 export const SCAN_EVENT_TYPE = 'preview:scan';
 
+/** An `Event` on `window` that makes the camera report that it did not start. */
+export const CAMERA_ERROR_EVENT_TYPE = 'preview:cameraError';
+
 /** An `Event` on `window` that makes the PDF viewer report an unreadable file. */
 export const PDF_ERROR_EVENT_TYPE = 'preview:pdfError';
 

@@ -1,10 +1,17 @@
 import { logDeath } from '@tankside/domain/health';
-import { createTank, getTankContents, recountFish, retireTank } from '@tankside/domain/tanks';
+import {
+  createTank,
+  getTankContents,
+  moveFish,
+  recountFish,
+  retireTank,
+} from '@tankside/domain/tanks';
 import { TestLab } from '@tankside/domain/testing';
 
 import { VIEWPORTS } from '../browser/baseConfig';
 import { signIn } from '../browser/demoLabFixtures';
 import { fillField, openSection, pressButton } from '../browser/userActions';
+import { CAMERA_ERROR_EVENT_TYPE } from '../preview/previewControls';
 import { test } from './fixtures';
 
 /** Returns the tank whose strain has the longest name. */
@@ -100,6 +107,8 @@ test('a phone in landscape', async ({ page, openLab, captureScreen }, { project 
   await captureScreen('landscape-scan');
   await openSection(page, 'Daily round');
   await captureScreen('landscape-round');
+  await openSection(page, 'Transfers');
+  await captureScreen('landscape-list-actions');
 });
 
 test('scan', async ({
@@ -114,6 +123,9 @@ test('scan', async ({
   await openLab('otherMember');
   await openSection(page, 'Scan');
   await captureScreen('scan');
+  await page.evaluate((type) => dispatchEvent(new Event(type)), CAMERA_ERROR_EVENT_TYPE);
+  await captureScreen('scan-camera-failed');
+  await pressButton(page, 'Try again');
   await scanLabel('X-9000');
   await captureScreen('scan-unknown-label');
   await pressButton(page, 'Assign to an empty slot');
@@ -126,6 +138,25 @@ test('scan', async ({
   await openApp();
   await openSection(page, 'Scan');
   await captureScreen('scan-camera-off');
+});
+
+test('labels in parts', async ({ page, openLab, captureScreen }) => {
+  const tankCount = 640;
+  const lab = new TestLab({ now: new Date().toISOString() });
+  const { tank, stock } = lab.addStockedTank({ count: tankCount });
+  for (let index = 1; index < tankCount; index++) {
+    const target = { position: lab.findFreePosition() };
+    lab.runCommand(moveFish, { tankId: tank.id, count: 1, target });
+  }
+
+  await openLab('member', lab);
+  await openSection(page, 'Stocks');
+  await pressButton(page, new RegExp(stock.code));
+  await page.getByRole('tab', { name: 'Tanks' }).click();
+  await pressButton(page, 'Print labels');
+  await captureScreen('labels-first-part');
+  await page.getByRole('radio', { name: `631–${tankCount}` }).click();
+  await captureScreen('labels-last-part');
 });
 
 test('needs attention', async ({ page, demoLab, openLab, captureScreen }) => {

@@ -3,6 +3,7 @@ import { TestLab } from '@tankside/domain/testing';
 
 import { fillField, getButton, openSection, pressButton } from '../browser/userActions';
 import { expect, test } from './fixtures';
+import { failStorageReads } from './storageFaults';
 
 async function pressMenuAction(page: Page, label: string): Promise<void> {
   await pressButton(page, 'More actions');
@@ -78,6 +79,30 @@ test('health log and daily round', async ({ page, openLab, captureScreen }) => {
   await captureScreen('round-sheet');
   await pressButton(page, /^Rack B/);
   await captureScreen('round-rack-check');
+});
+
+test('unreadable older events', async ({ page, context, openLab, openApp, captureScreen }) => {
+  async function captureFailure(name: string): Promise<void> {
+    await getButton(page, 'Try again').scrollIntoViewIfNeeded();
+    await captureScreen(name);
+  }
+
+  await openLab();
+  // After a restart, only the recent events are in memory.
+  await openApp();
+  await pressButton(page, /^Rack A/);
+  await context.setOffline(true);
+  await failStorageReads(page);
+  await pressButton(page, /^Tank B\d+, .* fish/);
+  await captureFailure('tank-load-failed');
+  await pressButton(page, 'Back');
+  await openSection(page, 'Health log');
+  await page.getByRole('radio', { name: '12 months' }).click();
+  await captureFailure('health-log-load-failed');
+  await openSection(page, 'Water quality');
+  await pressMenuAction(page, 'History and export');
+  await page.getByRole('radio', { name: '12 months' }).click();
+  await captureFailure('water-readings-load-failed');
 });
 
 test('a lab without history, as a member', async ({ page, openLab, captureScreen }) => {
