@@ -7,7 +7,7 @@ import {
   KeyboardAvoidingScreen,
   useIsKeyboardDominant,
 } from '@/components/ui';
-import { colors, sizes, spacing, useLayout } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { SyncBanner } from './SyncBanner';
@@ -38,8 +38,7 @@ export function Page({
   children,
   ...headerProps
 }: PageProps) {
-  const { bottom, horizontalPadding } = usePageInsets();
-  const verticalPadding = useLayout().isLandscapePhone ? spacing.sm : spacing.lg;
+  const { bottom, horizontalPadding, verticalPadding } = usePageInsets();
   const padding = [
     horizontalPadding,
     { paddingTop: verticalPadding, paddingBottom: verticalPadding + (footer ? 0 : bottom) },

@@ -1,6 +1,6 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   ActionButton,
@@ -18,10 +18,13 @@ import { colors, spacing, useLayout } from '@/theme';
 import { SyncIndicator } from './SyncIndicator';
 import { usePageInsets } from './usePageInsets';
 
+/** The window width at which a phone fits two labelled actions beside the title. */
+const MIN_LABELLED_ACTIONS_WIDTH = 700;
+
 export interface PageHeaderProps {
   title: string;
   subtitle?: string;
-  /** At most two: buttons on a tablet, icons on a phone. `false` entries are skipped. */
+  /** At most two: labelled buttons, or icons where a phone has no room for them. `false` entries are skipped. */
   actions?: readonly (Required<Action> | false)[];
   /** Less frequent actions, behind a "More actions" button. */
   menuActions?: readonly (MenuAction | false)[];
@@ -40,16 +43,18 @@ export function PageHeader({
   const route = useRoute();
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key);
   const { isPhone, isLandscapePhone } = useLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIconActions = isPhone && width < MIN_LABELLED_ACTIONS_WIDTH * Math.max(1, fontScale);
   const { top, horizontalPadding } = usePageInsets();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
     <View style={[styles.header, horizontalPadding, { paddingTop: top }]}>
       <Row
-        gap={isPhone ? 'none' : 'md'}
+        gap={hasIconActions ? 'none' : 'md'}
         style={[
           styles.content,
-          isPhone && styles.phoneContent,
+          hasIconActions && styles.phoneContent,
           isLandscapePhone && styles.lowContent,
         ]}
       >
@@ -84,7 +89,7 @@ export function PageHeader({
         {actions
           .filter((action) => action !== false)
           .map((action) =>
-            isPhone ? (
+            hasIconActions ? (
               <IconAction key={action.label} color="onPrimary" {...action} />
             ) : (
               <ActionButton key={action.label} variant="headerSecondary" {...action} />
@@ -119,6 +124,6 @@ const styles = StyleSheet.create({
   header: { backgroundColor: colors.primary },
   content: { minHeight: 72, paddingVertical: spacing.sm },
   phoneContent: { minHeight: 64, marginRight: -10 },
-  lowContent: { minHeight: 54, paddingVertical: spacing.xs },
+  lowContent: { minHeight: 56, paddingVertical: spacing.xs },
   titleWithBackButton: { marginLeft: -10 },
 });

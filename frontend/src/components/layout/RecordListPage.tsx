@@ -5,7 +5,6 @@ import {
   Column,
   EmptyView,
   NoMatchesView,
-  RecordList,
   Row,
   SearchBox,
   SectionLabel,
@@ -15,6 +14,7 @@ import {
 import { spacing, useLayout } from '@/theme';
 
 import { Page } from './Page';
+import { PageList } from './PageList';
 import { SplitView } from './SplitView';
 
 const PANE_WIDTH = 400;
@@ -147,7 +147,7 @@ export function RecordListPage<Item extends { id: string }>({
             message={query === '' ? 'Nothing is listed under this filter.' : undefined}
           />
         ) : (
-          <RecordList
+          <PageList
             data={items}
             scrollResetKey={query}
             keyExtractor={(item) => item.id}

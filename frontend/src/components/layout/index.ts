@@ -1,6 +1,7 @@
 export * from './DetailPane';
 export * from './MissingRecordPage';
 export * from './Page';
+export * from './PageList';
 export * from './PanelSegment';
 export * from './RecordDetail';
 export * from './RecordListPage';

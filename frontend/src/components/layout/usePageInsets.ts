@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hasPhoneTabBar } from '@/navigation/sections';
-import { useLayout } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 
 /** Returns the safe-area insets that the navigation bar does not already cover. */
 export function usePageInsets() {
@@ -15,6 +15,7 @@ export function usePageInsets() {
   return {
     top,
     bottom: hasBottomBar ? 0 : bottom,
+    verticalPadding: isLandscapePhone ? spacing.sm : spacing.lg,
     horizontalPadding: {
       paddingLeft: pagePadding + (hasLeftBar ? 0 : left),
       paddingRight: pagePadding + right,

@@ -58,6 +58,14 @@ it('gives a list the height of two rows in a low window', async () => {
   expect(frame.height).toBeGreaterThan(2 * 64);
 });
 
+it('labels the header actions on a phone in landscape', async () => {
+  await renderStockedLab('landscapePhone');
+
+  await openSection('Daily round');
+
+  expect(await screen.findByText('Scan a tank')).toBeOnTheScreen();
+});
+
 it('sizes a segment picker in a row by its labels', async () => {
   await renderStockedLab('tablet');
   await openSection('Protocols & SOPs');

@@ -3,7 +3,8 @@ import type { AttentionItem } from '@tankside/domain/attention';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow, RecordList, SectionLabel, Typography } from '@/components/ui';
+import { PageList } from '@/components/layout';
+import { ListRow, SectionLabel, Typography } from '@/components/ui';
 import { useCurrentUser, useLabCalendar, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { spacing, useLayout } from '@/theme';
@@ -63,7 +64,7 @@ export function AttentionList({ groups }: { groups: readonly ItemGroup[] }) {
 
   return (
     <>
-      <RecordList
+      <PageList
         data={rows}
         keyExtractor={(row) => ('items' in row ? row.title : row.key)}
         getItemType={(row) => ('items' in row ? 'heading' : 'item')}

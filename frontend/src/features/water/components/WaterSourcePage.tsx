@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import { ChoiceSheet } from '@/components/form';
 import { Page } from '@/components/layout';
-import { ActionButton, ChoiceChip, Column, Notice, Row } from '@/components/ui';
+import { ActionButton, ChoiceChip, Column, Notice, Row, type Action } from '@/components/ui';
 import { useLab, useLabCalendar, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { useLayout } from '@/theme';
@@ -35,7 +35,8 @@ export function WaterSourcePage({ source, onChangeSource }: WaterSourcePageProps
   const state = useLabState();
   const calendar = useLabCalendar();
   const isSoloMode = useLab().mode === 'solo';
-  const { isPhone, isWide } = useLayout();
+  const { isPhone, isLandscapePhone, isWide } = useLayout();
+  const isPortraitPhone = isPhone && !isLandscapePhone;
   const findAlertParam = (sourceId: string) => listAlertReadings(state, sourceId)[0]?.param;
   const [param, setParam] = useState<WaterParam>(() => findAlertParam(source.id) ?? 'temp');
   const [openSheet, setOpenSheet] = useState<'source' | 'reading'>();
@@ -50,9 +51,14 @@ export function WaterSourcePage({ source, onChangeSource }: WaterSourcePageProps
     setParam(findAlertParam(sourceId) ?? param);
   }
 
+  const newReadingAction: Required<Action> = {
+    label: 'New reading',
+    icon: 'add',
+    onPress: () => setOpenSheet('reading'),
+  };
   const footer = (
     <Row>
-      {isPhone && hasOtherSources && (
+      {isPortraitPhone && hasOtherSources && (
         <Column style={styles.sourceChip}>
           <ChoiceChip
             role="button"
@@ -62,7 +68,7 @@ export function WaterSourcePage({ source, onChangeSource }: WaterSourcePageProps
           />
         </Column>
       )}
-      <ActionButton fill icon="add" label="New reading" onPress={() => setOpenSheet('reading')} />
+      <ActionButton fill {...newReadingAction} />
     </Row>
   );
 
@@ -76,12 +82,16 @@ export function WaterSourcePage({ source, onChangeSource }: WaterSourcePageProps
           : 'No readings yet',
       )}
       actions={[
-        !isPhone &&
+        !isPortraitPhone &&
           hasOtherSources && {
-            label: sourceName.length > MAX_HEADER_NAME_LENGTH ? 'Rack or system' : sourceName,
+            label:
+              isLandscapePhone || sourceName.length > MAX_HEADER_NAME_LENGTH
+                ? 'Rack or system'
+                : sourceName,
             icon: 'chevron-down',
             onPress: () => setOpenSheet('source'),
           },
+        isLandscapePhone && newReadingAction,
       ]}
       menuActions={[
         {
@@ -100,7 +110,7 @@ export function WaterSourcePage({ source, onChangeSource }: WaterSourcePageProps
           onPress: () => navigation.navigate('WaterSystems'),
         },
       ]}
-      footer={!isWide && footer}
+      footer={!isWide && !isLandscapePhone && footer}
     >
       {lastReading && isReadingStale(state, lastReading, calendar.today) && (
         <Notice tone="warning" message={STALE_WATER_MESSAGE} />

@@ -1,8 +1,8 @@
 import type { WaterSystem } from '@tankside/domain/model';
 import { StyleSheet, View } from 'react-native';
 
-import { PanelSegment } from '@/components/layout';
-import { ActionButton, Column, ListRow, RecordList, Row, Typography } from '@/components/ui';
+import { PageList, PanelSegment } from '@/components/layout';
+import { ActionButton, Column, ListRow, Row, Typography } from '@/components/ui';
 import { useLabQuery, useLabState } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
 import { colors, spacing } from '@/theme';
@@ -61,7 +61,7 @@ export function WaterSystemList({ explanation, onEdit }: WaterSystemListProps) {
   }
 
   return (
-    <RecordList
+    <PageList
       data={rows}
       separator="none"
       keyExtractor={(row) => row.key}
