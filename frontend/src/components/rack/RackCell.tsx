@@ -7,6 +7,9 @@ import { colors, radii, spacing } from '@/theme';
 import type { CellAppearance } from './cellAppearance';
 import type { CellShape } from './rackGeometry';
 
+/** A narrower cell has less padding, so that a word such as `mCherry` fits on one line. */
+const MIN_PADDED_WIDTH = 62;
+
 interface RackCellProps extends CellAppearance {
   row: number;
   col: number;
@@ -61,6 +64,7 @@ export const RackCell = memo(function RackCell({
       style={[
         styles.cell,
         shape === 'low' && styles.lowCell,
+        width < MIN_PADDED_WIDTH && styles.narrowCell,
         { width, height },
         toneStyle,
         isDimmed && styles.dimmed,
@@ -151,6 +155,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   lowCell: { paddingTop: spacing.xs, paddingBottom: 1 },
+  narrowCell: { paddingLeft: spacing.xs, paddingRight: 2 },
   freeSlot: {
     alignItems: 'center',
     justifyContent: 'center',

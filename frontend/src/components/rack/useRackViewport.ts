@@ -50,6 +50,8 @@ export function useRackViewport(
   const cellWidth = getCellLength(visibleWidth, columnCount, sizeRange.width, fontScale);
   const cellHeight = getCellLength(visibleHeight, rowCount, sizeRange.height, fontScale);
   const shelfHeight = cellHeight + CELL_GAP;
+  const rackHeight =
+    FRAME_BORDERS + HEADER_SIZE * Math.max(1, fontScale) + rowCount * shelfHeight + EDGE_PADDING;
 
   const scrollViewRef = useRef<ScrollView>(null);
   const shelfListRef = useRef<FlatList<RackSlot[]>>(null);
@@ -86,8 +88,8 @@ export function useRackViewport(
     cellWidth,
     cellHeight,
     titleLineCount: cellShape === 'low' ? 1 : countTitleLines(cellHeight, fontScale),
-    fullHeight:
-      FRAME_BORDERS + HEADER_SIZE * Math.max(1, fontScale) + rowCount * shelfHeight + EDGE_PADDING,
+    // Rounding `cellHeight` down leaves less than one point per shelf, which the frame takes up.
+    fullHeight: height - rackHeight < rowCount ? Math.max(height, rackHeight) : rackHeight,
     scrollX,
     onLayout,
     horizontalScrollProps: {

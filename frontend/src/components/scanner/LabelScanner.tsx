@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Column, EmptyView, LoadingView } from '@/components/ui';
+import { Column, EmptyView, LoadingView, panelStyle } from '@/components/ui';
 import { useAdapters } from '@/device';
 import { sizes } from '@/theme';
 
@@ -58,11 +58,13 @@ export function LabelScanner({ isActive, submitLabel, onLabel }: LabelScannerPro
 
   const isLandscape = width > height;
   return (
-    <Column fill gap="lg" style={isLandscape && { flexDirection: 'row' }}>
+    <Column fill gap="md" style={isLandscape && { flexDirection: 'row' }}>
       <Column fill>
-        <CameraArea isActive={isActive} onScan={handleScan} />
+        <Column fill style={isLandscape && panelStyle}>
+          <CameraArea isActive={isActive} onScan={handleScan} />
+        </Column>
       </Column>
-      <Column style={isLandscape && { width: sizes.detailPane }}>
+      <Column style={isLandscape && { flex: 1, maxWidth: sizes.detailPane }}>
         {/* Remounting returns the focus to the field, ready for a Bluetooth scanner's next code. */}
         <ManualLabelEntry
           key={String(isActive)}

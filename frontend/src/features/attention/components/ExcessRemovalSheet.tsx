@@ -49,7 +49,7 @@ export function ExcessRemovalSheet({
         recount the fish.
       </Typography>
       {status === 'loading' && <LoadingView />}
-      {status === 'error' && <FailureView onRetry={retry} />}
+      {status === 'error' && <FailureView title="Could not load the entries" onRetry={retry} />}
       {status === 'ready' && (
         <PagedRows
           items={events}

@@ -68,7 +68,11 @@ export function RackPage({ rack, selection, onChangeSelection }: RackPageProps) 
     <EmptyView
       icon="hand-left-outline"
       title={tankIds.length === 0 ? 'Add your first tank' : 'Choose a tank'}
-      message="Tap a tank to see its fish, or an empty slot to put a tank there."
+      message={
+        tankIds.length === 0
+          ? 'Tap the slot where it stands.'
+          : 'Tap a tank to see its fish, or an empty slot to put a tank there.'
+      }
     />
   );
 

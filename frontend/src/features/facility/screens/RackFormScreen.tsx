@@ -64,6 +64,7 @@ export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
   const { isPhone, isWide } = useLayout();
+  const fieldColumnCount = isPhone || isWide ? 1 : 2;
   // Fixed while the form is open, since it decides what the `room` field holds.
   const [rooms] = useState(() => listRooms(state));
   const { rackId, cell } = route.params ?? {};
@@ -112,7 +113,7 @@ export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
     >
       <Grid columnCount={isWide ? 2 : 1}>
         <Panel gap="lg" style={styles.panel}>
-          <Grid columnCount={isPhone || isWide ? 1 : 2} gap="lg">
+          <Grid columnCount={fieldColumnCount} gap="lg">
             <Field control={form.control} name="name">
               {(field) => <TextEntry {...field} label="Rack name" />}
             </Field>
@@ -126,12 +127,16 @@ export function RackFormScreen({ route, navigation }: ScreenProps<'RackForm'>) {
         </Panel>
         <Panel gap="lg" style={styles.panel}>
           <RackPreview rowsText={rowsText} colsText={colsText} />
-          <Field control={form.control} name="rows">
-            {(field) => <CountStepper {...field} label="Shelves" max={MAX_ROW_COUNT} />}
-          </Field>
-          <Field control={form.control} name="cols">
-            {(field) => <CountStepper {...field} label="Slots per shelf" max={MAX_COLUMN_COUNT} />}
-          </Field>
+          <Grid columnCount={fieldColumnCount} gap="lg">
+            <Field control={form.control} name="rows">
+              {(field) => <CountStepper {...field} label="Shelves" max={MAX_ROW_COUNT} />}
+            </Field>
+            <Field control={form.control} name="cols">
+              {(field) => (
+                <CountStepper {...field} label="Slots per shelf" max={MAX_COLUMN_COUNT} />
+              )}
+            </Field>
+          </Grid>
           <Field control={form.control} name="defaultVolumeL">
             {(field) => <NumberEntry {...field} label="Usual tank volume" unit="L" />}
           </Field>

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useExport } from '@/components/export';
 import { Page, SummaryList } from '@/components/layout';
 import { formatDateRange, PeriodPicker, usePeriod } from '@/components/period';
-import { EmptyView, FailureView, LoadingView, NoMatchesView } from '@/components/ui';
+import { EmptyView, FailureView, LoadingView, NoMatchesView, Panel } from '@/components/ui';
 import { useEventRange, useLabState, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { useLayout } from '@/theme';
@@ -72,7 +72,8 @@ export function HealthLogScreen({ route: { params }, navigation }: ScreenProps<'
 
   function renderEmptyView() {
     if (status === 'loading') return <LoadingView />;
-    if (status === 'error') return <FailureView onRetry={retry} />;
+    if (status === 'error')
+      return <FailureView title="Could not load the entries" onRetry={retry} />;
     if (hasHealthFilters(filters))
       return (
         <NoMatchesView
@@ -111,6 +112,16 @@ export function HealthLogScreen({ route: { params }, navigation }: ScreenProps<'
       >
         <PeriodPicker period={period} />
         <HealthFilterChips filters={filters} onChange={setFilters} />
+        {isWide && status === 'error' && (
+          <Panel fill>
+            <EmptyView
+              icon="bar-chart-outline"
+              tone="neutral"
+              title="No totals to show"
+              message="They appear once the entries have loaded."
+            />
+          </Panel>
+        )}
         {isReady && (
           <>
             <HealthTotalTiles

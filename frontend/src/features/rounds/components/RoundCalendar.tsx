@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   selectedDay: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
   findingsDot: {
     position: 'absolute',
-    top: spacing.xs,
+    bottom: spacing.xs,
     right: spacing.xs,
     width: 7,
     height: 7,

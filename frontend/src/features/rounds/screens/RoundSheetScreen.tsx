@@ -73,7 +73,8 @@ export function RoundSheetScreen() {
 
   function renderEmptyView() {
     if (status === 'loading') return <LoadingView />;
-    if (status === 'error') return <FailureView onRetry={retry} />;
+    if (status === 'error')
+      return <FailureView title="Could not load this month" onRetry={retry} />;
     return (
       <EmptyView
         icon="calendar-outline"

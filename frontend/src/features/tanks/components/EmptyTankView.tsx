@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Column, EmptyView, ListRow, Panel } from '@/components/ui';
 import { useLabState, useToday } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, useLayout } from '@/theme';
 import { joinDetails } from '@/utils';
 
 import { PlaceLabelSheet } from './PlaceLabelSheet';
@@ -16,6 +16,7 @@ import { TankEvents } from './TankEvents';
 export function EmptyTankView({ tank }: { tank: Tank }) {
   const navigation = useLabNavigation();
   const state = useLabState();
+  const { isWide, pagePadding } = useLayout();
   const stock = findPreviousStock(state, tank.id, useToday());
   const statusView =
     tank.state === 'retired' ? <RetiredTankView tank={tank} /> : <AvailableTankView tank={tank} />;
@@ -24,7 +25,7 @@ export function EmptyTankView({ tank }: { tank: Tank }) {
   return (
     <ScrollView key={tank.id}>
       {statusView}
-      <Column style={styles.previousStock}>
+      <Column style={[styles.previousStock, !isWide && { paddingHorizontal: pagePadding }]}>
         <Panel gap="sm" style={styles.panel}>
           <ListRow
             title={state.strain.getOrThrow(stock.strainId).name}
@@ -82,12 +83,11 @@ function RetiredTankView({ tank: { id, labelCode } }: { tank: Tank }) {
 }
 
 const styles = StyleSheet.create({
-  previousStock: {
+  previousStock: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  panel: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.readableWidth,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
+    paddingTop: spacing.xs,
   },
-  panel: { paddingTop: spacing.xs },
 });

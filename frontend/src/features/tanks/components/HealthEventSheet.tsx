@@ -23,6 +23,7 @@ import {
 import { DEATH_CAUSE_LABELS, useVoidEvents } from '@/components/lab';
 import { Grid, Notice, useFeedback } from '@/components/ui';
 import { useRunCommand } from '@/hooks';
+import { useLayout } from '@/theme';
 import { formatCount, joinDetails } from '@/utils';
 
 import { FISH_ERROR_MESSAGES } from '../services/errorMessages';
@@ -48,6 +49,7 @@ export function HealthEventSheet({
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
   const { createUndoAction } = useVoidEvents();
+  const { isPhone, isLandscapePhone } = useLayout();
   const [isRecounting, setIsRecounting] = useState(false);
   const isDeath = kind === 'death';
 
@@ -102,7 +104,7 @@ export function HealthEventSheet({
           )}
         </Field>
       )}
-      <Grid columnCount={2}>
+      <Grid columnCount={isPhone && !isLandscapePhone ? 1 : 2} gap="lg">
         <Field control={form.control} name="sign">
           {(field) => <SignInput {...field} label="Sign (optional)" />}
         </Field>

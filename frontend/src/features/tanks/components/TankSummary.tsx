@@ -33,7 +33,8 @@ export function TankSummary({ tank, contents }: { tank: Tank; contents: TankCont
         hitSlop={spacing.sm}
         onPress={() => navigation.navigate('StrainDetail', { strainId: strain.id })}
       >
-        <Typography variant="title">{strain.name}</Typography>
+        {/* A zero-width space lets the name wrap between its transgenes. */}
+        <Typography variant="title">{strain.name.replaceAll(';', ';\u200b')}</Typography>
       </Touchable>
       <Row wrap>
         {tank.state === 'quarantine' ? (

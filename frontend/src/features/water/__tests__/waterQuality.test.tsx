@@ -20,6 +20,12 @@ async function pressMenuAction(name: string) {
   await pressButton(name);
 }
 
+it('shows an empty state for a parameter without recent readings', async () => {
+  await renderWaterQuality([['temp', 28, 31]]);
+
+  expect(await screen.findByText('No recent readings')).toBeOnTheScreen();
+});
+
 it('flags an out-of-range value while it is typed', async () => {
   await renderWaterQuality();
 

@@ -121,7 +121,7 @@ function ParamTile({
           {WATER_PARAM_UNITS[param]}
         </Typography>
       </Row>
-      <Row gap="xs">
+      <Row gap="xs" style={styles.status}>
         <Icon name={status.icon} size={14} color={statusColor} />
         <Typography variant="tag" style={{ color: statusColor }}>
           {status.label}
@@ -134,5 +134,6 @@ function ParamTile({
 const styles = StyleSheet.create({
   tile: { ...panelStyle, flex: 1, padding: spacing.md, paddingRight: spacing.xs },
   phoneTile: { paddingVertical: spacing.sm },
+  status: { marginTop: 'auto' },
   alertTile: { backgroundColor: tones.error.surface, borderColor: tones.error.border },
 });

@@ -3,10 +3,18 @@ import { StyleSheet } from 'react-native';
 
 import { RangeLineChart } from '@/components/charts';
 import { formatWaterValue, WATER_PARAM_LABELS } from '@/components/lab';
-import { ActionButton, Column, Panel, Row, SectionLabel, Typography } from '@/components/ui';
+import {
+  ActionButton,
+  Column,
+  EmptyView,
+  Panel,
+  Row,
+  SectionLabel,
+  Typography,
+} from '@/components/ui';
 import { useLabCalendar, useLabQuery } from '@/hooks';
 import { useLabNavigation } from '@/navigation/routes';
-import { useLayout } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 import { formatCount, formatTimestamp, joinDetails } from '@/utils';
 
 import { CHART_DAY_COUNT, getReadingChart } from '../services/readingChart';
@@ -22,6 +30,10 @@ export function ReadingChartPanel({ sourceId, param }: { sourceId: string; param
   const { isWide } = useLayout();
   const { readings, data } = useLabQuery(getReadingChart, sourceId, param, calendar.today);
   const flaggedCount = data.points.filter((point) => point.isFlagged).length;
+  const historyAction = {
+    label: 'All readings',
+    onPress: () => navigation.navigate('WaterReadings', { sourceId, param }),
+  };
 
   return (
     <Panel
@@ -38,37 +50,41 @@ export function ReadingChartPanel({ sourceId, param }: { sourceId: string; param
       gap="sm"
       style={styles.panel}
     >
-      {/* The key moves the read-out to each new reading. */}
-      <RangeLineChart
-        key={data.points.at(-1)?.key}
-        label={`${WATER_PARAM_LABELS[param]} chart`}
-        data={data}
-        describePoint={({ reading }) =>
-          joinDetails(formatWaterValue(reading), formatTimestamp(reading.at, calendar))
-        }
-      />
-      <Column gap="none">
-        <Row justify="space-between">
-          <SectionLabel>Latest readings</SectionLabel>
-          <ActionButton
-            variant="text"
-            label="All readings"
-            onPress={() => navigation.navigate('WaterReadings', { sourceId, param })}
+      {readings.length === 0 ? (
+        <EmptyView
+          icon="analytics-outline"
+          title="No recent readings"
+          message="Enter a new reading to start the chart."
+          secondaryAction={historyAction}
+        />
+      ) : (
+        <>
+          {/* The key moves the read-out to each new reading. */}
+          <RangeLineChart
+            key={data.points.at(-1)?.key}
+            label={`${WATER_PARAM_LABELS[param]} chart`}
+            data={data}
+            describePoint={({ reading }) =>
+              joinDetails(formatWaterValue(reading), formatTimestamp(reading.at, calendar))
+            }
           />
-        </Row>
-        {readings.length === 0 && (
-          <Typography color="muted">
-            {`None in the last ${CHART_DAY_COUNT} days. Enter a new reading to start the chart.`}
-          </Typography>
-        )}
-        {readings.slice(0, isWide ? WIDE_ROW_COUNT : ROW_COUNT).map((reading) => (
-          <ReadingRow key={reading.id} reading={reading} />
-        ))}
-      </Column>
+          <Column gap="none">
+            <Row justify="space-between" style={styles.listHeader}>
+              <SectionLabel>Latest readings</SectionLabel>
+              <ActionButton variant="text" {...historyAction} />
+            </Row>
+            {readings.slice(0, isWide ? WIDE_ROW_COUNT : ROW_COUNT).map((reading) => (
+              <ReadingRow key={reading.id} reading={reading} />
+            ))}
+          </Column>
+        </>
+      )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1 },
+  // Aligns the button's label, rather than its touch target, with the rows.
+  listHeader: { marginRight: -spacing.sm },
 });

@@ -100,7 +100,7 @@ export function WaterReadingsScreen({ route }: ScreenProps<'WaterReadings'>) {
       </Row>
       <Panel fill padding="none">
         {status === 'loading' && <LoadingView />}
-        {status === 'error' && <FailureView onRetry={retry} />}
+        {status === 'error' && <FailureView title="Could not load the readings" onRetry={retry} />}
         {status === 'ready' && !hasReadings && (
           <NoMatchesView message="No readings here. Try a longer period or fewer filters." />
         )}
