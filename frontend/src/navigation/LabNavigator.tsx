@@ -34,8 +34,8 @@ function SectionStack({ initialRouteName }: { initialRouteName: RouteName }) {
 }
 
 export function LabNavigator() {
-  const { isPhone, isLandscapePhone } = useLayout();
-  const tabBarPosition = isPhone && !isLandscapePhone ? 'bottom' : 'left';
+  const { isPortraitPhone } = useLayout();
+  const tabBarPosition = isPortraitPhone ? 'bottom' : 'left';
   return (
     <NavigationContainer theme={navigatorTheme}>
       <Tab.Navigator

@@ -62,8 +62,8 @@ export function RecordListPage<Item extends { id: string }>({
   onOpen,
   emptyView,
 }: RecordListPageProps<Item>) {
-  const { isPhone, isLandscapePhone, isWide } = useLayout();
-  const hasFooter = isPhone && !isLandscapePhone;
+  const { isWide, isPortraitPhone } = useLayout();
+  const hasFooter = isPortraitPhone;
   const [query, setQuery] = useState('');
   const [selectedId, setSelectedId] = useState<string>();
   if (emptyView)

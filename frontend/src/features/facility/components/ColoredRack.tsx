@@ -32,7 +32,7 @@ export function ColoredRack({
   const state = useLabState();
   const lab = useLab();
   const today = useToday();
-  const { isPhone, isLandscapePhone } = useLayout();
+  const { isPortraitPhone } = useLayout();
   const [mode, setMode] = useState<ColoringMode>('state');
   const sicknessStart = useMemo(
     () => getDayStart(addCalendarDays(today, 1 - SICKNESS_MARK_DAYS), lab.timeZone),
@@ -60,7 +60,7 @@ export function ColoredRack({
   return (
     <Column fill>
       <Row justify="space-between" wrap>
-        <Column style={isPhone && !isLandscapePhone && { flexGrow: 1 }}>
+        <Column style={isPortraitPhone && { flexGrow: 1 }}>
           <SegmentPicker
             label="Colour by"
             choices={listChoices(COLORING_LABELS)}

@@ -74,8 +74,8 @@ export function FloorPlanPage() {
 function FloorPlan({ canAddRacks }: { canAddRacks: boolean }) {
   const navigation = useLabNavigation();
   const { horizontalPadding, bottom } = usePageInsets();
-  const { isPhone, isLandscapePhone } = useLayout();
-  const columnCount = isPhone && !isLandscapePhone ? 2 : ROOM_COLUMN_COUNT;
+  const { isPortraitPhone } = useLayout();
+  const columnCount = isPortraitPhone ? 2 : ROOM_COLUMN_COUNT;
   const rows = useLabQuery(listFloorPlanRows, columnCount, canAddRacks);
   const signaturesByRackId = useLabQuery(getRackSignatures, useToday());
 

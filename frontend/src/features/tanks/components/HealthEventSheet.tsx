@@ -49,7 +49,7 @@ export function HealthEventSheet({
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
   const { createUndoAction } = useVoidEvents();
-  const { isPhone, isLandscapePhone } = useLayout();
+  const { isPortraitPhone } = useLayout();
   const [isRecounting, setIsRecounting] = useState(false);
   const isDeath = kind === 'death';
 
@@ -104,7 +104,7 @@ export function HealthEventSheet({
           )}
         </Field>
       )}
-      <Grid columnCount={isPhone && !isLandscapePhone ? 1 : 2} gap="lg">
+      <Grid columnCount={isPortraitPhone ? 1 : 2} gap="lg">
         <Field control={form.control} name="sign">
           {(field) => <SignInput {...field} label="Sign (optional)" />}
         </Field>

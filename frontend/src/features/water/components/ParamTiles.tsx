@@ -40,9 +40,9 @@ const THREE_ROWS: TileRows = [
   ['ammonia', 'nitrite', 'nitrate'],
 ];
 
-function getTileRows({ isPhone, isLandscapePhone, isWide }: Layout): TileRows {
+function getTileRows({ isWide, isPortraitPhone }: Layout): TileRows {
   if (isWide) return ONE_ROW;
-  return isPhone && !isLandscapePhone ? THREE_ROWS : TWO_ROWS;
+  return isPortraitPhone ? THREE_ROWS : TWO_ROWS;
 }
 
 interface ParamTilesProps {

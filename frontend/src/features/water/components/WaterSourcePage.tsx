@@ -35,8 +35,7 @@ export function WaterSourcePage({ source, onChangeSource }: WaterSourcePageProps
   const state = useLabState();
   const calendar = useLabCalendar();
   const isSoloMode = useLab().mode === 'solo';
-  const { isPhone, isLandscapePhone, isWide } = useLayout();
-  const isPortraitPhone = isPhone && !isLandscapePhone;
+  const { isPhone, isLandscapePhone, isWide, isPortraitPhone } = useLayout();
   const findAlertParam = (sourceId: string) => listAlertReadings(state, sourceId)[0]?.param;
   const [param, setParam] = useState<WaterParam>(() => findAlertParam(source.id) ?? 'temp');
   const [openSheet, setOpenSheet] = useState<'source' | 'reading'>();
