@@ -95,7 +95,7 @@ export function applyBatch(
 }
 
 /** Returns one write per row: its last `data`, and the `stored` row of its first write. */
-function mergeWrites(writes: readonly EntryWrite[]): EntryWrite[] {
+export function mergeWrites(writes: readonly EntryWrite[]): EntryWrite[] {
   const writesByKey = new Map<string, EntryWrite>();
   for (const write of writes) {
     const key = `${write.type}/${write.data.id}`;
