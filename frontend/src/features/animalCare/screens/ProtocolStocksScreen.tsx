@@ -9,8 +9,8 @@ import {
 import type { LabState } from '@tankside/domain/state';
 import { sortStocks } from '@tankside/domain/stocks';
 
-import { Page } from '@/components/layout';
-import { EmptyView, ListRow, RecordList, SegmentPicker, Typography } from '@/components/ui';
+import { Page, PageList } from '@/components/layout';
+import { EmptyView, ListRow, SegmentPicker, Typography } from '@/components/ui';
 import { useLabQuery, useLabState } from '@/hooks';
 import type { LabRoutes, ScreenProps } from '@/navigation/routes';
 import { formatCount, formatFishCount, formatNumber, joinDetails } from '@/utils';
@@ -71,7 +71,7 @@ export function ProtocolStocksScreen({ route, navigation }: ScreenProps<'Protoco
               ? `The starting counts of ${stockText}. Fish distributed within the protocol count once, with their source.`
               : `${formatFishCount(liveCount)} in ${stockText}`}
           </Typography>
-          <RecordList
+          <PageList
             data={stocks}
             keyExtractor={(stock) => stock.id}
             renderItem={({ item: stock }) => (

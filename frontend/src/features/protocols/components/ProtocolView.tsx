@@ -4,6 +4,7 @@ import { canManageFacility } from '@tankside/domain/permissions';
 import { getProtocolUsage, isProtocolExpired } from '@tankside/domain/protocols';
 import { ScrollView } from 'react-native';
 
+import { usePageInsets } from '@/components/layout';
 import { Column, ListRow, Notice, Panel, Typography } from '@/components/ui';
 import { ExperimentsPanel } from '@/features/experiments';
 import { useCurrentUser, useLabCalendar, useLabState, useToday } from '@/hooks';
@@ -19,6 +20,7 @@ export function ProtocolView({ protocol }: { protocol: Protocol }) {
   const state = useLabState();
   const calendar = useLabCalendar();
   const navigation = useLabNavigation();
+  const { verticalPadding } = usePageInsets();
   const { id: protocolId, body, fileRef } = protocol;
   const isAnimalProtocol = protocol.kind === 'animalProtocol';
 
@@ -26,7 +28,10 @@ export function ProtocolView({ protocol }: { protocol: Protocol }) {
     return <PdfReader key={fileRef} fileRef={fileRef} />;
 
   return (
-    <ScrollView>
+    <ScrollView
+      style={{ marginBottom: -verticalPadding }}
+      contentContainerStyle={{ paddingBottom: verticalPadding }}
+    >
       <Column>
         {isAnimalProtocol && <UsageSection protocol={protocol} />}
         {fileRef !== null && (

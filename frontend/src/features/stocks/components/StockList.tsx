@@ -5,6 +5,7 @@ import { getLifeStage } from '@tankside/domain/stocks';
 import { StyleSheet, View } from 'react-native';
 
 import { formatStockLocations, LIFE_STAGE_LABELS, StockRow } from '@/components/lab';
+import { PageList } from '@/components/layout';
 import {
   Icon,
   MatchText,
@@ -42,7 +43,7 @@ export function StockList({ stocks, query, scrollResetKey }: StockListProps) {
   const listProps = { data: stocks, scrollResetKey, keyExtractor: (stock: Stock) => stock.id };
   if (!isWide) {
     return (
-      <RecordList
+      <PageList
         {...listProps}
         renderItem={({ item }) => <StockRow stock={item} query={query} variant="card" />}
       />
