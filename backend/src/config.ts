@@ -27,7 +27,7 @@ const configSchema = z
     error: 'Required when SMTP_URL is set',
   });
 
-export type Config = z.infer<typeof configSchema>;
+type Config = z.infer<typeof configSchema>;
 
 type Variables = Record<string, string | undefined>;
 

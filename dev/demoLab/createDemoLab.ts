@@ -33,7 +33,7 @@ const DEMO_STEPS: DemoStep[] = [
   scheduleTransfers,
 ];
 
-export interface DemoLabOptions {
+interface DemoLabOptions {
   now?: string;
   timeZone?: string;
   seed?: number;

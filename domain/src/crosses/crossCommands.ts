@@ -12,7 +12,7 @@ import { addCalendarDays } from '../dates';
 import type { Cross } from '../model';
 import type { LabState } from '../state';
 
-export interface SetUpCrossInput extends Pick<Cross, 'femaleTankId' | 'maleTankId'> {
+interface SetUpCrossInput extends Pick<Cross, 'femaleTankId' | 'maleTankId'> {
   /** The default is today. */
   setupDate?: string;
 }

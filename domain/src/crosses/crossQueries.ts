@@ -54,7 +54,7 @@ export function getTankRest(state: LabState, tankId: string, today: string): Tan
   return { daysSinceLastCross, isRested: daysSinceLastCross >= getLab(state).crossRestDays };
 }
 
-export interface SpawningSummary {
+interface SpawningSummary {
   /** Newest first. */
   crosses: Cross[];
   /** The crosses that have an outcome. */

@@ -4,7 +4,7 @@ import { listRackTanks } from '../integrity';
 import type { Rack } from '../model';
 import { getLab, listUnvoidedEvents, type LabState } from '../state';
 
-export interface Occupancy {
+interface Occupancy {
   /** The slots whose tank holds fish. */
   usedSlotCount: number;
   slotCount: number;
@@ -21,7 +21,7 @@ export function getOccupancy(state: LabState, racks: readonly Rack[]): Occupancy
   return occupancy;
 }
 
-export interface FacilityTotals extends Occupancy {
+interface FacilityTotals extends Occupancy {
   fishCount: number;
   stockCount: number;
 }

@@ -15,7 +15,7 @@ export interface Vertex {
 }
 
 /** Joins two vertices in adjacent columns. */
-export interface Edge {
+interface Edge {
   near: Vertex;
   far: Vertex;
   isIndirect: boolean;

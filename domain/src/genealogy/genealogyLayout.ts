@@ -17,7 +17,7 @@ export interface GenealogyColumn {
   edges: GenealogyEdge[];
 }
 
-export interface GenealogyLayout {
+interface GenealogyLayout {
   /** Oldest generation first. */
   columns: GenealogyColumn[];
   height: number;

@@ -12,14 +12,14 @@ import type { DeathCause, HealthEvent } from '../model';
 import { getLab, type LabState } from '../state';
 import { findLocatedFish, type FishLocation } from '../tanks';
 
-export interface SicknessInput extends FishLocation {
+interface SicknessInput extends FishLocation {
   count: number;
   sign?: string;
   /** An earlier timestamp. Null, the default, is now. */
   at?: string | null;
 }
 
-export interface DeathInput extends SicknessInput {
+interface DeathInput extends SicknessInput {
   cause?: DeathCause;
 }
 

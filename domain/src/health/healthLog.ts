@@ -16,7 +16,7 @@ export const HEALTH_CATEGORIES = [...DEATH_CAUSES, 'sickness'] as const;
 export type HealthCategory = (typeof HEALTH_CATEGORIES)[number];
 
 /** Numbers of fish, not of events. */
-export type HealthTotals = Record<HealthCategory, number>;
+type HealthTotals = Record<HealthCategory, number>;
 
 /** One category, or the deaths of every cause. */
 export type HealthKindFilter = HealthCategory | 'death';
@@ -24,7 +24,7 @@ export type HealthKindFilter = HealthCategory | 'death';
 /** Covers any 12 months. */
 const MAX_WEEK_COUNT = 54;
 
-export interface HealthWeek extends DateRange {
+interface HealthWeek extends DateRange {
   totals: HealthTotals;
 }
 

@@ -8,7 +8,7 @@ export interface SlotPosition {
   col: number;
 }
 
-export type SlotRange = SlotPosition & { columnSpan: number };
+type SlotRange = SlotPosition & { columnSpan: number };
 export type PositionedTank = Tank & SlotPosition;
 
 export function isTankPositioned(tank: Tank): tank is PositionedTank {

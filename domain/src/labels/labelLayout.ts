@@ -24,7 +24,7 @@ export interface LabelDesign {
 }
 
 /** What both the preview and the printer draw, in millimetres from the label's top left corner. */
-export interface LabelLayout {
+interface LabelLayout {
   barcode: BarcodeLayout;
   texts: LabelText[];
 }

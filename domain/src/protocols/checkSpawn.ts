@@ -3,7 +3,7 @@ import { getExcessCount, getProtocolUsage, isProtocolExpired } from './protocolU
 
 export type SpawnBlockCode = 'protocolExpired' | 'protocolLimitReached';
 
-export type SpawnCheck =
+type SpawnCheck =
   | { isBlocked: true; errorCode: SpawnBlockCode }
   /** A positive `excessCount` needs the user's confirmation. */
   | { isBlocked: false; excessCount: number };

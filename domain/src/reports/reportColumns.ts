@@ -11,7 +11,7 @@ import {
 } from './reportLocations';
 import type { ReportRow } from './reportRows';
 
-export interface ReportColumn extends ExportColumn {
+interface ReportColumn extends ExportColumn {
   getValue: (row: ReportRow, state: LabState) => ExportCell | undefined;
   /** Replaces `getValue` when sorting. */
   getOrder?: (row: ReportRow) => number;

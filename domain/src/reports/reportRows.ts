@@ -135,7 +135,7 @@ export function listReportRows(
   return type === 'stock' ? stockRows : groupByStrain(stockRows);
 }
 
-export interface ReportTotals {
+interface ReportTotals {
   fishCount: number;
   unassignedCount: number;
   tankCount: number;

@@ -4,7 +4,7 @@ import { normalizeSearchText } from './searchText';
 /** Cannot be typed, so a match never spans two terms. */
 const TERM_SEPARATOR = '\0';
 
-export type Search<Item> = (items: readonly Item[], query: string) => Item[];
+type Search<Item> = (items: readonly Item[], query: string) => Item[];
 
 /**
  * Creates a literal substring search over the terms of each item. Exact matches come first, then

@@ -36,7 +36,7 @@ const GREEK_LETTER_PATTERN = /[α-ω]/g;
 /** One code point and the combining marks that follow it. */
 const CHARACTER_PATTERN = /[\s\S][\u0300-\u036f]*/gu;
 
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }

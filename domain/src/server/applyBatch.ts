@@ -25,7 +25,7 @@ export interface AcceptedChangeSet {
 }
 
 /** The `writtenKeys` of accepted change sets. */
-export type WrittenKeysByChangeSetId = ReadonlyMap<string, EntryKey[]>;
+type WrittenKeysByChangeSetId = ReadonlyMap<string, EntryKey[]>;
 
 /** What a server stores in one transaction, or a part of that. */
 export interface LabCommit {
@@ -35,7 +35,7 @@ export interface LabCommit {
   revisions: RecordRevision[];
 }
 
-export interface BatchOutcome extends LabCommit {
+interface BatchOutcome extends LabCommit {
   state: LabState;
   results: PushResult[];
 }

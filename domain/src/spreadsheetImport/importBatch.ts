@@ -22,7 +22,7 @@ const BATCH_ITEM_COUNT = 50;
 export type ImportErrorCode = 'racksChanged';
 
 /** One command's share of a plan. */
-export type ImportBatch =
+type ImportBatch =
   | { kind: 'rack'; rack: PlannedRack }
   | { kind: 'protocols'; protocols: ImportPlan['protocols'] }
   | { kind: 'strains'; strains: ImportPlan['strains'] }

@@ -1,6 +1,6 @@
 import { labSchema, userSchema, type Entry, type Lab } from '../model';
 
-export interface NewLab {
+interface NewLab {
   lab: Pick<Lab, 'id' | 'name' | 'mode' | 'timeZone' | 'createdAt'>;
   admin: { id: string; displayName: string; email: string };
 }

@@ -27,7 +27,7 @@ export interface AddStockInput
   target: TankTarget;
 }
 
-export type AddStockErrorCode = StockFieldErrorCode | TankTargetErrorCode | 'sexCountsExceedCount';
+type AddStockErrorCode = StockFieldErrorCode | TankTargetErrorCode | 'sexCountsExceedCount';
 
 /** Records fish that the lab already has. */
 export function addStock(

@@ -5,7 +5,7 @@ import type { CountInput } from '../tanks';
 import { createFirstAssignment } from './createFirstAssignment';
 
 /** The fish of one new stock. An omitted stock field takes the source's value. */
-export interface DistributionGroup
+interface DistributionGroup
   extends CountInput, Partial<Pick<Stock, 'ownerId' | 'genotype' | 'protocolId'>> {
   /** Null takes from the source's fish without a tank. */
   sourceTankId: string | null;
@@ -13,7 +13,7 @@ export interface DistributionGroup
   targetTankId: string | null;
 }
 
-export interface DistributionEntries {
+interface DistributionEntries {
   records: UnparsedEntry[];
   events: UnparsedEntry[];
   /** In the order of the groups. */

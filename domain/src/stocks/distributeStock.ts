@@ -18,7 +18,7 @@ import { listNewTankIds, undoNewStocks, type NewStocks } from './undoNewStocks';
 
 export const MAX_DISTRIBUTION_TARGET_COUNT = 100;
 
-export interface DistributeStockInput {
+interface DistributeStockInput {
   stockId: string;
   /** The tanks to take from, null being the fish without a tank. The default is all of them. */
   sourceTankIds?: readonly (string | null)[];
@@ -31,7 +31,7 @@ export interface DistributeStockInput {
 export type DistributeStockErrorCode =
   TankTargetErrorCode | 'stockNotFound' | 'tooManyTargets' | 'countExceedsSource';
 
-export interface Distribution extends NewStocks {
+interface Distribution extends NewStocks {
   /** `stockIds` and `tankIds` are in the order of the groups. */
   tankIds: string[];
   poolingEventIds: string[];

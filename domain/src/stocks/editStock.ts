@@ -26,7 +26,7 @@ type EditableField =
   | 'genotype'
   | 'notes';
 
-export type EditStockInput = { stockId: string } & Partial<Pick<Stock, EditableField>>;
+type EditStockInput = { stockId: string } & Partial<Pick<Stock, EditableField>>;
 
 export type EditStockErrorCode =
   | StockFieldErrorCode

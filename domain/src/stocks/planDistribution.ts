@@ -2,7 +2,7 @@ import type { StockLocation } from './stockLocations';
 
 type LocatedCount = Pick<StockLocation, 'tankId' | 'count'>;
 
-export interface DistributionPlan<Group> {
+interface DistributionPlan<Group> {
   groups: (Group & { sourceTankId: string | null })[];
   /** The moves that must precede the distribution. */
   poolingMoves: (LocatedCount & { targetTankId: string | null })[];

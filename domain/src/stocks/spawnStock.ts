@@ -15,7 +15,7 @@ import { createFirstAssignment } from './createFirstAssignment';
 import { findStockFieldError, type StockFieldErrorCode } from './stockValidation';
 import { listNewTankIds } from './undoNewStocks';
 
-export interface SpawnStockInput
+interface SpawnStockInput
   extends
     Pick<Stock, 'strainId' | 'birthDate'>,
     Partial<Pick<Stock, 'code' | 'ownerId' | 'protocolId' | 'genotype' | 'notes'>> {

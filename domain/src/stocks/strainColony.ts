@@ -5,7 +5,7 @@ import { listStrainStocks } from '../strains';
 import { sortStocks } from './sortStocks';
 
 /** What the lab holds of one strain. */
-export interface StrainColony {
+interface StrainColony {
   /** Youngest first. */
   liveStocks: Stock[];
   archivedStockCount: number;

@@ -12,7 +12,7 @@ import type { Strain } from '../model';
 import type { LabState } from '../state';
 import { findSimilarStrain } from './strainNames';
 
-export type StrainInput = Pick<Strain, 'name'> &
+type StrainInput = Pick<Strain, 'name'> &
   Partial<Pick<Strain, 'alleles' | 'aliases' | 'genotype' | 'description'>>;
 
 export type StrainErrorCode = 'strainNotFound' | 'strainNameTaken' | 'strainInUse';

@@ -26,8 +26,7 @@ export interface ParsedChangeSet {
   events: Entry<EventType>[];
 }
 
-export type ParseResult =
-  { ok: true; changeSet: ParsedChangeSet } | { ok: false; rejection: Rejection };
+type ParseResult = { ok: true; changeSet: ParsedChangeSet } | { ok: false; rejection: Rejection };
 
 /**
  * Validates each entry against its schema and fills in the defaults. It is memoized because a change

@@ -3,7 +3,7 @@ import { RejectionError } from './rejections';
 import { entryRules } from './rules';
 import type { Transaction } from './Transaction';
 
-export interface RecordReference {
+interface RecordReference {
   type: RecordType;
   id: string;
 }

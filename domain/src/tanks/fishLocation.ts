@@ -11,7 +11,7 @@ export interface FishLocation {
   stockId?: string;
 }
 
-export interface LocatedFish {
+interface LocatedFish {
   stock: Stock;
   count: number;
   /** Undefined unless the fish are in a tank. */

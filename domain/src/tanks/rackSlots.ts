@@ -4,7 +4,7 @@ import type { LabState } from '../state';
 import { getTankContents, type TankContents } from './tankQueries';
 
 /** A free slot, or a tank with all the slots that it spans. */
-export interface RackPosition {
+interface RackPosition {
   position: SlotPosition;
   tank: PositionedTank | undefined;
 }

@@ -66,7 +66,7 @@ export function findPreviousStock(
   return state.stock.getUndeleted(lastEvent?.stockId);
 }
 
-export interface AdjacentTanks {
+interface AdjacentTanks {
   previous: PositionedTank | undefined;
   next: PositionedTank | undefined;
 }

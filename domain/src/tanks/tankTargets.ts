@@ -10,14 +10,14 @@ export type TankTarget = { tankId: string } | { position: SlotPosition };
 
 export type TankTargetErrorCode = 'targetNotFound' | 'targetOccupied';
 
-export interface ResolvedTankTargets {
+interface ResolvedTankTargets {
   ok: true;
   /** In the order of the targets. */
   tankIds: string[];
   newTankRecords: UnparsedEntry[];
 }
 
-export interface TankTargetOptions {
+interface TankTargetOptions {
   /** The stock that a target may already hold. */
   mergeStockId?: string;
   newTankState?: 'empty' | 'quarantine';

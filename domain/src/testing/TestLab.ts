@@ -48,7 +48,7 @@ export interface TestLabOptions {
   generateId?: () => string;
 }
 
-export interface StockedTankOptions extends Partial<Omit<AddStockInput, 'target'>> {
+interface StockedTankOptions extends Partial<Omit<AddStockInput, 'target'>> {
   strainName?: string;
   ageDays?: number;
   tank?: Partial<CreateTankInput>;

@@ -26,7 +26,7 @@ export interface Arrival {
   placements: readonly { target: TankTarget; count: number }[];
 }
 
-export interface ReceiveImportInput {
+interface ReceiveImportInput {
   transferId: string;
   /** A line without an arrival creates no stock. */
   arrivals: readonly Arrival[];

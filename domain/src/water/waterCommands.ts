@@ -13,7 +13,7 @@ import type { LabState } from '../state';
 import { getWaterRange, type WaterMeasurement, type WaterRange } from './waterRanges';
 import { findLatestReading } from './waterReadings';
 
-export interface WaterReadingsInput {
+interface WaterReadingsInput {
   /** The ID of a rack or of a water system. */
   sourceId: string;
   measurements: readonly WaterMeasurement[];

@@ -98,7 +98,7 @@ export function listVoidedSeriesKeys(state: LabState, readingCount: number): str
   return [...countsByKey].filter(([, count]) => count >= readingCount).map(([key]) => key);
 }
 
-export interface ReadingFilter {
+interface ReadingFilter {
   timeRange: TimeRange;
   /** Null is every source. */
   sourceId: string | null;

@@ -8,14 +8,14 @@ import { findLatestReading, findNewestReading, listLatestReadings } from './wate
 /** A reading older than this no longer shows that the water is fine. */
 export const MAX_READING_AGE_DAYS = 7;
 
-export interface RackWaterStatus {
+interface RackWaterStatus {
   /** `stale`: no reading in `MAX_READING_AGE_DAYS`. An `alert` holds however old its reading is. */
   kind: 'alert' | 'ok' | 'stale' | 'noReadings';
   /** The latest readings that are out of range, in the order of `WATER_PARAMS`. */
   alertReadings: WaterReading[];
 }
 
-export interface WaterAlert {
+interface WaterAlert {
   reading: WaterReading;
   /** Several racks share the alert of a water system's reading. */
   rackIds: string[];

@@ -14,7 +14,7 @@ import { racksByWaterSystemId, type LabState } from '../state';
 import type { UnparsedEntry } from '../sync';
 
 /** An omitted `name` or `rackIds` keeps the stored value. */
-export interface WaterSystemInput {
+interface WaterSystemInput {
   /** Undefined creates a system. */
   waterSystemId?: string;
   name?: string;

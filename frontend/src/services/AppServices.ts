@@ -23,9 +23,9 @@ export interface ServiceAdapters extends Pick<
   getTimestamp?: () => string;
 }
 
-export type LoadStatus = 'loading' | 'loaded' | 'storageError' | 'newerFormat';
+type LoadStatus = 'loading' | 'loaded' | 'storageError' | 'newerFormat';
 
-export interface OpenSession {
+interface OpenSession {
   userId: string;
   replica: LabReplica;
   /** Undefined in solo mode. */

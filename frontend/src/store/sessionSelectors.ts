@@ -3,7 +3,7 @@ import { isChangePending } from '@/services/storage/journal';
 import { createStableSelector } from './createStableSelector';
 import type { RootState, SessionStatus } from './rootState';
 
-export interface FirstSyncProgress {
+interface FirstSyncProgress {
   phase: 'downloading' | 'uploading';
   /** The finished part of the phase, from 0 to 1. */
   fraction: number;

@@ -25,7 +25,7 @@ export interface ParsedTable {
   errorLineNumbersByStockCode: ReadonlyMap<string, number>;
 }
 
-export interface ParseSettings {
+interface ParseSettings {
   columns: ColumnMapping;
   dateOrder: DateOrder;
   /** The user's choices by spelling, which replace the suggestions. */
@@ -38,7 +38,7 @@ export interface ColumnValue {
   firstLineNumber: number;
 }
 
-export interface DateOrderOptions {
+interface DateOrderOptions {
   /** With more than one, the user must choose. */
   orders: DateOrder[];
   /** A date that shows the difference. Undefined if the order does not matter. */

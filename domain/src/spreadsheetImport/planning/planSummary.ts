@@ -8,7 +8,7 @@ import { isLiveStatus } from '../parsing/statuses';
 import type { ImportPlan, PlannedTank } from './importPlan';
 import { countFish } from './stockFields';
 
-export interface PlanSummary {
+interface PlanSummary {
   /** `liveRows` and `archivedRows` are in file order. */
   liveRows: ImportRow[];
   archivedRows: ImportRow[];

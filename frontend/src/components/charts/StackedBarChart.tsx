@@ -10,7 +10,7 @@ const LABEL_CHARACTER_WIDTH = 9;
 /** A label can be wider than its bar, since the neighbouring bars then have none. */
 const LABEL_WIDTH = 80;
 
-export interface StackedBar {
+interface StackedBar {
   key: string;
   label: string;
   /** One value per series. */

@@ -22,7 +22,7 @@ const MODES = [
   { value: 'scan', label: 'Scan' },
 ] as const;
 
-export interface TankPickerSheetProps extends Pick<
+interface TankPickerSheetProps extends Pick<
   SheetProps,
   'title' | 'subtitle' | 'footer' | 'onClose'
 > {

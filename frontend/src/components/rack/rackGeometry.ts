@@ -9,7 +9,7 @@ const CELL_HEIGHT_WITHOUT_TITLE = 50;
 /** A `low` cell has only two lines of text, for a phone in landscape. */
 export type CellShape = 'regular' | 'low';
 
-export interface CellLengthRange {
+interface CellLengthRange {
   /** Used only to fit the whole rack. */
   min: number;
   preferred: number;

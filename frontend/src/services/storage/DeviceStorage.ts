@@ -24,13 +24,13 @@ export interface LabIdentity {
 
 export type SoloUploadStatus = 'checking' | 'uploading' | 'uploaded' | 'labNotEmpty' | 'forbidden';
 
-export interface Session extends LabIdentity {
+interface Session extends LabIdentity {
   /** Null in solo mode. */
   accountId: string | null;
   soloUploadStatus: SoloUploadStatus | null;
 }
 
-export interface DeviceData {
+interface DeviceData {
   session: Session | null;
   /** Oldest first. */
   accounts: Account[];

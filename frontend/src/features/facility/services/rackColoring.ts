@@ -22,7 +22,7 @@ interface Category {
   tone: Tone;
 }
 
-export interface RackColoring {
+interface RackColoring {
   categories: Category[];
   /** Returns what replaces the default look of a tank with fish. The caption repeats the colour. */
   getOverrides: (

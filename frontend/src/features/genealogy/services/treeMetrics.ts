@@ -14,7 +14,7 @@ const PHONE_SPACING = { minNodeWidth: 98, minColumnGap: 22, padding: 8 };
 const PORTRAIT_SPACING = { minNodeWidth: 108, minColumnGap: 24, padding: 12 };
 const LANDSCAPE_SPACING = { minNodeWidth: 132, minColumnGap: 28, padding: 16 };
 
-export interface TreeScreen {
+interface TreeScreen {
   isPhone: boolean;
   isWide: boolean;
   fontScale: number;

@@ -1,6 +1,6 @@
 const MAX_SCALE = 2;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

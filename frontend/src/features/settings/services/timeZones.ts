@@ -1,7 +1,7 @@
 import { createSearch, sortByText } from '@tankside/domain/search';
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
 
-export type TimeZoneOption = Pick<
+type TimeZoneOption = Pick<
   RawTimeZone,
   'name' | 'alternativeName' | 'countryName' | 'mainCities' | 'group'
 >;

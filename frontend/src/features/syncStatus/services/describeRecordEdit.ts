@@ -42,7 +42,7 @@ const STOCK_ORIGIN_VERBS: Record<Stock['origin'], string> = {
 const NAME_FIELDS = ['name', 'title', 'displayName', 'code'];
 const POSITION_FIELDS = ['rackId', 'row', 'col', 'roomId', 'posX', 'posY', 'gridX', 'gridY'];
 
-export interface FieldText {
+interface FieldText {
   label: string;
   value: string;
   /** The value that `state` has instead; undefined if it is the same. */

@@ -16,7 +16,7 @@ import { formatWaterRange } from './waterText';
 export const CHART_DAY_COUNT = 30;
 const TICK_DAY_OFFSETS = [0, 7, 14, 21, 28];
 
-export interface ReadingChart {
+interface ReadingChart {
   /** Newest first, voided ones included. */
   readings: WaterReading[];
   data: RangeLineData<LinePoint & { reading: WaterReading }>;
