@@ -3,7 +3,7 @@ export * from './changeSet';
 export * from './listChangedFields';
 export * from './listRequiredEvents';
 export * from './parseChangeSet';
-export { listReferences, type RecordReference } from './references';
+export { listReferences } from './references';
 export { REJECTION_STATUSES, type Rejection, type RejectionCode } from './rejections';
 export { isLabEmpty } from './rules/labRules';
 export { getInheritedFields } from './rules/stockRules';
