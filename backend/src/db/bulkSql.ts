@@ -49,13 +49,18 @@ export function buildBulkUpdate(table: PgTable, labId: string, rows: readonly ob
     WHERE stored.lab_id = ${labId} AND stored.id = input.id`;
 }
 
+/** Returns SQL that formats the timestamp `expression` like `Date.toISOString`. */
+export function formatIsoTimestamp(expression: string): string {
+  return `to_char(${expression} AT TIME ZONE 'UTC', '${ISO_TIMESTAMP_FORMAT}')`;
+}
+
 /** Builds a select list that gives `fields` their model names and formats. */
 export function buildSelectList(table: PgTable, fields: readonly string[]): SQL {
   const columns = getTableColumns(table);
   const expressions = fields.map((field) => {
     const name = quoteColumnName(field);
     return columns[field]?.getSQLType().startsWith('timestamp')
-      ? `to_char(${name} AT TIME ZONE 'UTC', '${ISO_TIMESTAMP_FORMAT}') AS "${field}"`
+      ? `${formatIsoTimestamp(name)} AS "${field}"`
       : `${name} AS "${field}"`;
   });
   return sql.raw(expressions.join());

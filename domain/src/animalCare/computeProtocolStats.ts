@@ -1,17 +1,11 @@
-import type { PeriodTotals, ProtocolStats } from '../api';
+import type { ProtocolStats } from '../api';
 import { sumDisplayCounts } from '../counts';
 import { getDayStart, getTimeRange, type DateRange } from '../dates';
 import { getProtocolUsage, listAnimalProtocols, listLiveProtocolStocks } from '../protocols';
 import { getLab, type LabState } from '../state';
-import { listEventSums, type DividedPeriod } from './eventSums';
+import { listEventSums, type DividedPeriod, type EventSums } from './eventSums';
 import { getIntervalUnit, splitDateRange } from './intervals';
 import { addTotals, createPeriodTotals, sumTotals } from './periodTotals';
-
-/** The deaths and recounts of a period, listed twice. A key can occur several times. */
-export interface PeriodSums {
-  byProtocolId: readonly (readonly [protocolId: string | null, totals: PeriodTotals])[];
-  byIntervalIndex: readonly (readonly [intervalIndex: number, totals: PeriodTotals])[];
-}
 
 export function dividePeriod(range: DateRange, timeZone: string): DividedPeriod {
   const intervalRanges = splitDateRange(range, getIntervalUnit(range));
@@ -24,35 +18,28 @@ export function dividePeriod(range: DateRange, timeZone: string): DividedPeriod 
 /** The animal-care statistics from the events of `range`, which must be loaded. */
 export function computeProtocolStats(state: LabState, range: DateRange): ProtocolStats {
   const partialSums = listEventSums(state, dividePeriod(range, getLab(state).timeZone));
-  const byProtocolId: [string | null, PeriodTotals][] = [];
-  for (const { byStockId } of partialSums) {
-    byStockId.forEach((totals, stockId) =>
-      byProtocolId.push([state.stock.get(stockId)?.protocolId ?? null, totals]),
-    );
-  }
-  const byIntervalIndex = partialSums.flatMap((sums) => [...sums.byIntervalIndex]);
-  return buildProtocolStats(state, range, { byProtocolId, byIntervalIndex });
+  return buildProtocolStats(state, range, partialSums);
 }
 
-/** The animal-care statistics from `sums`, whose intervals are those of `dividePeriod`. */
+/** The animal-care statistics from `partialSums`, whose intervals are those of `dividePeriod`. */
 export function buildProtocolStats(
   state: LabState,
   range: DateRange,
-  sums: PeriodSums,
+  partialSums: readonly EventSums[],
 ): ProtocolStats {
   const intervalUnit = getIntervalUnit(range);
   const intervals = splitDateRange(range, intervalUnit).map((intervalRange) => ({
     ...intervalRange,
     ...createPeriodTotals(),
   }));
-  for (const [intervalIndex, totals] of sums.byIntervalIndex) {
+  for (const [intervalIndex, totals] of partialSums.flatMap((sums) => [...sums.byIntervalIndex])) {
     const interval = intervals[intervalIndex];
     if (interval) addTotals(interval, totals);
   }
   return {
     from: range.from,
     to: range.to,
-    ...sumByProtocol(state, sums),
+    ...sumByProtocol(state, partialSums),
     total: sumTotals(intervals),
     intervalUnit,
     intervals,
@@ -63,7 +50,7 @@ export function countLiveFish(state: LabState, protocolId: string | null): numbe
   return sumDisplayCounts(listLiveProtocolStocks(state, protocolId));
 }
 
-function sumByProtocol(state: LabState, sums: PeriodSums) {
+function sumByProtocol(state: LabState, partialSums: readonly EventSums[]) {
   const protocols = listAnimalProtocols(state).map((protocol) => ({
     protocolId: protocol.id,
     ...getProtocolUsage(state, protocol),
@@ -73,7 +60,11 @@ function sumByProtocol(state: LabState, sums: PeriodSums) {
   const withoutProtocol = { liveCount: countLiveFish(state, null), ...createPeriodTotals() };
 
   const totalsByProtocolId = new Map(protocols.map((totals) => [totals.protocolId, totals]));
-  for (const [protocolId, totals] of sums.byProtocolId)
-    addTotals(totalsByProtocolId.get(protocolId ?? '') ?? withoutProtocol, totals);
+  for (const { byStockId } of partialSums) {
+    byStockId.forEach((totals, stockId) => {
+      const protocolId = state.stock.get(stockId)?.protocolId ?? '';
+      addTotals(totalsByProtocolId.get(protocolId) ?? withoutProtocol, totals);
+    });
+  }
   return { protocols, withoutProtocol };
 }

@@ -13,7 +13,7 @@ export interface DividedPeriod extends TimeRange {
 }
 
 /** The totals of some events, grouped in two ways. */
-interface EventSums {
+export interface EventSums {
   byStockId: ReadonlyMap<string, PeriodTotals>;
   byIntervalIndex: ReadonlyMap<number, PeriodTotals>;
 }
