@@ -32,7 +32,7 @@ function createPedigreeLab(): TestLab {
   const carrierId = addStock(REPORTER, 620, [addStock(REPORTER, 790)]);
   const motherId = addStock(REPORTER, 420, [carrierId, addStock('AB', 600, [oldWildTypeId])]);
   const fatherId = addStock('AB', 400, [oldWildTypeId, addStock('AB', 540, [oldWildTypeId])]);
-  const stockId = addStock(REPORTER, 214, [motherId, fatherId], '260608-K7M');
+  const stockId = addStock(REPORTER, 214, [motherId, fatherId], 'FLI-F4');
   const unrelatedId = addStock('casper', 300);
   addStock(REPORTER, 49, [stockId]);
   addStock(LONG_NAME, 10, [stockId, unrelatedId]);
@@ -53,7 +53,7 @@ test('genealogy', async ({ page, openLab, captureScreen }) => {
   await openGenealogy(page, 'FOUNDER');
   await captureScreen('genealogy-empty');
   await pressButton(page, 'Back');
-  await openGenealogy(page, '260608-K7M');
+  await openGenealogy(page, 'FLI-F4');
   await captureScreen('genealogy');
 
   if (await getButton(page, '2 generations').isVisible()) {

@@ -29,7 +29,7 @@ test('first tank', async ({ page, openApp, pickDate, captureScreen }) => {
   await captureScreen('tank-empty');
   await pressButton(page, 'Add a stock');
   await pressButton(page, 'Add stock');
-  await captureScreen('add-stock-errors');
+  await captureScreen('solo-add-stock-errors');
   await fillNewStock(page, pickDate, {
     strainName: 'Tg(fli1:EGFP)y1',
     birthDate: '2026-06-08',

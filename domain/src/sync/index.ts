@@ -1,5 +1,6 @@
 export * from './applyChangeSet';
 export * from './changeSet';
+export { getCompletionDate } from './derivation/deriveTransferStates';
 export * from './listChangedFields';
 export * from './listRequiredEvents';
 export * from './parseChangeSet';

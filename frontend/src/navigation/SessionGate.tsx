@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
 import { SyncAnnouncement } from '@/components/layout';
-import { EmptyView } from '@/components/ui';
+import { EmptyView, useFeedback } from '@/components/ui';
 import {
   FirstSyncScreen,
   LaunchScreen,
@@ -18,6 +18,11 @@ import { LabNavigator } from './LabNavigator';
 /** Shows the lab once it is open, and what stands in the way until then. */
 export function SessionGate() {
   const status = useAppSelector(selectSessionStatus);
+  const { hideSnackbar } = useFeedback();
+  useEffect(() => {
+    // Its Undo belongs to the user who has left.
+    if (status === 'signedOut') hideSnackbar();
+  }, [status, hideSnackbar]);
   const hasGreenHeader = status !== 'storageError' && status !== 'newerFormat';
   return (
     <>

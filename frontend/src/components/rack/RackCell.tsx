@@ -8,7 +8,7 @@ import type { CellAppearance } from './cellAppearance';
 import type { CellShape } from './rackGeometry';
 
 /** A narrower cell has less padding, so that a word such as `mCherry` fits on one line. */
-const MIN_PADDED_WIDTH = 62;
+const MIN_PADDED_WIDTH = 70;
 
 interface RackCellProps extends CellAppearance {
   row: number;

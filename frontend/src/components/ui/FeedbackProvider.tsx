@@ -20,6 +20,7 @@ const KEYBOARD_SNACKBAR_OFFSET = 80;
 
 interface Feedback {
   showSnackbar: (message: string, action?: Action) => void;
+  hideSnackbar: () => void;
   /** Resolves to whether the user confirmed. */
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
 }
@@ -53,6 +54,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
         // A new key restarts the snackbar's timer, and mounts its portal above any open sheet.
         setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, message, action }));
       },
+      hideSnackbar: () => setSnackbar(null),
       requestConfirmation: (confirmation) =>
         new Promise((resolve) => setRequest({ ...confirmation, resolve })),
     }),

@@ -23,6 +23,9 @@ const SHEET_SIZES = {
   large: { maxWidth: 920, height: 780 },
 };
 
+/** On a portrait tablet, this height gives a rack's cells a third line of text. */
+const DIALOG_SIZES = { ...SHEET_SIZES, large: { ...SHEET_SIZES.large, height: 880 } };
+
 export interface SheetProps {
   title: string;
   subtitle?: string;
@@ -51,7 +54,7 @@ export function Sheet({
   const { width: windowWidth } = useWindowDimensions();
   const isKeyboardDominant = useIsKeyboardDominant();
   useAnnouncement(title);
-  const { maxWidth, height } = SHEET_SIZES[size];
+  const { maxWidth, height } = (isPhone ? SHEET_SIZES : DIALOG_SIZES)[size];
   const margin = Math.max(insets.left, insets.right, isPhone ? 0 : spacing.xl);
   // On iOS, Paper centres an outer view but applies `maxWidth` to an inner one.
   const width = Math.min(maxWidth, windowWidth - 2 * margin);

@@ -134,7 +134,14 @@ function ThresholdsForm({ thresholds }: { thresholds: Thresholds }) {
         <Grid columnCount={isPhone ? 1 : 2} gap="lg">
           {FIELD_NAMES.map((name) => (
             <Field key={name} control={form.control} name={name}>
-              {(field) => <NumberEntry {...field} {...FIELDS[name]} isInteger={isDayCount(name)} />}
+              {(field) => (
+                <NumberEntry
+                  {...field}
+                  {...FIELDS[name]}
+                  unit={isDayCount(name) && field.value === '1' ? 'day' : FIELDS[name].unit}
+                  isInteger={isDayCount(name)}
+                />
+              )}
             </Field>
           ))}
         </Grid>

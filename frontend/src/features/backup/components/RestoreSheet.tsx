@@ -89,7 +89,7 @@ export function RestoreSheet({ preview, onClose }: RestoreSheetProps) {
         <Notice
           tone="info"
           title={`The backup lacks ${formatCount(missingPdfCount, 'PDF file')}.`}
-          message="Attach each one to its document again after the restore."
+          message={`Attach ${missingPdfCount === 1 ? 'it' : 'each one'} to its document again after the restore.`}
         />
       )}
       <TotalsComparison

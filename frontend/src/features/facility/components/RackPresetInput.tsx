@@ -4,7 +4,7 @@ import { InputFrame, type FieldBinding } from '@/components/form';
 import { ChoiceCard, Column } from '@/components/ui';
 
 const PRESETS: { name: RackPresetName; title: string; description: string }[] = [
-  { name: 'generic', title: 'Generic rack', description: 'Any number of shelves and slots' },
+  { name: 'generic', title: 'Generic rack', description: 'Choose the number of shelves and slots' },
   {
     name: 'zebtecStandard',
     title: 'ZebTEC, standard tanks',

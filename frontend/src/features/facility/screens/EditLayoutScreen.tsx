@@ -72,7 +72,9 @@ export function EditLayoutScreen({ navigation }: ScreenProps<'EditLayout'>) {
         />
       ) : (
         <Typography color="muted">
-          Tap a rack to move, resize or delete it. Tap a free place to add one.
+          {movingRack
+            ? 'Tap a free place to move the rack there.'
+            : 'Tap a rack to move, resize or delete it. Tap a free place to add one.'}
         </Typography>
       )}
       {rooms.map((room) => (

@@ -122,7 +122,7 @@ export function MoveToProtocolScreen({ route, navigation }: ScreenProps<'MoveToP
           <ListRow
             icon="shield-checkmark-outline"
             title="The new protocol counts the survivors"
-            subtitle="The old one keeps its usage and its deaths."
+            subtitle={source && 'The old one keeps its usage and its deaths.'}
           />
           <ListRow
             icon="pricetag-outline"

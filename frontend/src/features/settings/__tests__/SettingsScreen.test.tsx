@@ -96,6 +96,19 @@ it('warns before an offline sign-out, and counts the pending changes', async () 
   expect(await screen.findByText(/^Nobody can sign in.*keeps 1 pending change/)).toBeOnTheScreen();
 });
 
+it('hides the snackbar at sign-out', async () => {
+  await renderSettings();
+  await saveName('Your name', 'Postdoc');
+  await screen.findByText('Name saved');
+
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Cancel' });
+  await pressButton('Sign out');
+  await screen.findByText('Connect to lab server');
+
+  expect(screen.queryByText('Name saved')).toBeNull();
+});
+
 it('shows a member the warning thresholds without the form', async () => {
   await renderSettings('member', 'server');
 

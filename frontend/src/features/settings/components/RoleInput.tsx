@@ -6,7 +6,7 @@ import { ChoiceCard, Column } from '@/components/ui';
 
 const ROLE_DESCRIPTIONS: Record<Role, string> = {
   member: 'Logs events on any tank and edits their own stocks.',
-  manager: 'Also edits every stock, racks, strains, protocols and transfers.',
+  manager: 'Also edits all stocks, racks, strains, protocols and transfers.',
   admin: 'Also invites members and sets their roles.',
 };
 

@@ -153,7 +153,7 @@ describe('a death that is dated before a recount', () => {
   });
 
   it('can be subtracted from the recount instead', async () => {
-    await pressButton('Subtract them now instead');
+    await pressButton('Subtract now instead');
     await pressButton('Save');
 
     expect(await findFishCount(3)).toBeOnTheScreen();

@@ -22,7 +22,7 @@ export function LaterRecountNotice({ location, at, onUseCurrentTime }: LaterReco
     <Notice
       tone="warning"
       message={`The tank was recounted after that time, so it stays at ${formatFishCount(fishCount)}.`}
-      action={{ label: 'Subtract them now instead', onPress: onUseCurrentTime }}
+      action={{ label: 'Subtract now instead', onPress: onUseCurrentTime }}
     />
   );
 }

@@ -85,7 +85,7 @@ export function MoveFishSheet({ location, onClose }: FishSheetProps) {
           <TankTargetInput
             {...field}
             label="Move to"
-            hint="A tank of the same stock merges them."
+            hint="To merge, choose a tank of the same stock."
             sourceTankId={location.tankId}
             mergeStockId={location.stockId}
           />

@@ -1,6 +1,7 @@
 import { fishCountSchema, type Transfer, type TransferLine } from '@tankside/domain/model';
 import type { LabState } from '@tankside/domain/state';
 import { findLocatedFish } from '@tankside/domain/tanks';
+import { getCompletionDate } from '@tankside/domain/sync';
 import {
   countExportableFish,
   shipExport,
@@ -22,7 +23,7 @@ import {
 import { formatStockName, formatTankLocation } from '@/components/lab';
 import { MissingRecordPage } from '@/components/layout';
 import { Grid, Notice, Panel, Pill, useFeedback } from '@/components/ui';
-import { useLabState, useRunCommand } from '@/hooks';
+import { useLabState, useRunCommand, useToday } from '@/hooks';
 import { useLabNavigation, type ScreenProps } from '@/navigation/routes';
 import { formatFishCount } from '@/utils';
 
@@ -65,6 +66,7 @@ export function ShipExportScreen({ route }: ScreenProps<'ShipExport'>) {
 
 function ShipForm({ transfer }: { transfer: Transfer }) {
   const state = useLabState();
+  const shippingDate = getCompletionDate(transfer, useToday());
   const navigation = useLabNavigation();
   const runCommand = useRunCommand();
   const { showSnackbar } = useFeedback();
@@ -117,7 +119,7 @@ function ShipForm({ transfer }: { transfer: Transfer }) {
           )}
         </ShipmentPanel>
       ))}
-      <TransferProperties transfer={transfer} />
+      <TransferProperties transfer={{ ...transfer, date: shippingDate }} />
     </FormPage>
   );
 }
