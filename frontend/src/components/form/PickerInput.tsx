@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, IconAction, Row, Touchable, Typography, type IconName } from '@/components/ui';
-import { colors, radii, sizes, spacing, useLayout } from '@/theme';
+import { colors, radii, sizes, spacing } from '@/theme';
 import { lowerFirstLetter } from '@/utils';
 
 import { InputFrame } from './InputFrame';
@@ -31,7 +31,6 @@ export function PickerButton({
   onPress,
 }: PickerButtonProps & { onPress: () => void }) {
   const clearValue = valueText === undefined ? undefined : onClear;
-  const { isLargeTextPhone } = useLayout();
   return (
     <InputFrame label={label} hint={hint} error={error}>
       <Row gap="none" style={[styles.box, error !== undefined && styles.invalidBox]}>
@@ -39,7 +38,7 @@ export function PickerButton({
           aria-label={`${label}: ${valueText ?? placeholder}`}
           accessibilityHint={error ?? hint}
           onPress={onPress}
-          style={[styles.button, isLargeTextPhone && styles.largeTextButton]}
+          style={styles.button}
         >
           <Typography
             variant="input"
@@ -93,7 +92,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.control - 2,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
   },
-  // Two lines of large text exceed `minHeight`.
-  largeTextButton: { paddingVertical: spacing.xs },
 });

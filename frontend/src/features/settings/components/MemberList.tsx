@@ -2,7 +2,8 @@ import { searchMembers } from '@tankside/domain/members';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { InitialsDisc, ListRow, NoMatchesView, RecordList, Row, SearchBox } from '@/components/ui';
+import { PageList } from '@/components/layout';
+import { InitialsDisc, ListRow, NoMatchesView, Row, SearchBox } from '@/components/ui';
 import { useCurrentUser, useLabQuery } from '@/hooks';
 import { spacing, useLayout } from '@/theme';
 import { joinDetails } from '@/utils';
@@ -22,7 +23,7 @@ export function MemberList({ footer, onOpen }: MemberListProps) {
   return (
     <>
       <SearchBox label="Search by name or email" value={query} onChange={setQuery} />
-      <RecordList
+      <PageList
         data={members}
         keyExtractor={(member) => member.id}
         ListEmptyComponent={<NoMatchesView />}

@@ -2,7 +2,7 @@ import type { ImportPlan } from '@tankside/domain/spreadsheetImport';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useScreenDiscardGuard } from '@/components/form';
-import { SplitView } from '@/components/layout';
+import { SplitView, usePageInsets } from '@/components/layout';
 import { Column, LoadingView, Panel, Pill, Row, Typography } from '@/components/ui';
 import { spacing } from '@/theme';
 import { formatCount, formatNumber, joinDetails } from '@/utils';
@@ -53,6 +53,7 @@ export function ReviewStep({ draft, onChange, onBack, onImport }: ReviewStepProp
 
 function ReviewContent(props: DraftProps & { review: ImportReview }) {
   const { plan, summary, protocolEffects } = props.review;
+  const { verticalPadding } = usePageInsets();
   const problemPane = (
     <Column fill gap="xs" style={styles.pane}>
       <Row>
@@ -67,7 +68,10 @@ function ReviewContent(props: DraftProps & { review: ImportReview }) {
 
   return (
     <SplitView pane={problemPane}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        style={{ marginBottom: -verticalPadding }}
+        contentContainerStyle={[styles.content, { paddingBottom: verticalPadding }]}
+      >
         <Panel
           title="This import adds"
           accessory={
