@@ -59,6 +59,23 @@ test('signing in and uploading a rack', async ({ page, openApp, startServer, cap
   await captureScreen('account-upload-done');
 });
 
+test('connecting a rack to a lab with records', async ({
+  page,
+  openApp,
+  startServer,
+  captureScreen,
+}) => {
+  const lab = createEmptyLab();
+  lab.addRack();
+  const [server] = await Promise.all([startServer(lab), openApp()]);
+  await startSoloRack(page, 3, 5);
+  await openSection(page, 'Settings');
+  await pressButton(page, /^Connect to lab server/);
+  await submitSignIn(page, server.url, lab.manager.email);
+  await page.getByText(/^This lab already has records/).waitFor();
+  await captureScreen('account-upload-lab-not-empty');
+});
+
 test('waiting for the launch', async ({ page, openApp, captureScreen }) => {
   await page.addInitScript(() => {
     IDBFactory.prototype.open = () => ({}) as IDBOpenDBRequest;

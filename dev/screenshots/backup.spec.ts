@@ -6,7 +6,12 @@ import { fillNewStock, startSoloRack } from '../browser/soloActions';
 import { chooseFile, fillField, getButton, openSection, pressButton } from '../browser/userActions';
 import { demoteManager } from './demoteManager';
 import { test } from './fixtures';
-import { deleteStorageChunks, failStorageWrites, lockStorage } from './storageFaults';
+import {
+  deleteStorageChunks,
+  failStorageReads,
+  failStorageWrites,
+  lockStorage,
+} from './storageFaults';
 
 async function openBackupScreen(page: Page): Promise<void> {
   await openSection(page, 'Settings');
@@ -93,6 +98,15 @@ test('lost PDF of a solo lab', async ({ page, openApp, captureScreen }) => {
   await pressButton(page, /^Feeding/);
   await page.getByText('This PDF is not on this device').waitFor();
   await captureScreen('protocol-pdf-lost');
+
+  await openApp();
+  await getButton(page, 'Empty slot B2').waitFor();
+  await failStorageReads(page);
+  await openSection(page, 'Protocols & SOPs');
+  await pressButton(page, /^Feeding/);
+  await page.getByText('Could not open this PDF').waitFor();
+  await captureScreen('protocol-pdf-read-failed');
+  await openApp();
 
   await openApp();
   await openBackupScreen(page);

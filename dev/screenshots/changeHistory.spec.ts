@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { HISTORY_PAGE_SIZE } from '@tankside/domain/api';
 import { editStock } from '@tankside/domain/stocks';
 import { TestLab } from '@tankside/domain/testing';
 
@@ -36,6 +37,28 @@ test('the change history of a stock', async ({ page, openLab, captureScreen }) =
   await pressButton(page, 'Back');
   await openChangeHistory(page, 'No changes recorded');
   await captureScreen('change-history-empty');
+});
+
+test('a change history of two pages', async ({ page, openLab, captureScreen }) => {
+  const lab = new TestLab({ now: new Date().toISOString() });
+  const stockId = lab.addStockedTank({ code: 'S-1' }).stock.id;
+  for (let index = 1; index <= HISTORY_PAGE_SIZE; index++)
+    lab.runCommand(editStock, { stockId, notes: `Screened ${index} times` });
+  await openLab('member', lab);
+  await openSection(page, 'Stocks');
+  await pressButton(page, /S-1/);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Change history');
+  await page
+    .getByText(`Screened ${HISTORY_PAGE_SIZE - 1} times`)
+    .first()
+    .hover();
+  await page.mouse.wheel(0, 20_000);
+  await failRequests(page, HISTORY_URL_PATTERN);
+  await pressButton(page, 'Show older changes');
+  await page.getByText('Could not load the older changes.').waitFor();
+  await page.mouse.wheel(0, 20_000);
+  await captureScreen('change-history-older-error');
 });
 
 test('waiting for the change history', async ({ page, context, openLab, captureScreen }) => {

@@ -99,6 +99,8 @@ test('unreadable older events', async ({ page, context, openLab, openApp, captur
   await openSection(page, 'Health log');
   await page.getByRole('radio', { name: '12 months' }).click();
   await captureFailure('health-log-load-failed');
+  await openSection(page, 'Animal care');
+  await captureFailure('animal-care-load-failed');
   await openSection(page, 'Water quality');
   await pressMenuAction(page, 'History and export');
   await page.getByRole('radio', { name: '12 months' }).click();
